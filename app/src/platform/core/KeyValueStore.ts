@@ -1,0 +1,6 @@
+/** Keys consist of letters, digits, `.`, `-` and `_`. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
