@@ -103,6 +103,8 @@ export default defineConfig([
         "error",
         { ignoreArrowShorthand: true },
       ],
+      // Text limits count code points, which is what spreading a string yields.
+      "@typescript-eslint/no-misused-spread": ["error", { allow: ["string"] }],
       "@typescript-eslint/no-unused-vars": [
         "error",
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
