@@ -1,0 +1,22 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+} from "expo-crypto";
+
+import type { Cipher } from "./cipher";
+
+export async function createExpoCipher(hexKey: string): Promise<Cipher> {
+  const key = await AESEncryptionKey.import(hexKey, "hex");
+  return {
+    async encrypt(plaintext, additionalData) {
+      const sealed = await aesEncryptAsync(plaintext, key, { additionalData });
+      return sealed.combined();
+    },
+    decrypt: (ciphertext, additionalData) =>
+      aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, {
+        additionalData,
+      }),
+  };
+}

@@ -1,0 +1,23 @@
+export interface ImageFile {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface JpegOptions {
+  /** The limit for the long side, in pixels. A smaller image keeps its size. */
+  maxSize: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+/** Both methods apply the source's EXIF orientation and drop its metadata. */
+export interface ImageProcessor {
+  /** Writes a new cache file. */
+  encodeJpeg(uri: string, options: JpegOptions): Promise<ImageFile>;
+  /** Like `encodeJpeg`, and also returns the new file's content. */
+  encodeJpegBase64(
+    uri: string,
+    options: JpegOptions,
+  ): Promise<ImageFile & { base64: string }>;
+}
