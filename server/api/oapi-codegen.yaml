@@ -1,0 +1,13 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  # These operations stream, so they are plain Gin handlers.
+  exclude-tags: [streaming]
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms

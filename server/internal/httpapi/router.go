@@ -1,0 +1,94 @@
+// Package httpapi serves the operations of the OpenAPI contract on Gin.
+package httpapi
+
+import (
+	"compress/gzip"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"slices"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	gingzip "github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/apierror"
+	"clausemark/server/internal/auth"
+	"clausemark/server/internal/store"
+)
+
+// Dependencies is everything that the router needs from its entry point.
+type Dependencies struct {
+	Store  *store.Store
+	Logger *slog.Logger
+	// TokenSecret signs tokens and one-time codes.
+	TokenSecret    string
+	BcryptCost     int
+	AllowedOrigins []string
+	TrustedProxies []string
+}
+
+// handlers implements the operations, one file per subject.
+type handlers struct {
+	pendingOperations
+	Dependencies
+	sessions *auth.Sessions
+}
+
+type pendingOperations struct{ api.StrictServerInterface }
+
+// NewRouter returns the handler of the whole API.
+func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
+	h := &handlers{
+		Dependencies: dependencies,
+		sessions:     auth.NewSessions(dependencies.Store, dependencies.TokenSecret),
+	}
+	operations, err := indexOperations()
+	if err != nil {
+		return nil, err
+	}
+
+	router := gin.New()
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(h.logRequest, gin.CustomRecoveryWithWriter(nil, recoverPanic), allowOrigins(dependencies.AllowedOrigins))
+	router.NoRoute(func(c *gin.Context) {
+		writeError(c, apierror.New(api.ErrorCodeNotFound, "no operation has this method and path"))
+	})
+
+	// authenticate follows the contract: it requires a session unless the
+	// operation has `security: []`, and a membership if it takes X-Company-Id.
+	authenticated := router.Group("", h.authenticate(operations))
+	h.registerStreamingRoutes(authenticated)
+
+	jsonRoutes := authenticated.Group("", limitRequest, validateRequest(operations),
+		gingzip.Gzip(gzip.BestSpeed, gingzip.WithMinLength(1024)))
+	strictHandler := api.NewStrictHandlerWithOptions(h, nil, api.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeRequestError,
+		HandlerErrorFunc:         writeError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	api.RegisterHandlersWithOptions(jsonRoutes, strictHandler, api.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { writeRequestError(c, err) },
+	})
+	return router, nil
+}
+
+// registerStreamingRoutes adds the operations tagged `streaming`. They set
+// their own body limits and timeouts, and are not compressed.
+func (h *handlers) registerStreamingRoutes(routes gin.IRoutes) {
+}
+
+func allowOrigins(allowedOrigins []string) gin.HandlerFunc {
+	return cors.New(cors.Config{
+		AllowOriginFunc: func(origin string) bool { return slices.Contains(allowedOrigins, origin) },
+		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPatch, http.MethodDelete},
+		AllowHeaders:    []string{"Authorization", "Content-Type", "Range", companyHeader, "X-Sync-Epoch"},
+		ExposeHeaders:   []string{requestIDHeader, "Retry-After", "Content-Range"},
+		MaxAge:          2 * time.Hour,
+	})
+}
