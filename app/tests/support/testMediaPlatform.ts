@@ -43,6 +43,11 @@ function createImageProcessor(files: MemoryFileStore): ImageProcessor {
   });
   return {
     encodeJpeg,
+    captureView: async (_view, { maxSize }) => ({
+      uri: files.addCacheFile("annotated photo"),
+      width: maxSize,
+      height: Math.round(maxSize * 0.75),
+    }),
     encodeJpegBase64: async (uri, options) => ({
       ...(await encodeJpeg(uri, options)),
       base64: files.readCacheFile(uri).toString("base64"),

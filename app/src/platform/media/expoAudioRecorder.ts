@@ -4,6 +4,7 @@ import {
   RecordingPresets,
   setAudioModeAsync,
 } from "expo-audio";
+import { Platform } from "react-native";
 
 import type { AudioRecorder, Recording } from "./recorders";
 
@@ -20,7 +21,11 @@ export function createExpoAudioRecorder(bitRate: number): AudioRecorder {
     bitRate,
     isMeteringEnabled: true,
   };
-  const recorder = new AudioModule.AudioRecorder(options);
+  // The native constructor reads the platform's options at the top level.
+  const recorder = new AudioModule.AudioRecorder({
+    ...options,
+    ...(Platform.OS === "ios" ? options.ios : options.android),
+  });
   let recording: Promise<Recording> | undefined;
 
   async function finishRecording(): Promise<Recording> {
@@ -43,7 +48,7 @@ export function createExpoAudioRecorder(bitRate: number): AudioRecorder {
         allowsRecording: true,
         playsInSilentMode: true,
       });
-      await recorder.prepareToRecordAsync(options);
+      await recorder.prepareToRecordAsync();
       recorder.record();
     },
     getStatus() {

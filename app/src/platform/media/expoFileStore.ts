@@ -4,7 +4,7 @@ import type { FileReader, FileStore, FileWriter } from "./fileStore";
 
 const DECRYPTED_DIRECTORY = "decrypted";
 
-/** The other names are the output directories of Expo's capture modules. */
+/** The other names are where Expo's modules write captures and upload bodies. */
 const UNENCRYPTED_DIRECTORIES = [
   DECRYPTED_DIRECTORY,
   "Audio",
@@ -12,6 +12,7 @@ const UNENCRYPTED_DIRECTORIES = [
   "ExpoAudio",
   "ImageManipulator",
   "ImagePicker",
+  "uploads",
 ];
 
 function deleteIfPresent(entry: File | Directory): void {

@@ -3,6 +3,7 @@ import {
   type ImageResult,
   SaveFormat,
 } from "expo-image-manipulator";
+import { captureRef } from "react-native-view-shot";
 
 import type { ImageProcessor, JpegOptions } from "./imageProcessor";
 
@@ -32,5 +33,16 @@ export const expoImageProcessor: ImageProcessor = {
     const { base64, ...image } = await saveJpeg(uri, options, true);
     if (!base64) throw new Error("saveAsync returned no base64 content");
     return { ...image, base64 };
+  },
+  async captureView(view, options) {
+    const dataUri = await captureRef(view, {
+      format: "jpg",
+      quality: 1,
+      // On Android, `tmpfile` can write to external storage.
+      result: "data-uri",
+      // The default on iOS fails for a view that is larger than the screen.
+      useRenderInContext: true,
+    });
+    return saveJpeg(dataUri, options, false);
   },
 };

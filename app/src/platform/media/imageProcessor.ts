@@ -1,3 +1,5 @@
+import type { View } from "react-native";
+
 export interface ImageFile {
   uri: string;
   width: number;
@@ -11,7 +13,7 @@ export interface JpegOptions {
   quality: number;
 }
 
-/** Both methods apply the source's EXIF orientation and drop its metadata. */
+/** Encoding applies the source's EXIF orientation and drops its metadata. */
 export interface ImageProcessor {
   /** Writes a new cache file. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<ImageFile>;
@@ -20,4 +22,6 @@ export interface ImageProcessor {
     uri: string,
     options: JpegOptions,
   ): Promise<ImageFile & { base64: string }>;
+  /** Writes what `view` shows, at its size in pixels, to a new cache file. */
+  captureView(view: View, options: JpegOptions): Promise<ImageFile>;
 }
