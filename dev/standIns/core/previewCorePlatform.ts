@@ -7,12 +7,12 @@ import { expoHaptics } from "@/platform/core/expoHaptics";
 import { createExpoNetwork } from "@/platform/core/expoNetwork";
 import { secureRandom } from "@/platform/core/secureRandom";
 
-import { createBrowserDatabaseFiles } from "./browserDatabaseFiles";
+import { browserDatabaseFiles } from "./browserDatabaseFiles";
 import { browserSecureStore } from "./browserSecureStore";
 import { consoleCrashReporter } from "./consoleCrashReporter";
 
 export const createPreviewCorePlatform = (): CorePlatform => ({
-  databases: createBrowserDatabaseFiles(),
+  databases: browserDatabaseFiles,
   secureStore: browserSecureStore,
   preferenceStore: AsyncStorage,
   random: secureRandom,
