@@ -32,3 +32,16 @@ export type Signature = Schemas["Signature"];
 export type Snapshot = Schemas["Snapshot"];
 export type SystemCategory = Schemas["SystemCategory"];
 export type User = Schemas["User"];
+
+/** The name of one list of synced records, such as `answers`. */
+export type Collection = keyof Records;
+export type RecordOf<Name extends Collection> = Records[Name][number];
+export type SyncedRecord = RecordOf<Collection>;
+export type UpsertChange = Schemas["UpsertChange"];
+export type DeleteChange = Schemas["DeleteChange"];
+export type ChangeResult = Schemas["ChangeResult"];
+export type Viewer = Schemas["Viewer"];
+export type PayloadOf<Entity extends UpsertChange["entity"]> = Extract<
+  UpsertChange,
+  { entity: Entity }
+>["payload"];

@@ -1,0 +1,39 @@
+import type { ActionFields, CorrectiveAction } from "./records";
+import { assertRule } from "./RuleError";
+import { parseText, TEXT_LIMITS } from "./text";
+import { assertCalendarDate } from "./time";
+
+export type NewActionFields = ActionFields & { dueDate: string };
+
+/** Returns every field of a corrective action, valid and sanitized. */
+export function parseActionFields(
+  input: NewActionFields,
+): Required<ActionFields> {
+  const parseField = (name: keyof ActionFields, limit: number): string =>
+    parseText(name, input[name] ?? "", limit);
+
+  assertCalendarDate("dueDate", input.dueDate);
+  const fields = {
+    ownerId: input.ownerId ?? "",
+    ownerName: parseField("ownerName", TEXT_LIMITS.name).trim(),
+    ownerEmail: parseField("ownerEmail", TEXT_LIMITS.email).trim(),
+    dueDate: input.dueDate,
+    correction: parseField("correction", TEXT_LIMITS.longText),
+    rootCause: parseField("rootCause", TEXT_LIMITS.longText),
+    action: parseField("action", TEXT_LIMITS.longText),
+    status: input.status ?? "open",
+  };
+  assertRule(
+    fields.ownerId !== "" || fields.ownerName !== "",
+    "text_required",
+    "ownerId and ownerName are both empty",
+  );
+  return fields;
+}
+
+export function isActionOverdue(
+  action: Pick<CorrectiveAction, "status" | "dueDate">,
+  today: string,
+): boolean {
+  return action.status === "open" && action.dueDate < today;
+}
