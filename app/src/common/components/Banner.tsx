@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ToneName } from "@/common/theme/palettes";
+import { useTheme } from "@/common/theme/theme";
+import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  message: string;
+  tone?: ToneName;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  message,
+  tone = "information",
+  icon = tone === "negative" ? "alert-circle" : "information",
+  action,
+}: BannerProps): ReactNode {
+  const { text, container } = useTheme().colors.tones[tone];
+  return (
+    <Row
+      role={tone === "negative" ? "alert" : undefined}
+      aria-live="polite"
+      gap={12}
+      style={[styles.banner, { backgroundColor: container }]}
+    >
+      <Icon name={icon} color={text} />
+      <Column fill style={styles.message}>
+        <Text tone={tone}>{message}</Text>
+      </Column>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone={tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radii.button, paddingHorizontal: 14 },
+  message: { paddingVertical: 12 },
+  action: {
+    justifyContent: "center",
+    maxWidth: "40%",
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+  },
+});

@@ -1,0 +1,129 @@
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, ScrollView, useAnimatedValue } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Modal, Portal } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { createStyleHook } from "@/common/theme/createStyleHook";
+import { TRANSITION_DURATION_MS } from "@/common/theme/tokens";
+
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+
+interface DialogProps {
+  title: string;
+  onDismiss: () => void;
+  children?: ReactNode;
+  /** Buttons, with the main one last. */
+  actions?: ReactNode;
+  /** Removes the content's padding, for rows that span the dialog. */
+  isFlush?: boolean;
+  /** Takes the full height and does not scroll, for a virtualized list. */
+  isFullHeight?: boolean;
+  maxWidth?: number;
+}
+
+/**
+ * A centered dialog on a tablet and a bottom sheet on a phone, shown while
+ * mounted. Its content renders in a portal one commit later, so a text field's
+ * state belongs in a component inside the dialog, or the caret jumps.
+ */
+export function Dialog({
+  title,
+  onDismiss,
+  children,
+  actions,
+  isFlush = false,
+  isFullHeight = false,
+  maxWidth = 520,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const translateY = useAnimatedValue(useReducedMotion() ? 0 : 24);
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: TRANSITION_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t("dismiss")}
+        contentContainerStyle={styles.modal}
+      >
+        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.frame}>
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            style={[
+              styles.dialog,
+              isFullHeight && styles.fullHeight,
+              { maxWidth, transform: [{ translateY }] },
+            ]}
+          >
+            <Row style={styles.header}>
+              <Column fill>
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+              </Column>
+              <IconButton icon="close" label={t("close")} onPress={onDismiss} />
+            </Row>
+            {isFullHeight ? (
+              <Column fill>{children}</Column>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={!isFlush && styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {actions && (
+              <Column gap={8} style={styles.actions}>
+                {actions}
+              </Column>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  modal: { flex: 1, pointerEvents: "box-none", shadowOpacity: 0 },
+  frame: {
+    alignItems: "center",
+    flex: 1,
+    justifyContent: isPhone ? "flex-end" : "center",
+    margin: isPhone ? 8 : 24,
+    pointerEvents: "box-none",
+  },
+  dialog: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: 24,
+    borderWidth: 1,
+    flexShrink: 1,
+    overflow: "hidden",
+    width: "100%",
+  },
+  fullHeight: { flexGrow: 1 },
+  header: { paddingBottom: 4, paddingEnd: 8, paddingStart: isPhone ? 16 : 20, paddingTop: 12 },
+  content: { gap: 16, paddingBottom: 20, paddingHorizontal: isPhone ? 16 : 20 },
+  actions: {
+    flexDirection: isPhone ? "column-reverse" : "row",
+    flexWrap: isPhone ? "nowrap" : "wrap",
+    justifyContent: "flex-end",
+    padding: isPhone ? 16 : 20,
+    paddingTop: 4,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { Button } from "@/common/components/Button";
+import { Dialog } from "@/common/components/Dialog";
+import { Text } from "@/common/components/Text";
+import { radii } from "@/common/theme/tokens";
+
+import { useMessageStore } from "./messages";
+import { usePromptStore } from "./prompts";
+
+export function PromptHost(): ReactNode {
+  const { t } = useTranslation();
+  const prompt = usePromptStore((state) => state.prompt);
+  if (!prompt) return null;
+  const cancel = () => prompt.resolve(null);
+  return (
+    <Dialog
+      title={prompt.title}
+      onDismiss={cancel}
+      actions={
+        <>
+          <Button variant="text" label={prompt.cancelLabel ?? t("cancel")} onPress={cancel} />
+          {prompt.choices.map(({ value, label, variant }, index) => (
+            <Button key={value} label={label} variant={variant} onPress={() => prompt.resolve(index)} />
+          ))}
+        </>
+      }
+    >
+      <Text tone="muted">{prompt.message}</Text>
+    </Dialog>
+  );
+}
+
+export function MessageHost(): ReactNode {
+  const message = useMessageStore((state) => state.message);
+  if (!message) return null;
+  return (
+    <Snackbar
+      key={message.text}
+      visible
+      duration={message.action ? 8000 : 5000}
+      action={message.action}
+      onDismiss={() => useMessageStore.setState({ message: null })}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {message.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The offset keeps the tab bar and a screen's footer reachable.
+  wrapper: { alignSelf: "center", bottom: 76, maxWidth: 560 },
+  snackbar: { borderRadius: radii.button },
+});

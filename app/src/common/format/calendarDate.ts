@@ -1,0 +1,21 @@
+/** Returns local noon of a `YYYY-MM-DD` day, which no offset change moves. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return new Date(`${calendarDate}T12:00:00`);
+}
+
+/** Returns the local day of `date` as `YYYY-MM-DD`. */
+export function toCalendarDate(date: Date): string {
+  const month = String(date.getMonth() + 1).padStart(2, "0");
+  const day = String(date.getDate()).padStart(2, "0");
+  return `${date.getFullYear()}-${month}-${day}`;
+}
+
+export function getToday(): string {
+  return toCalendarDate(new Date());
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  const date = parseCalendarDate(calendarDate);
+  date.setDate(date.getDate() + dayCount);
+  return toCalendarDate(date);
+}

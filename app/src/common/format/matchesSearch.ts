@@ -1,0 +1,15 @@
+function normalizeText(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** True if `text` holds every word of `search`, ignoring case and accents. */
+export function matchesSearch(text: string, search: string): boolean {
+  if (search === "") return true;
+  const normalizedText = normalizeText(text);
+  return normalizeText(search)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}

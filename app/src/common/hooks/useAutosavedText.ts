@@ -1,0 +1,37 @@
+import { useEffect, useState } from "react";
+
+import { createAutosaver } from "@/common/feedback/autosave";
+
+interface AutosavedText {
+  text: string;
+  changeText: (text: string) => void;
+  flush: () => Promise<void>;
+}
+
+/**
+ * Holds text being typed and saves it shortly after each change. A change of
+ * `storedText`, such as a colleague's edit, shows once no edit is unsaved.
+ */
+export function useAutosavedText(
+  storedText: string,
+  saveText: (text: string) => Promise<unknown>,
+): AutosavedText {
+  const [autosaver] = useState(() => createAutosaver());
+  const [text, setText] = useState(storedText);
+  const [lastStoredText, setLastStoredText] = useState(storedText);
+  if (storedText !== lastStoredText) {
+    setLastStoredText(storedText);
+    if (autosaver.isIdle()) setText(storedText);
+  }
+
+  useEffect(() => () => void autosaver.flush(), [autosaver]);
+
+  return {
+    text,
+    flush: autosaver.flush,
+    changeText(changedText) {
+      setText(changedText);
+      autosaver.schedule(() => saveText(changedText));
+    },
+  };
+}

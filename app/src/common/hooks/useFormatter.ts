@@ -1,0 +1,11 @@
+import { createContext, use } from "react";
+
+import type { Formatter } from "@/common/format/createFormatter";
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error("useFormatter requires FormatterContext.");
+  return formatter;
+}

@@ -1,0 +1,3 @@
+export interface EvidenceRoutes {
+  EvidenceViewer: { auditId: string; evidenceId: string };
+}

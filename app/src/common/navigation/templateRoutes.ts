@@ -1,0 +1,4 @@
+export interface TemplateRoutes {
+  TemplateEditor: { templateId?: string } | undefined;
+  ManagementSystems: undefined;
+}
