@@ -12,7 +12,7 @@ type PublicOperation =
 /** The operations that need no session. */
 export type PublicApi = {
   [Id in PublicOperation]: (body: RequestBody<Id>) => Promise<ResponseBody<Id>>;
-};
+} & { getLiveness(): Promise<void> };
 
 export const createPublicApi = (http: HttpClient): PublicApi => {
   const post = <Body>(url: string, data: unknown): Promise<Body> =>
@@ -25,5 +25,6 @@ export const createPublicApi = (http: HttpClient): PublicApi => {
     acceptInvitation: (body) => post("/auth/accept-invitation", body),
     requestPasswordReset: (body) => post("/auth/forgot-password", body),
     resetPassword: (body) => post("/auth/reset-password", body),
+    getLiveness: () => http.send({ method: "GET", url: "/healthz" }),
   };
 };

@@ -8,8 +8,7 @@ import type { Workspace } from "./Workspace";
 
 /** Why the sign-in screen is shown, when the user did not just log out. */
 export type SignOutNotice =
-  | { kind: "sessionExpired" }
-  | { kind: "companyAdded"; companyName: string };
+  { kind: "sessionExpired" } | { kind: "companyAdded"; companyName: string };
 
 export interface SignedOutState {
   status: "signedOut";
@@ -76,7 +75,7 @@ export interface SessionManager {
   /** Lists the user's companies that have unsent changes on this device. */
   listUnsentChanges(): Promise<UnsentChanges[]>;
   /** Syncs those companies and resolves with what is still unsent. */
-  sendUnsentChanges(): Promise<UnsentChanges[]>;
+  sendUnsentChanges(signal: AbortSignal): Promise<UnsentChanges[]>;
   /** Deletes the tokens. Local data stays, encrypted. */
   signOut(): Promise<void>;
 }

@@ -37,7 +37,8 @@ function createMemoryDatabases(): DatabaseFiles {
       };
       return {
         execute: async (script) => getConnection().execute(script),
-        query: async (sql, parameters) => getConnection().query(sql, parameters),
+        query: async (sql, parameters) =>
+          getConnection().query(sql, parameters),
         close: async () => void (isOpen = false),
       };
     },
