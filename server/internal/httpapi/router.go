@@ -16,6 +16,9 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/apierror"
 	"clausemark/server/internal/auth"
+	"clausemark/server/internal/live"
+	"clausemark/server/internal/media"
+	"clausemark/server/internal/speech"
 	"clausemark/server/internal/store"
 )
 
@@ -28,6 +31,10 @@ type Dependencies struct {
 	BcryptCost     int
 	AllowedOrigins []string
 	TrustedProxies []string
+	Media          *media.Store
+	// Transcriber is nil if dictation is not set up.
+	Transcriber speech.Transcriber
+	LiveHub     *live.Hub
 }
 
 // handlers implements the operations, one file per subject.
@@ -52,6 +59,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 
 	router := gin.New()
 	router.ContextWithFallback = true
+	router.MaxMultipartMemory = maxMultipartMemory
 	if err := router.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
@@ -81,6 +89,8 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 // registerStreamingRoutes adds the operations tagged `streaming`. They set
 // their own body limits and timeouts, and are not compressed.
 func (h *handlers) registerStreamingRoutes(routes gin.IRoutes) {
+	routes.POST("/transcribe", h.requireTranscriber, handleFormFile(speech.MaxFileBytes, transferIdleTimeout, h.transcribeAudio))
+	routes.GET("/live", h.openLiveSocket)
 }
 
 func allowOrigins(allowedOrigins []string) gin.HandlerFunc {

@@ -1,0 +1,68 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/apierror"
+	"clausemark/server/internal/auth"
+	"clausemark/server/internal/live"
+	"clausemark/server/internal/store"
+)
+
+// StartLiveHub starts the hub for dependencies.LiveHub. The caller closes it
+// before the store.
+func StartLiveHub(ctx context.Context, dependencies Dependencies) (*live.Hub, error) {
+	return live.StartHub(ctx, live.Options{
+		Store:          dependencies.Store,
+		Authorizer:     liveAuthorizer{dependencies.Store, auth.NewSessions(dependencies.Store, dependencies.TokenSecret)},
+		AllowedOrigins: dependencies.AllowedOrigins,
+		Logger:         dependencies.Logger,
+		Timing:         live.DefaultTiming(),
+	})
+}
+
+func (h *handlers) openLiveSocket(c *gin.Context) {
+	c.Status(http.StatusSwitchingProtocols) // For logRequest: the upgrader writes to the connection itself.
+	h.LiveHub.Serve(c.Writer, c.Request, func(status int, reason error) {
+		code := api.ErrorCodeUnavailable
+		switch status {
+		case http.StatusBadRequest:
+			code = api.ErrorCodeInvalidRequest
+		case http.StatusForbidden:
+			code = api.ErrorCodeForbidden
+		}
+		writeError(c, apierror.New(code, reason.Error()))
+	})
+}
+
+// liveAuthorizer applies the access rules of requests to WebSocket connections.
+type liveAuthorizer struct {
+	store    *store.Store
+	sessions *auth.Sessions
+}
+
+func (a liveAuthorizer) Authenticate(ctx context.Context, credentials live.Credentials) (string, error) {
+	principal, err := a.resolvePrincipal(ctx, credentials)
+	return principal.UserID, err
+}
+
+func (a liveAuthorizer) CanReadAudit(ctx context.Context, credentials live.Credentials, _ string) (bool, error) {
+	principal, err := a.resolvePrincipal(ctx, credentials)
+	return principal.IsPlanner(), err
+}
+
+func (a liveAuthorizer) resolvePrincipal(ctx context.Context, credentials live.Credentials) (auth.Principal, error) {
+	principal, err := a.sessions.AuthenticateMember(ctx, credentials.Token, credentials.CompanyID)
+	switch {
+	case apierror.HasCode(err, api.ErrorCodeUnauthenticated):
+		return auth.Principal{}, live.ErrSessionEnded
+	case apierror.HasCode(err, api.ErrorCodeNotAMember):
+		return auth.Principal{}, live.ErrMembershipEnded
+	default:
+		return principal, err
+	}
+}

@@ -1,0 +1,28 @@
+// Package live pushes change notifications and presence to WebSocket clients. Instances exchange
+// both through PostgreSQL's LISTEN and NOTIFY.
+package live
+
+import (
+	"context"
+	"errors"
+)
+
+var (
+	// ErrSessionEnded closes a connection with code 4401.
+	ErrSessionEnded = errors.New("session ended")
+	// ErrMembershipEnded closes a connection with code 4403.
+	ErrMembershipEnded = errors.New("membership ended")
+)
+
+// Credentials is the content of a client's authenticate message.
+type Credentials struct {
+	Token     string
+	CompanyID string
+}
+
+// Authorizer checks credentials against the current state of the database. Both methods return
+// ErrSessionEnded or ErrMembershipEnded if the credentials no longer give access to the company.
+type Authorizer interface {
+	Authenticate(ctx context.Context, credentials Credentials) (userID string, err error)
+	CanReadAudit(ctx context.Context, credentials Credentials, auditID string) (bool, error)
+}
