@@ -9,8 +9,10 @@ export interface AutosaveTextFieldHandle {
   appendText: (text: string) => void;
 }
 
-interface AutosaveTextFieldProps
-  extends Omit<TextFieldProps, "value" | "onChangeText" | "ref"> {
+interface AutosaveTextFieldProps extends Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "ref"
+> {
   /** The stored text. */
   value: string;
   onSave: (text: string) => Promise<unknown>;

@@ -29,7 +29,11 @@ export function Card({
   return (
     <View
       {...props}
-      style={[styles.card, isFlush ? styles.flush : [styles.padded, { gap }], style]}
+      style={[
+        styles.card,
+        isFlush ? styles.flush : [styles.padded, { gap }],
+        style,
+      ]}
     >
       {title !== undefined && (
         <Row justify="space-between" style={isFlush && styles.padded}>

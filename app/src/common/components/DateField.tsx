@@ -2,13 +2,18 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DatePickerModal } from "react-native-paper-dates";
 
-import { parseCalendarDate, toCalendarDate } from "@/common/format/calendarDate";
+import {
+  parseCalendarDate,
+  toCalendarDate,
+} from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
 
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
-interface DateFieldProps
-  extends Pick<PickerFieldProps, "label" | "hint" | "error" | "isDisabled"> {
+interface DateFieldProps extends Pick<
+  PickerFieldProps,
+  "label" | "hint" | "error" | "isDisabled"
+> {
   /** `YYYY-MM-DD`, or empty. */
   value: string;
   onChange: (value: string) => void;

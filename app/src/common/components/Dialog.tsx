@@ -58,7 +58,11 @@ export function Dialog({
         overlayAccessibilityLabel={t("dismiss")}
         contentContainerStyle={styles.modal}
       >
-        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.frame}>
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={styles.frame}
+        >
           <Animated.View
             role="dialog"
             aria-label={title}
@@ -117,7 +121,12 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     width: "100%",
   },
   fullHeight: { flexGrow: 1 },
-  header: { paddingBottom: 4, paddingEnd: 8, paddingStart: isPhone ? 16 : 20, paddingTop: 12 },
+  header: {
+    paddingBottom: 4,
+    paddingEnd: 8,
+    paddingStart: isPhone ? 16 : 20,
+    paddingTop: 12,
+  },
   content: { gap: 16, paddingBottom: 20, paddingHorizontal: isPhone ? 16 : 20 },
   actions: {
     flexDirection: isPhone ? "column-reverse" : "row",

@@ -8,8 +8,10 @@ import {
 
 import { TextField, type TextFieldProps } from "./TextField";
 
-interface FormTextFieldProps<Values extends FieldValues>
-  extends Omit<TextFieldProps, "value" | "onChangeText" | "error" | "ref"> {
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "error" | "ref"
+> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 }

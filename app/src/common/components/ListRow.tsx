@@ -77,14 +77,21 @@ export function ListRow({
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={style}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touchable>
   );
 }
 
-interface SwitchRowProps
-  extends Pick<ListRowProps, "title" | "description" | "icon" | "hasDivider"> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  "title" | "description" | "icon" | "hasDivider"
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

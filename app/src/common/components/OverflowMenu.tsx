@@ -45,7 +45,12 @@ export function OverflowMenu({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={title} isFlush maxWidth={420} onDismiss={() => setIsOpen(false)}>
+        <Dialog
+          title={title}
+          isFlush
+          maxWidth={420}
+          onDismiss={() => setIsOpen(false)}
+        >
           <Column role="menu">
             {visibleItems.map((item) => (
               <ListRow

@@ -45,7 +45,9 @@ export function ProgressBar({
             ]}
           />
         ))}
-      {filledValue < total && <View style={{ flexGrow: total - filledValue }} />}
+      {filledValue < total && (
+        <View style={{ flexGrow: total - filledValue }} />
+      )}
     </View>
   );
 }

@@ -27,7 +27,13 @@ export function ProgressRing({
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: "none" };
+  const circle = {
+    cx: center,
+    cy: center,
+    r: radius,
+    strokeWidth,
+    fill: "none",
+  };
   const arcs = segments.filter(({ value }) => value > 0);
   const gap = arcs.length > 1 ? SEGMENT_GAP : 0;
   const getArcLength = (parts: ChartSegment[]): number =>

@@ -16,5 +16,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) return <Skeleton />;
-  return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return (
+    <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  );
 }

@@ -35,12 +35,21 @@ export function Screen({
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const page = (
-    <View style={[styles.page, isScrollable ? styles.scrolled : styles.fill, { maxWidth }]}>
+    <View
+      style={[
+        styles.page,
+        isScrollable ? styles.scrolled : styles.fill,
+        { maxWidth },
+      ]}
+    >
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
       {children}
     </View>
   );
-  const contentInsets = { ...sideInsets, paddingBottom: footer ? 0 : bottomInset };
+  const contentInsets = {
+    ...sideInsets,
+    paddingBottom: footer ? 0 : bottomInset,
+  };
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.shape} />
@@ -62,8 +71,15 @@ export function Screen({
           <View style={[styles.fill, contentInsets]}>{page}</View>
         )}
         {footer && (
-          <View style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
-            <Row wrap gap={12} justify="flex-end" style={[styles.footerRow, { maxWidth }]}>
+          <View
+            style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}
+          >
+            <Row
+              wrap
+              gap={12}
+              justify="flex-end"
+              style={[styles.footerRow, { maxWidth }]}
+            >
               {footer}
             </Row>
           </View>

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { OptionDialog, type Option } from "./OptionDialog";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
-interface SelectFieldProps<Value extends string>
-  extends Pick<PickerFieldProps, "label" | "hint" | "error" | "isDisabled"> {
+interface SelectFieldProps<Value extends string> extends Pick<
+  PickerFieldProps,
+  "label" | "hint" | "error" | "isDisabled"
+> {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;

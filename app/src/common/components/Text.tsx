@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type { ToneName } from "@/common/theme/palettes";
@@ -22,7 +25,8 @@ export function Text({
   const { colors } = useTheme();
   const styles = useStyles();
   let color = colors.text;
-  if (tone) color = tone === "muted" ? colors.mutedText : colors.tones[tone].text;
+  if (tone)
+    color = tone === "muted" ? colors.mutedText : colors.tones[tone].text;
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "display" ? 1.4 : undefined}

@@ -22,9 +22,18 @@ export function PromptHost(): ReactNode {
       onDismiss={cancel}
       actions={
         <>
-          <Button variant="text" label={prompt.cancelLabel ?? t("cancel")} onPress={cancel} />
+          <Button
+            variant="text"
+            label={prompt.cancelLabel ?? t("cancel")}
+            onPress={cancel}
+          />
           {prompt.choices.map(({ value, label, variant }, index) => (
-            <Button key={value} label={label} variant={variant} onPress={() => prompt.resolve(index)} />
+            <Button
+              key={value}
+              label={label}
+              variant={variant}
+              onPress={() => prompt.resolve(index)}
+            />
           ))}
         </>
       }

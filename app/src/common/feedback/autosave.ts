@@ -1,3 +1,5 @@
+import { RuleError } from "@/domain/RuleError";
+
 import { showError } from "./messages";
 
 /** The longest time that typed text exists only in memory. */
@@ -10,13 +12,18 @@ interface Autosaver {
   schedule: (save: Save) => void;
   flush: () => Promise<void>;
   isIdle: () => boolean;
+  hasFailed: () => boolean;
 }
 
 const activeAutosavers = new Set<Autosaver>();
 
-/** Runs saves in order. A failed save is reported and kept for the next flush. */
+/**
+ * Runs saves in order. A failure is shown to the user, and the save is kept for
+ * the next flush unless the rules refused it.
+ */
 export function createAutosaver(): Autosaver {
   let scheduledSave: Save | null = null;
+  let failedSave: Save | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve();
 
@@ -27,7 +34,10 @@ export function createAutosaver(): Autosaver {
       await save();
     } catch (error) {
       showError(error);
-      return;
+      if (!(error instanceof RuleError)) {
+        failedSave = save;
+        return;
+      }
     }
     if (scheduledSave !== save) return;
     scheduledSave = null;
@@ -47,6 +57,7 @@ export function createAutosaver(): Autosaver {
       return lastFlush;
     },
     isIdle: () => scheduledSave === null,
+    hasFailed: () => failedSave === scheduledSave,
   };
   return autosaver;
 }
@@ -54,4 +65,7 @@ export function createAutosaver(): Autosaver {
 /** Stores all text being typed. Call it before reading or closing the store. */
 export async function flushAutosaves(): Promise<void> {
   await Promise.all(Array.from(activeAutosavers, ({ flush }) => flush()));
+  if (Array.from(activeAutosavers).some(({ hasFailed }) => hasFailed())) {
+    throw new Error("Typed text could not be written to the database.");
+  }
 }

@@ -22,13 +22,18 @@ export interface Formatter {
 export function createFormatter(locale: string, t: TFunction): Formatter {
   const createFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, options);
-  const dateFormat = createFormat({ day: "numeric", month: "short", year: "numeric" });
+  const dateFormat = createFormat({
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  });
   const monthFormat = createFormat({ month: "short" });
   const monthAndYearFormat = createFormat({ month: "short", year: "numeric" });
   const timeFormat = createFormat({ hour: "numeric", minute: "2-digit" });
 
   const formatDate = (day: string) => dateFormat.format(parseCalendarDate(day));
-  const formatTime = (timestamp: string) => timeFormat.format(new Date(timestamp));
+  const formatTime = (timestamp: string) =>
+    timeFormat.format(new Date(timestamp));
   const formatDateTime = (timestamp: string) =>
     t("time.dateAt", {
       date: dateFormat.format(new Date(timestamp)),
@@ -44,12 +49,14 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
         ? formatDate(startDay)
         : `${formatDate(startDay)} – ${formatDate(endDay)}`,
     formatMonth: (day) => monthFormat.format(parseCalendarDate(day)),
-    formatMonthAndYear: (day) => monthAndYearFormat.format(parseCalendarDate(day)),
+    formatMonthAndYear: (day) =>
+      monthAndYearFormat.format(parseCalendarDate(day)),
     formatRecentTime(timestamp) {
       const day = toCalendarDate(new Date(timestamp));
       const time = formatTime(timestamp);
       if (day === getToday()) return t("time.todayAt", { time });
-      if (day === addDays(getToday(), -1)) return t("time.yesterdayAt", { time });
+      if (day === addDays(getToday(), -1))
+        return t("time.yesterdayAt", { time });
       return formatDateTime(timestamp);
     },
   };

@@ -21,7 +21,8 @@ export function useAutosavedText(
   const [lastStoredText, setLastStoredText] = useState(storedText);
   if (storedText !== lastStoredText) {
     setLastStoredText(storedText);
-    if (autosaver.isIdle()) setText(storedText);
+    // A repository may trim; the space after the last typed word must stay.
+    if (autosaver.isIdle() && storedText !== text.trim()) setText(storedText);
   }
 
   useEffect(() => () => void autosaver.flush(), [autosaver]);

@@ -11,11 +11,7 @@ import type { ProgrammeRoutes } from "./programmeRoutes";
 import type { TemplateRoutes } from "./templateRoutes";
 
 export type TabName =
-  | "AuditPlan"
-  | "Actions"
-  | "Insights"
-  | "Templates"
-  | "Settings";
+  "AuditPlan" | "Actions" | "Insights" | "Templates" | "Settings";
 
 interface AuditRoutes {
   Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;

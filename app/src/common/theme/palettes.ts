@@ -1,10 +1,5 @@
 export type ToneName =
-  | "primary"
-  | "positive"
-  | "negative"
-  | "neutral"
-  | "warning"
-  | "information";
+  "primary" | "positive" | "negative" | "neutral" | "warning" | "information";
 
 /** `text` has a contrast of at least 4.5 on `container` and on any surface. */
 interface Tone {

@@ -11,8 +11,6 @@ import {
   registerTranslation,
 } from "react-native-paper-dates";
 
-import type { Language } from "@/domain/records";
-
 import { english } from "./en";
 import { spanish } from "./es";
 
@@ -23,11 +21,11 @@ declare module "i18next" {
   }
 }
 
-export function initializeTranslations(language: Language): void {
+export function initializeTranslations(): void {
   registerTranslation("en", englishCalendar);
   registerTranslation("es", spanishCalendar);
   void i18next.use(initReactI18next).init({
-    lng: language,
+    lng: "en",
     // Spanish has a "many" plural for millions, which uses the English text.
     fallbackLng: "en",
     defaultNS: "common",

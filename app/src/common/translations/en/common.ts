@@ -37,7 +37,12 @@ export const common = {
     completed: "Completed",
     closed: "Closed",
   },
-  result: { none: "To do", positive: "Positive", negative: "Negative", na: "N/A" },
+  result: {
+    none: "To do",
+    positive: "Positive",
+    negative: "Negative",
+    na: "N/A",
+  },
   severity: { observation: "Observation", minor: "Minor", major: "Major" },
   time: {
     todayAt: "today at {{time}}",
@@ -51,6 +56,7 @@ export const common = {
   },
   auditUnavailable: {
     title: "This audit is not available",
-    message: "It was cancelled, or you are no longer assigned to it. Work that you have not sent yet is kept on the Sync screen.",
+    message:
+      "It was cancelled, or you are no longer assigned to it. Work that you have not sent yet is kept on the Sync screen.",
   },
 };

@@ -40,7 +40,12 @@ export const common: Translation<typeof english> = {
     completed: "Completada",
     closed: "Cerrada",
   },
-  result: { none: "Pendiente", positive: "Conforme", negative: "No conforme", na: "N/A" },
+  result: {
+    none: "Pendiente",
+    positive: "Conforme",
+    negative: "No conforme",
+    na: "N/A",
+  },
   severity: { observation: "Observación", minor: "Menor", major: "Mayor" },
   time: {
     todayAt: "hoy a las {{time}}",
@@ -54,6 +59,7 @@ export const common: Translation<typeof english> = {
   },
   auditUnavailable: {
     title: "Esta auditoría no está disponible",
-    message: "Se canceló o ya no la tienes asignada. El trabajo que aún no has enviado se conserva en la pantalla de sincronización.",
+    message:
+      "Se canceló o ya no la tienes asignada. El trabajo que aún no has enviado se conserva en la pantalla de sincronización.",
   },
 };

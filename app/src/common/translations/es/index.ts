@@ -14,4 +14,20 @@ import { sync } from "./sync";
 import { team } from "./team";
 import { templates } from "./templates";
 
-export const spanish = { actions, audits, auth, common, errors, evidence, findings, history, insights, questions, report, settings, sync, team, templates };
+export const spanish = {
+  actions,
+  audits,
+  auth,
+  common,
+  errors,
+  evidence,
+  findings,
+  history,
+  insights,
+  questions,
+  report,
+  settings,
+  sync,
+  team,
+  templates,
+};

@@ -1,0 +1,31 @@
+import { StatusBar } from "expo-status-bar";
+import { useMemo, type ReactNode } from "react";
+import { useColorScheme, useWindowDimensions } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import { usePreference } from "@/common/hooks/useServices";
+import { createPaperTheme } from "@/common/theme/libraryThemes";
+import { createTheme, getSizeClass, ThemeContext } from "@/common/theme/theme";
+
+export function ThemeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const preference = usePreference("theme");
+  const systemScheme = useColorScheme();
+  const isDark =
+    (preference === "system" ? systemScheme : preference) === "dark";
+  const sizeClass = getSizeClass(useWindowDimensions().width);
+  const theme = useMemo(
+    () => createTheme(isDark, sizeClass),
+    [isDark, sizeClass],
+  );
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}

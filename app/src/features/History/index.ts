@@ -1,0 +1,3 @@
+import type { StackScreens } from "@/common/navigation/routes";
+
+export const historyScreens: StackScreens = {};

@@ -1,0 +1,4 @@
+import type { StackScreens, TabScreens } from "@/common/navigation/routes";
+
+export const settingsScreens: StackScreens = {};
+export const settingsTab: TabScreens = {};
