@@ -1,1 +1,3 @@
-export const templates = {};
+import { checklistImport } from "./checklistImport";
+
+export const templates = { import: checklistImport };

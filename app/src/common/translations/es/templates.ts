@@ -1,4 +1,8 @@
 import type { templates as english } from "../en/templates";
 import type { Translation } from "../Translation";
 
-export const templates: Translation<typeof english> = {};
+import { checklistImport } from "./checklistImport";
+
+export const templates: Translation<typeof english> = {
+  import: checklistImport,
+};

@@ -1,0 +1,55 @@
+import { TEMPLATE_LIMITS } from "../templateVersion";
+
+import { NO_TERMS, YES_TERMS, normalizeTerm } from "./vocabulary";
+
+const MAX_REFERENCE_LENGTH = 30;
+const MAX_KEYWORD_LENGTH = 20;
+const DASH = /^[-–—]$/;
+const CHECK_MARK = /^[✓✔☑✅☒]\uFE0F?$/u;
+const CROSS_MARK = /^[✗✘☐❌]\uFE0F?$/u;
+
+/** Whether `text` looks like "4", "8.4.2", "V1.2", "AC-2(1)" or "7.1.5 b)". */
+export function isReference(text: string): boolean {
+  return (
+    text.length <= MAX_REFERENCE_LENGTH &&
+    /\d/.test(text) &&
+    !/\p{L}{5}|\p{L}{2}\s\p{L}{2}/u.test(text)
+  );
+}
+
+export function isInterrogative(text: string): boolean {
+  return text.includes("?");
+}
+
+/** Parses a number with a decimal point or comma. */
+export function parseNumber(text: string): number | undefined {
+  if (!/^[+-]?\d+([.,]\d+)?$/.test(text)) return undefined;
+  return Number(text.replace(",", "."));
+}
+
+/** Returns undefined if `text` is neither a yes nor a no. Empty text is a no. */
+export function parseBoolean(text: string): boolean | undefined {
+  if (text === "" || DASH.test(text) || CROSS_MARK.test(text)) return false;
+  if (CHECK_MARK.test(text)) return true;
+  if (text.length > MAX_KEYWORD_LENGTH) return undefined;
+  const term = normalizeTerm(text.toLowerCase());
+  if (YES_TERMS.has(term)) return true;
+  return NO_TERMS.has(term) ? false : undefined;
+}
+
+/** Returns null for "not scorable" and undefined for an invalid score. */
+export function parseMaxScore(text: string): number | null | undefined {
+  if (text === "" || DASH.test(text) || /^n\/?a$/i.test(text)) return null;
+  const score = parseNumber(text.replace(/\s*(pts?|points?)\.?$/i, ""));
+  if (score === undefined || !Number.isInteger(score)) return undefined;
+  if (score === 0) return null;
+  return score > 0 && score <= TEMPLATE_LIMITS.maxScore ? score : undefined;
+}
+
+/** Returns the fraction of `items` that satisfy `predicate`; 0 if empty. */
+export function getFraction<Item>(
+  items: Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  return items.filter(predicate).length / Math.max(items.length, 1);
+}
