@@ -53,15 +53,16 @@ CREATE TABLE invitations (
 );
 CREATE INDEX invitations_company ON invitations (company_id);
 
+-- email need not belong to a user: a request does the same work either way.
 CREATE TABLE password_resets (
     id         uuid PRIMARY KEY,
-    user_id    uuid NOT NULL REFERENCES users,
+    email      text NOT NULL,
     expires_at timestamptz NOT NULL
 );
-CREATE INDEX password_resets_user ON password_resets (user_id);
+CREATE INDEX password_resets_email ON password_resets (email);
 
 CREATE TABLE rate_limits (
-    key        bytea PRIMARY KEY,
+    key        text PRIMARY KEY,
     attempts   integer NOT NULL,
     expires_at timestamptz NOT NULL
 );

@@ -5,6 +5,7 @@ package apierror
 import (
 	"errors"
 	"net/http"
+	"time"
 
 	"clausemark/server/api"
 )
@@ -38,6 +39,8 @@ type Error struct {
 	Message string
 	Fields  []string
 	Cause   error
+	// RetryAfter is sent as the Retry-After header if it is positive.
+	RetryAfter time.Duration
 }
 
 // New returns an error with code. fields names the request fields at fault.

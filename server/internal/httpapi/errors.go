@@ -4,8 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -21,6 +23,9 @@ func writeError(c *gin.Context, err error) {
 	apiError := classifyError(err)
 	if apiError.Cause != nil {
 		_ = c.Error(apiError) // Attaches it for logRequest.
+	}
+	if apiError.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(apiError.RetryAfter.Seconds()))))
 	}
 	requestID := c.Writer.Header().Get(requestIDHeader)
 	body := api.Error{Code: apiError.Code, Message: apiError.Message, RequestID: &requestID}

@@ -14,6 +14,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"clausemark/server/api"
+	"clausemark/server/internal/accounts"
 	"clausemark/server/internal/apierror"
 	"clausemark/server/internal/auth"
 	"clausemark/server/internal/live"
@@ -42,13 +43,19 @@ type handlers struct {
 	pendingOperations
 	Dependencies
 	sessions *auth.Sessions
+	accounts *accounts.Service
 }
 
 type pendingOperations struct{ api.StrictServerInterface }
 
 // NewRouter returns the handler of the whole API.
 func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
+	accountService, err := accounts.NewService(dependencies.Store, dependencies.TokenSecret, dependencies.BcryptCost)
+	if err != nil {
+		return nil, err
+	}
 	h := &handlers{
+		accounts:     accountService,
 		Dependencies: dependencies,
 		sessions:     auth.NewSessions(dependencies.Store, dependencies.TokenSecret),
 	}

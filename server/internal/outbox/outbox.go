@@ -21,7 +21,7 @@ type Entry struct {
 	Kind Kind
 	// CompanyID is empty for a password reset.
 	CompanyID string
-	// UserID is the recipient. It is empty for an invitation.
+	// UserID is the recipient. It is empty if the subject names the recipient.
 	UserID string
 	// SubjectID is the id of the invitation, reset, audit or corrective action.
 	SubjectID string
