@@ -90,7 +90,7 @@ export default defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{mts,ts,tsx}"],
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: {
       parserOptions: {
@@ -163,6 +163,15 @@ export default defineConfig([
       // `expect(object.method)` does not call the method.
       "@typescript-eslint/unbound-method": "off",
     },
+  },
+  {
+    files: ["dev/index.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["e2e/**/*.ts"],
+    // Playwright reads a fixture's dependencies from its destructuring pattern.
+    rules: { "no-empty-pattern": "off" },
   },
   prettierConfig,
 ]);

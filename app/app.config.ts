@@ -6,7 +6,11 @@ import { firebaseFiles, hasFirebase } from "./plugins/firebaseFiles";
 
 const profiles = {
   development: { name: "Clausemark Dev", idSuffix: ".dev", allowsHttp: true },
-  preview: { name: "Clausemark Preview", idSuffix: ".preview", allowsHttp: true },
+  preview: {
+    name: "Clausemark Preview",
+    idSuffix: ".preview",
+    allowsHttp: true,
+  },
   production: { name: "Clausemark", idSuffix: "", allowsHttp: false },
 };
 

@@ -20,6 +20,15 @@ export interface ApiClient {
   pull(): Promise<Records>;
 }
 
+export class ResponseError extends Error {
+  readonly status: number;
+
+  constructor(status: number, message: string) {
+    super(message);
+    this.status = status;
+  }
+}
+
 /** Sends JSON or form data, and throws on a status outside 2xx. */
 export async function sendRequest<Body>(
   method: string,
@@ -39,7 +48,10 @@ export async function sendRequest<Body>(
   );
   const text = await response.text();
   if (!response.ok) {
-    throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
+    throw new ResponseError(
+      response.status,
+      `${method} ${url} returned ${response.status}: ${text}`,
+    );
   }
   return JSON.parse(text || "null") as Body;
 }

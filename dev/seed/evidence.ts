@@ -48,7 +48,11 @@ export function createTextEvidence(
   audit: SeededAudit,
   { text, ...draft }: EvidenceDraft & { text: string },
 ): Promise<string> {
-  return createEvidence(client, audit, draft, { kind: "text", text, file: null });
+  return createEvidence(client, audit, draft, {
+    kind: "text",
+    text,
+    file: null,
+  });
 }
 
 /** Uploads a drawing of a pressure gauge and returns the evidence id. */
