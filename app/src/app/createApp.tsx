@@ -17,7 +17,7 @@ import { createSessionManager } from "@/session/createSessionManager";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { AppProviders } from "./providers/AppProviders";
 
-interface AppDependencies {
+export interface AppDependencies {
   apiUrl: string;
   core: CorePlatform;
   media: MediaPlatform;

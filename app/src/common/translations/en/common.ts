@@ -21,6 +21,10 @@ export const common = {
   characterLimit: "This field holds up to {{count, number}} characters.",
   countOfTotal: "{{count}} of {{total}}",
   percent: "{{value}}%",
+  doneOfTotal: "{{count}} of {{total}} done",
+  outOf: " / {{max}}",
+  findings: "Findings",
+  score: "Score",
   questionNumber: "Question {{number}}",
   clause: "Clause {{clause}}",
   tabs: {

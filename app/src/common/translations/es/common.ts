@@ -24,6 +24,10 @@ export const common: Translation<typeof english> = {
   characterLimit: "Este campo admite hasta {{count, number}} caracteres.",
   countOfTotal: "{{count}} de {{total}}",
   percent: "{{value}} %",
+  doneOfTotal: "{{count}} de {{total}} hechas",
+  outOf: " / {{max}}",
+  findings: "Hallazgos",
+  score: "Puntuación",
   questionNumber: "Pregunta {{number}}",
   clause: "Apartado {{clause}}",
   tabs: {

@@ -1,0 +1,133 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStyleHook } from "@/common/theme/createStyleHook";
+import type { ToneName } from "@/common/theme/palettes";
+import { radii } from "@/common/theme/tokens";
+import type { Statistics } from "@/domain/progress";
+
+import { Card } from "./Card";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { ResultRing } from "./ResultProgress";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+
+interface StatisticProps {
+  label: string;
+  icon: IconName;
+  tone: ToneName;
+  value: number;
+  suffix?: string;
+}
+
+function Statistic({
+  label,
+  icon,
+  tone,
+  value,
+  suffix = "",
+}: StatisticProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}${suffix}`}
+      style={styles.statistic}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <Column fill>
+        <Text variant="figure">
+          {value}
+          <Text variant="bodyStrong" tone="muted">
+            {suffix}
+          </Text>
+        </Text>
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      </Column>
+    </View>
+  );
+}
+
+interface StatisticsCardProps {
+  statistics: Statistics;
+  findingCount: number;
+}
+
+export function StatisticsCard({
+  statistics: { progress, score },
+  findingCount,
+}: StatisticsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.ring}>
+        <ResultRing progress={progress} />
+      </View>
+      <Row wrap gap={10} align="stretch" style={styles.grid}>
+        <Statistic
+          label={t("result.none")}
+          icon="circle-outline"
+          tone="primary"
+          value={progress.toDo}
+        />
+        <Statistic
+          label={t("result.positive")}
+          icon="check"
+          tone="positive"
+          value={progress.positive}
+        />
+        <Statistic
+          label={t("findings")}
+          icon="flag"
+          tone="warning"
+          value={findingCount}
+        />
+        <Statistic
+          label={t("result.na")}
+          icon="minus"
+          tone="neutral"
+          value={progress.na}
+        />
+        <Statistic
+          label={t("result.negative")}
+          icon="close"
+          tone="negative"
+          value={progress.negative}
+        />
+        <Statistic
+          label={t("score")}
+          icon="star"
+          tone="information"
+          value={score.total}
+          suffix={t("outOf", { max: score.max })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  card: {
+    alignItems: "center",
+    flexDirection: isPhone ? "column" : "row",
+    gap: isPhone ? 12 : 24,
+  },
+  ring: { padding: 8 },
+  grid: isPhone ? { alignSelf: "stretch" } : { flex: 1 },
+  statistic: {
+    alignItems: "center",
+    backgroundColor: colors.background,
+    borderRadius: radii.button,
+    flexBasis: 150,
+    flexDirection: "row",
+    flexGrow: 1,
+    gap: 12,
+    padding: 12,
+  },
+}));
