@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "../text";
 
-import { parseBoolean, parseMaxScore } from "./cellValues";
+import { getSectionKey, parseBoolean, parseMaxScore } from "./cellValues";
 import type { ClassifiedRow } from "./classifyRows";
 import type {
   ImportedQuestion,
@@ -31,7 +31,7 @@ export function buildSections(
   { mapping, defaultSectionTitle, reportRow }: BuildOptions,
 ): { sections: ImportedSection[]; skippedRows: SkippedRow[] } {
   const sections: ImportedSection[] = [];
-  const sectionsByTitle = new Map<string, ImportedSection>();
+  const sectionsByKey = new Map<string, ImportedSection>();
   const headingRows = new Map<ImportedSection, ClassifiedRow>();
   const skippedRows: SkippedRow[] = [];
   let currentSection: ImportedSection | undefined;
@@ -51,7 +51,7 @@ export function buildSections(
     const limitedTitle = limitText(title, TEXT_LIMITS.sectionTitle, row);
     const section = { title: limitedTitle, questions: [] };
     sections.push(section);
-    sectionsByTitle.set(title, section);
+    sectionsByKey.set(getSectionKey(title), section);
     return section;
   }
 
@@ -64,7 +64,7 @@ export function buildSections(
       }
       return addSection(defaultSectionTitle, row);
     }
-    const section = sectionsByTitle.get(row.section);
+    const section = sectionsByKey.get(getSectionKey(row.section));
     if (section && section !== currentSection) {
       reportRow("regroupedSections", row.rowNumber);
     }

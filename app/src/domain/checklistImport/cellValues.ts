@@ -4,6 +4,7 @@ import { NO_TERMS, YES_TERMS, normalizeTerm } from "./vocabulary";
 
 const MAX_REFERENCE_LENGTH = 30;
 const MAX_KEYWORD_LENGTH = 20;
+const NUMBER = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 const DASH = /^[-–—]$/;
 const CHECK_MARK = /^[✓✔☑✅☒]\uFE0F?$/u;
 const CROSS_MARK = /^[✗✘☐❌]\uFE0F?$/u;
@@ -23,8 +24,8 @@ export function isInterrogative(text: string): boolean {
 
 /** Parses a number with a decimal point or comma. */
 export function parseNumber(text: string): number | undefined {
-  if (!/^[+-]?\d+([.,]\d+)?$/.test(text)) return undefined;
-  return Number(text.replace(",", "."));
+  const numberText = text.normalize("NFKC").replace(",", ".");
+  return NUMBER.test(numberText) ? Number(numberText) : undefined;
 }
 
 /** Returns undefined if `text` is neither a yes nor a no. Empty text is a no. */
@@ -32,7 +33,7 @@ export function parseBoolean(text: string): boolean | undefined {
   if (text === "" || DASH.test(text) || CROSS_MARK.test(text)) return false;
   if (CHECK_MARK.test(text)) return true;
   if (text.length > MAX_KEYWORD_LENGTH) return undefined;
-  const term = normalizeTerm(text.toLowerCase());
+  const term = normalizeTerm(text);
   if (YES_TERMS.has(term)) return true;
   return NO_TERMS.has(term) ? false : undefined;
 }
@@ -44,6 +45,14 @@ export function parseMaxScore(text: string): number | null | undefined {
   if (score === undefined || !Number.isInteger(score)) return undefined;
   if (score === 0) return null;
   return score > 0 && score <= TEMPLATE_LIMITS.maxScore ? score : undefined;
+}
+
+/** Titles that differ only in case, spacing or a final period share a key. */
+export function getSectionKey(title: string): string {
+  return title
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/\s+|[.:]$/g, "");
 }
 
 /** Returns the fraction of `items` that satisfy `predicate`; 0 if empty. */

@@ -1,11 +1,6 @@
 import type { Sheet } from "../spreadsheet/workbook";
 
-import {
-  getFraction,
-  isInterrogative,
-  isReference,
-  parseNumber,
-} from "./cellValues";
+import { getFraction, isInterrogative, isReference } from "./cellValues";
 import {
   hasQuestionDetails,
   readSourceRows,
@@ -16,6 +11,7 @@ import type { Mapping, SkippedRow } from "./types";
 import { GUIDANCE_LABELS, TOTAL_TERMS, normalizeTerm } from "./vocabulary";
 
 const MAX_HEADING_LENGTH = 150;
+const MAX_TOTAL_WORD_COUNT = 3;
 const MAX_TOTAL_LABEL_LENGTH = 60;
 
 export type ClassifiedRow = SourceRow &
@@ -59,7 +55,12 @@ function isTotalRow(row: SourceRow): boolean {
   if (TOTAL_TERMS.has(term)) return true;
   // "Total Storage" beside a number is a total; alone it may be a heading.
   const words = term.split(" ");
+  const isSentence =
+    row.question === label &&
+    words.length > MAX_TOTAL_WORD_COUNT &&
+    words[0] !== "subtotal";
   return (
+    !isSentence &&
     otherCells.length > 0 &&
     [words[0], words.at(-1)].some((word = "") => TOTAL_TERMS.has(word))
   );
@@ -106,19 +107,22 @@ function isHeadingInQuestionColumn(
 }
 
 /** Returns the title of a row without a question, such as "4 | Storage". */
-function findHeadingTitle(row: SourceRow): string | undefined {
-  const titles = row.filledCells.filter(
-    (cell) => !isReference(cell) && parseNumber(cell) === undefined,
-  );
-  const [title = ""] = titles;
-  const isTitle =
-    titles.length === 1 && title.length <= MAX_HEADING_LENGTH && !row.guidance;
-  if (isTitle) return title;
-  const [onlyCell = ""] = row.filledCells;
+function findHeadingTitle(
+  row: SourceRow,
+  mapping: Mapping,
+): string | undefined {
+  if (row.guidance !== "" || row.allowNA !== "") return undefined;
+  const isAlone = row.filledCells.length === 1;
+  const candidates = isAlone
+    ? row.filledCells
+    : row.cells.slice(0, mapping.columns.question ?? 0).filter(Boolean);
   // "Part 1" has the form of a reference, but has a word and a space.
-  return row.filledCells.length === 1 && /^\p{L}{3,} \d+$/u.test(onlyCell)
-    ? onlyCell
-    : undefined;
+  return candidates.find(
+    (cell) =>
+      cell.length <= MAX_HEADING_LENGTH &&
+      /\p{L}{2}/u.test(cell) &&
+      (!isReference(cell) || (isAlone && /^\p{L}{3,} \d+$/u.test(cell))),
+  );
 }
 
 function classifyRowWithoutQuestion(
@@ -131,7 +135,9 @@ function classifyRowWithoutQuestion(
   if (row.guidance !== "" && row.filledCells.length === 1) {
     return { ...row, kind: "guidance", text: row.guidance };
   }
-  const title = mapping.hasHeadingRows ? findHeadingTitle(row) : undefined;
+  const title = mapping.hasHeadingRows
+    ? findHeadingTitle(row, mapping)
+    : undefined;
   return title === undefined
     ? { ...row, kind: "skipped", reason: "noQuestion" }
     : { ...row, kind: "heading", title };

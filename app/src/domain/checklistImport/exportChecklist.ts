@@ -1,5 +1,6 @@
 import { writeXlsx, type CellValue } from "../spreadsheet/writeXlsx";
 
+import { getSectionKey } from "./cellValues";
 import { FIELDS, type Field, type ImportedSection } from "./types";
 
 const COLUMN_WIDTHS: Record<Field, number> = {
@@ -20,6 +21,7 @@ export function exportChecklist(
   sections: ImportedSection[],
   labels: ExportLabels,
 ): Uint8Array {
+  const sectionKeys = sections.map(({ title }) => getSectionKey(title));
   const rows = sections.flatMap(({ title, questions }, index) => {
     const questionRows = questions.map((question): CellValue[] => [
       title,
@@ -30,8 +32,7 @@ export function exportChecklist(
       question.allowNA ? labels.yes : labels.no,
     ]);
     // The import joins sections of equal title unless a heading row starts one.
-    const isRepeated =
-      sections.findIndex((other) => other.title === title) < index;
+    const isRepeated = sectionKeys.indexOf(getSectionKey(title)) < index;
     return isRepeated ? [[title], ...questionRows] : questionRows;
   });
   const columns = FIELDS.map((field) => ({

@@ -6,7 +6,7 @@ import type { Field } from "./types";
 /** Lower-cases `text`, drops accents and splits it into words with spaces. */
 export function normalizeTerm(text: string): string {
   return text
-    .normalize("NFD")
+    .normalize("NFKD")
     .replace(/\p{M}/gu, "")
     .replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2")
     .toLowerCase()
