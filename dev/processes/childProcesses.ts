@@ -9,6 +9,11 @@ import { setTimeout } from "node:timers/promises";
 const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
 
+type ExpoOptions = Pick<SpawnOptions, "cwd" | "stdio"> & {
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+};
+
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
@@ -19,7 +24,7 @@ function getCommandLine(child: ChildProcess): string {
 
 export function spawnExpo(
   expoArguments: string[],
-  options: SpawnOptions = {},
+  options: ExpoOptions,
 ): ChildProcess {
   return spawn(
     process.execPath,
