@@ -37,7 +37,7 @@ function readApiUrl(profile: Profile): string {
       `API_URL must start with ${protocols.map((protocol) => `${protocol}//`).join(" or ")}, got "${apiUrl}".`,
     );
   }
-  return apiUrl.replace(/\/+$/, "");
+  return apiUrl;
 }
 
 const firebasePlugins = [
@@ -64,6 +64,7 @@ export default function createConfig(): ExpoConfig {
     },
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: "1",
       supportsTablet: true,
       googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
       infoPlist: {
@@ -75,6 +76,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: applicationId,
+      versionCode: 1,
       // A restored database is unreadable: its key never leaves the Keystore.
       allowBackup: false,
       googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
