@@ -79,6 +79,11 @@ export default function createConfig(): ExpoConfig {
       versionCode: 1,
       // A restored database is unreadable: its key never leaves the Keystore.
       allowBackup: false,
+      // Only the development menu draws over other apps.
+      blockedPermissions:
+        profile === profiles.development
+          ? []
+          : ["android.permission.SYSTEM_ALERT_WINDOW"],
       googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
       adaptiveIcon: {
         foregroundImage: "./assets/adaptive-icon.png",
