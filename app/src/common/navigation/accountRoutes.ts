@@ -1,7 +1,8 @@
 export interface AccountRoutes {
   SignIn: undefined;
   AcceptInvitation: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { email: string };
+  NoCompany: undefined;
   CompanySetup: undefined;
   ChangePassword: undefined;
   Team: undefined;

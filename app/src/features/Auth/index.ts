@@ -1,4 +1,23 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const signedOutScreens: StackScreens = {};
-export const noCompanyScreens: StackScreens = {};
+import { AcceptInvitationScreen } from "./screens/AcceptInvitationScreen";
+import { ChangePasswordScreen } from "./screens/ChangePasswordScreen";
+import { CompanySetupScreen } from "./screens/CompanySetupScreen";
+import { ForgotPasswordScreen } from "./screens/ForgotPasswordScreen";
+import { NoCompanyScreen } from "./screens/NoCompanyScreen";
+import { SignInScreen } from "./screens/SignInScreen";
+
+export { LogoutButton } from "./components/LogoutButton";
+
+export const signedOutScreens: StackScreens = {
+  SignIn: SignInScreen,
+  AcceptInvitation: AcceptInvitationScreen,
+  ForgotPassword: ForgotPasswordScreen,
+};
+
+export const noCompanyScreens: StackScreens = { NoCompany: NoCompanyScreen };
+
+export const accountScreens: StackScreens = {
+  CompanySetup: CompanySetupScreen,
+  ChangePassword: ChangePasswordScreen,
+};

@@ -1,4 +1,7 @@
-import type { StackScreens, TabScreens } from "@/common/navigation/routes";
+import type { TabScreens } from "@/common/navigation/routes";
 
-export const settingsScreens: StackScreens = {};
-export const settingsTab: TabScreens = {};
+import { SettingsScreen } from "./screens/SettingsScreen";
+
+export { accountScreens as settingsScreens } from "@/features/Auth";
+
+export const settingsTab: TabScreens = { Settings: SettingsScreen };

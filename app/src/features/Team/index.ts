@@ -1,3 +1,5 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const teamScreens: StackScreens = {};
+import { TeamScreen } from "./screens/TeamScreen";
+
+export const teamScreens: StackScreens = { Team: TeamScreen };

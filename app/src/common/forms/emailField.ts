@@ -1,0 +1,19 @@
+import i18next from "i18next";
+import type { TextInputProps } from "react-native";
+import { z } from "zod";
+
+import { TEXT_LIMITS } from "@/domain/text";
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .regex(z.regexes.unicodeEmail, {
+    error: () => i18next.t("auth:form.emailInvalid"),
+  });
+
+export const emailInputProps = {
+  autoCapitalize: "none",
+  autoCorrect: false,
+  inputMode: "email",
+  maxLength: TEXT_LIMITS.email,
+} satisfies TextInputProps;
