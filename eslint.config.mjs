@@ -170,8 +170,12 @@ export default defineConfig([
   },
   {
     files: ["e2e/**/*.ts"],
-    // Playwright reads a fixture's dependencies from its destructuring pattern.
-    rules: { "no-empty-pattern": "off" },
+    rules: {
+      // Playwright reads a fixture's dependencies from its destructuring pattern.
+      "no-empty-pattern": "off",
+      // This code is not bundled, so nothing is inlined.
+      "expo/no-dynamic-env-var": "off",
+    },
   },
   prettierConfig,
 ]);
