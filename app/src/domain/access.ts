@@ -22,12 +22,16 @@ export function assertPlanner(actor: Actor): void {
   );
 }
 
-export function assertAuditEditable(actor: Actor, audit: Audit): void {
+export function assertAssigned(actor: Actor, audit: Audit): void {
   assertRule(
     canWorkOnAudit(actor, audit),
     "not_assigned",
     `user ${actor.userId} is not assigned to audit ${audit.id}`,
   );
+}
+
+export function assertAuditEditable(actor: Actor, audit: Audit): void {
+  assertAssigned(actor, audit);
   assertRule(
     audit.closedAt === null,
     "audit_closed",

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { ActionFields, CorrectiveAction } from "./records";
 import { assertRule } from "./RuleError";
 import { parseText, TEXT_LIMITS } from "./text";
@@ -27,6 +29,11 @@ export function parseActionFields(
     fields.ownerId !== "" || fields.ownerName !== "",
     "text_required",
     "ownerId and ownerName are both empty",
+  );
+  assertRule(
+    fields.ownerId !== "" || z.email().safeParse(fields.ownerEmail).success,
+    "invalid_change",
+    "ownerId is empty and ownerEmail is not an e-mail address",
   );
   return fields;
 }

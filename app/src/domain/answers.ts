@@ -7,6 +7,12 @@ export type AnswerContent = Pick<
   "result" | "score" | "note" | "flagged"
 >;
 
+export interface AnswerChange {
+  questionId: string;
+  before: AnswerContent;
+  after: AnswerContent;
+}
+
 type AnswerRules = Pick<Question, "scorable" | "maxScore" | "allowNA">;
 
 const BLANK_CONTENT: AnswerContent = {

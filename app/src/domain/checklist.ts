@@ -1,4 +1,5 @@
 import type { Question, Section } from "./records";
+import { assertRule } from "./RuleError";
 
 export interface NumberedQuestion extends Question {
   /** The 1-based position in the whole checklist. */
@@ -48,4 +49,17 @@ export function buildChecklist(templateSections: Section[]): Checklist {
 
 export function countQuestions(sections: { questions: unknown[] }[]): number {
   return sections.reduce((sum, section) => sum + section.questions.length, 0);
+}
+
+export function requireQuestion(
+  checklist: Checklist,
+  questionId: string,
+): NumberedQuestion {
+  const question = checklist.questionsById.get(questionId);
+  assertRule(
+    question,
+    "question_changed",
+    `question ${questionId} is not in the audit's template version`,
+  );
+  return question;
 }

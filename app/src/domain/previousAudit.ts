@@ -5,7 +5,7 @@ type AuditIdentity = Pick<Audit, "id" | "templateId" | "site" | "startDate">;
 
 /** Two spellings of one site have the same normalized form. */
 export function normalizeSite(site: string): string {
-  return site.trim().toUpperCase().toLowerCase();
+  return site.trim().toLowerCase();
 }
 
 /** The last closed audit of the same site and template, up to its start. */

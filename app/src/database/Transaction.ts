@@ -1,0 +1,80 @@
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
+import type { Actor } from "@/domain/access";
+import type { Checklist } from "@/domain/checklist";
+import type { Collection } from "@/domain/records";
+
+import { syncState } from "./schema/local";
+
+export type StoredSyncState = typeof syncState.$inferSelect;
+
+export type Entity =
+  | Collection
+  | "queue"
+  | "media"
+  | "history"
+  | "drafts"
+  | "lastQuestion"
+  | "role"
+  | "hasAllRecords";
+
+/** What one committed transaction changed. */
+export interface Commit {
+  auditIds: Set<string>;
+  entities: Set<Entity>;
+  /** True when it left something new to send. */
+  isLocalEdit: boolean;
+}
+
+/** State that lasts as long as the open store. */
+export interface StoreMemory {
+  /** By template version id. A version's sections never change. */
+  checklists: Map<string, Checklist>;
+  /** Changes up to this sequence may have reached the server. */
+  sentSequence: number;
+}
+
+export interface Transaction extends Actor {
+  readonly db: SqliteRemoteDatabase;
+  /** The start of the transaction, on the server's clock. */
+  readonly timestamp: string;
+  readonly createId: () => string;
+  readonly memory: StoreMemory;
+  readonly commit: Commit;
+  syncState: StoredSyncState;
+}
+
+/** Tells the store's listeners, after the commit, that `entity` changed. */
+export function markChanged(
+  tx: Transaction,
+  entity: Entity,
+  auditId: string | null = null,
+): void {
+  tx.commit.entities.add(entity);
+  if (auditId !== null) {
+    tx.commit.auditIds.add(auditId);
+  }
+}
+
+export async function updateSyncState(
+  tx: Transaction,
+  patch: Partial<StoredSyncState>,
+): Promise<void> {
+  const next = { ...tx.syncState, ...patch };
+  for (const field of ["role", "hasAllRecords"] as const) {
+    if (next[field] !== tx.syncState[field]) {
+      markChanged(tx, field);
+    }
+  }
+  await tx.db.update(syncState).set(patch);
+  tx.syncState = next;
+}
+
+/** Like `inArray`, but with one parameter for any number of `values`. */
+export function isIn(
+  column: SQLWrapper,
+  values: readonly (string | number)[],
+): SQL {
+  return sql`(${column} in (select value from json_each(${JSON.stringify(values)})))`;
+}

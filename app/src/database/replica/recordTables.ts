@@ -1,0 +1,132 @@
+// Bulk access to the record tables by collection name. Each function runs one
+// statement, because on a device every statement is a native round trip.
+import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import { countQuestions } from "@/domain/checklist";
+import type { Collection, RecordOf, SyncedRecord } from "@/domain/records";
+
+import * as tables from "../schema/records";
+import { isIn, markChanged, type Transaction } from "../Transaction";
+
+interface RecordTable {
+  table: SQLiteTable;
+  keyColumn: SQLiteColumn;
+  /** Null for a collection that belongs to the company, not to an audit. */
+  auditIdColumn: SQLiteColumn | null;
+}
+
+function describeAuditContent(
+  table: SQLiteTable & { id: SQLiteColumn; auditId: SQLiteColumn },
+): RecordTable {
+  return { table, keyColumn: table.id, auditIdColumn: table.auditId };
+}
+
+const { members, systems, templates, audits, answers } = tables;
+
+export const RECORD_TABLES: Record<Collection, RecordTable> = {
+  members: { table: members, keyColumn: members.id, auditIdColumn: null },
+  systems: { table: systems, keyColumn: systems.id, auditIdColumn: null },
+  templates: {
+    table: templates,
+    keyColumn: templates.versionId,
+    auditIdColumn: null,
+  },
+  audits: { table: audits, keyColumn: audits.id, auditIdColumn: audits.id },
+  answers: describeAuditContent(answers),
+  findings: describeAuditContent(tables.findings),
+  evidence: describeAuditContent(tables.evidence),
+  signatures: describeAuditContent(tables.signatures),
+  snapshots: describeAuditContent(tables.snapshots),
+  actions: describeAuditContent(tables.actions),
+  lateChanges: describeAuditContent(tables.lateChanges),
+};
+
+export const COLLECTIONS = Object.keys(RECORD_TABLES) as Collection[];
+
+export function getRecordKey(record: SyncedRecord): string {
+  return "versionId" in record ? record.versionId : record.id;
+}
+
+function getRecordAuditId(record: SyncedRecord): string | null {
+  if ("auditId" in record) {
+    return record.auditId;
+  }
+  return "auditorIds" in record ? record.id : null;
+}
+
+function matchKeys(collection: Collection, keys: readonly string[]): SQL {
+  if (collection !== "answers") {
+    return isIn(RECORD_TABLES[collection].keyColumn, keys);
+  }
+  const keyParts = JSON.stringify(keys.map((key) => key.split(":")));
+  return sql`(${answers.auditId}, ${answers.questionId}) in
+    (select value ->> 0, value ->> 1 from jsonb_each(${keyParts}))`;
+}
+
+export async function selectRecord<Name extends Collection>(
+  tx: Transaction,
+  collection: Name,
+  key: string,
+): Promise<RecordOf<Name> | null> {
+  const row = await tx.db
+    .select()
+    .from(RECORD_TABLES[collection].table)
+    .where(matchKeys(collection, [key]))
+    .get();
+  return (row as RecordOf<Name> | undefined) ?? null;
+}
+
+function toRow(record: SyncedRecord): Record<string, unknown> {
+  return "sections" in record
+    ? { ...record, questionCount: countQuestions(record.sections) }
+    : record;
+}
+
+/** Inserts `records`, replacing those with the same key. */
+export async function upsertRecords(
+  tx: Transaction,
+  collection: Collection,
+  records: readonly SyncedRecord[],
+): Promise<void> {
+  if (records.length === 0) {
+    return;
+  }
+  const { table } = RECORD_TABLES[collection];
+  const names = Object.values(getTableColumns(table))
+    .filter((column) => !column.generated)
+    .map((column) => column.name);
+  const rows = records.map(toRow).map((row) => names.map((name) => row[name]));
+  const joinColumns = (format: (name: string, index: number) => string): SQL =>
+    sql.raw(names.map(format).join(", "));
+
+  // SQLite needs `where true` to tell `on conflict` from a join constraint.
+  await tx.db.run(sql`
+    insert into ${table} (${joinColumns((name) => `"${name}"`)})
+    select ${joinColumns((_, index) => `value ->> ${index}`)}
+    from jsonb_each(${JSON.stringify(rows)}) where true
+    on conflict do update
+    set ${joinColumns((name) => `"${name}" = excluded."${name}"`)}`);
+
+  for (const record of records) {
+    markChanged(tx, collection, getRecordAuditId(record));
+  }
+}
+
+export async function deleteRecords(
+  tx: Transaction,
+  collection: Collection,
+  keys: readonly string[],
+): Promise<void> {
+  if (keys.length === 0) {
+    return;
+  }
+  const { table, auditIdColumn } = RECORD_TABLES[collection];
+  const deletedRows = await tx.db
+    .delete(table)
+    .where(matchKeys(collection, keys))
+    .returning({ auditId: sql<string | null>`${auditIdColumn}` });
+  for (const { auditId } of deletedRows) {
+    markChanged(tx, collection, auditId);
+  }
+}

@@ -1,0 +1,173 @@
+import { and, desc, eq, lte } from "drizzle-orm";
+
+import {
+  type AnswerChange,
+  type AnswerContent,
+  applyAnswerPatch,
+  createBlankAnswer,
+  getAnswerContent,
+  hasSameContent,
+  indexByQuestionId,
+} from "@/domain/answers";
+import { type Checklist, requireQuestion } from "@/domain/checklist";
+import type { Answer } from "@/domain/records";
+import { getEditTimestamp } from "@/domain/time";
+
+import type { LocalStore } from "../LocalStore";
+import { queueChange } from "../replica/queueChange";
+import { historySnapshots } from "../schema/local";
+import { answers } from "../schema/records";
+import { markChanged, type Transaction } from "../Transaction";
+import { selectAuditChecklist } from "./auditQueries";
+import { ensureAuditStarted, type StartedAudit } from "./audits";
+
+const MAX_HISTORY_SNAPSHOTS = 50;
+
+export interface AnswerKey {
+  auditId: string;
+  questionId: string;
+}
+
+interface AnswerEdit {
+  questionId: string;
+  patch: Partial<AnswerContent>;
+  /** The user compared the displayed answer and chose to replace it. */
+  reviewed?: true;
+}
+
+function selectStoredAnswer(
+  tx: Transaction,
+  { auditId, questionId }: AnswerKey,
+): Promise<Answer | undefined> {
+  return tx.db
+    .select()
+    .from(answers)
+    .where(
+      and(eq(answers.auditId, auditId), eq(answers.questionId, questionId)),
+    )
+    .get();
+}
+
+export async function selectAnswers(
+  tx: Transaction,
+  auditId: string,
+  checklist: Checklist,
+): Promise<Answer[]> {
+  const stored = indexByQuestionId(
+    await tx.db.select().from(answers).where(eq(answers.auditId, auditId)),
+  );
+  return checklist.questions.map(
+    ({ id }) => stored.get(id) ?? createBlankAnswer(auditId, id),
+  );
+}
+
+/** One answer for each question, in checklist order. */
+export function listAnswers(
+  store: LocalStore,
+  auditId: string,
+): Promise<Answer[]> {
+  return store.read(async (tx) =>
+    selectAnswers(tx, auditId, await selectAuditChecklist(tx, auditId)),
+  );
+}
+
+/** A blank answer if none is stored. */
+export async function getAnswer(
+  store: LocalStore,
+  key: AnswerKey,
+): Promise<Answer> {
+  const stored = await store.read((tx) => selectStoredAnswer(tx, key));
+  return stored ?? createBlankAnswer(key.auditId, key.questionId);
+}
+
+/** Marks the audit's current answers in History and evicts the oldest mark. */
+export async function insertHistorySnapshot(
+  tx: Transaction,
+  auditId: string,
+  kind: (typeof historySnapshots.$inferInsert)["kind"],
+  changes: AnswerChange[],
+): Promise<void> {
+  await tx.db.insert(historySnapshots).values({
+    id: tx.createId(),
+    auditId,
+    kind,
+    changes,
+    createdBy: tx.userId,
+    createdAt: tx.timestamp,
+  });
+  const isOfAudit = eq(historySnapshots.auditId, auditId);
+  const newestEvicted = tx.db
+    .select({ sequence: historySnapshots.sequence })
+    .from(historySnapshots)
+    .where(isOfAudit)
+    .orderBy(desc(historySnapshots.sequence))
+    .limit(1)
+    .offset(MAX_HISTORY_SNAPSHOTS);
+  await tx.db
+    .delete(historySnapshots)
+    .where(and(isOfAudit, lte(historySnapshots.sequence, newestEvicted)));
+  markChanged(tx, "history", auditId);
+}
+
+async function writeAnswer(
+  tx: Transaction,
+  { auditId, templateVersionId, checklist }: StartedAudit,
+  { questionId, patch, reviewed }: AnswerEdit,
+): Promise<AnswerChange | null> {
+  const question = requireQuestion(checklist, questionId);
+  const stored = await selectStoredAnswer(tx, { auditId, questionId });
+  const current = stored ?? createBlankAnswer(auditId, questionId);
+  const content = applyAnswerPatch(question, current, patch);
+  if (hasSameContent(current, content)) {
+    return null;
+  }
+  await queueChange(tx, stored ?? null, {
+    entity: "answer",
+    entityId: current.id,
+    op: "upsert",
+    payload: {
+      auditId,
+      questionId,
+      ...content,
+      templateVersionId,
+      baseRev: current.rev,
+      updatedAt: getEditTimestamp(tx.timestamp, current.updatedAt),
+      ...(reviewed && { reviewed }),
+    },
+  });
+  return { questionId, before: getAnswerContent(current), after: content };
+}
+
+/** Saves the edits that change something, under one History snapshot. */
+export async function writeAnswers(
+  tx: Transaction,
+  auditId: string,
+  kind: "save" | "restore",
+  edits: readonly AnswerEdit[],
+): Promise<void> {
+  const audit = await ensureAuditStarted(tx, auditId);
+  const changes: AnswerChange[] = [];
+  for (const edit of edits) {
+    const change = await writeAnswer(tx, audit, edit);
+    if (change) {
+      changes.push(change);
+    }
+  }
+  if (changes.length > 0) {
+    await insertHistorySnapshot(tx, auditId, kind, changes);
+  }
+}
+
+/**
+ * Applies `patch` to the displayed answer, so that saving a note leaves the
+ * result as it is. The cost does not depend on the size of the checklist.
+ */
+export function saveAnswer(
+  store: LocalStore,
+  input: AnswerKey & { patch: Partial<AnswerContent> },
+): Promise<void> {
+  const { auditId, questionId, patch } = input;
+  return store.write((tx) =>
+    writeAnswers(tx, auditId, "save", [{ questionId, patch }]),
+  );
+}

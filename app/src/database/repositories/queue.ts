@@ -1,0 +1,181 @@
+import { and, count, eq, inArray, type SQL, sql } from "drizzle-orm";
+
+import { rebaseChange } from "@/domain/changes/rebaseChange";
+import type { Change, RejectionReason } from "@/domain/records";
+import { assertRule } from "@/domain/RuleError";
+
+import type { LocalStore } from "../LocalStore";
+import { queueChange } from "../replica/queueChange";
+import { selectRecord } from "../replica/recordTables";
+import { changes, mediaFiles } from "../schema/local";
+import { audits } from "../schema/records";
+import { isIn, markChanged, type Transaction } from "../Transaction";
+import { isPendingMedia, MAX_ATTEMPTS, removeMediaRow } from "./media";
+
+export interface QueueCounts {
+  /** Pending changes plus unsent files: the number on the sync button. */
+  pendingCount: number;
+  /** The part of `pendingCount` that is files. */
+  mediaCount: number;
+  /** The part of `pendingCount` that has failed `MAX_ATTEMPTS` times. */
+  failedCount: number;
+  rejectedCount: number;
+}
+
+export interface QueueItem {
+  id: string;
+  /** `failed` is pending after `MAX_ATTEMPTS` failures. Sync still sends it. */
+  state: "pending" | "failed" | "rejected";
+  change: Change;
+  auditId: string | null;
+  /** Null without an audit, or when the user may no longer read it. */
+  auditTitle: string | null;
+  queuedAt: string;
+  attempts: number;
+  reason: RejectionReason | null;
+}
+
+type ChangeRow = typeof changes.$inferSelect;
+
+const isPending = eq(changes.state, "pending");
+const isRejected = eq(changes.state, "rejected");
+const isUnsettled = inArray(changes.state, ["pending", "rejected"]);
+
+function countWhere(condition: SQL): SQL<number> {
+  return sql`count(*) filter (where ${condition})`;
+}
+
+export function countQueue(store: LocalStore): Promise<QueueCounts> {
+  return store.read(async ({ db }) => {
+    const [queue = { pending: 0, failed: 0, rejected: 0 }] = await db
+      .select({
+        pending: countWhere(isPending),
+        failed: countWhere(
+          sql`${isPending} and ${changes.attempts} >= ${MAX_ATTEMPTS}`,
+        ),
+        rejected: countWhere(isRejected),
+      })
+      .from(changes)
+      .where(isUnsettled);
+    const [media = { pending: 0, failed: 0 }] = await db
+      .select({
+        pending: count(),
+        failed: countWhere(sql`${mediaFiles.attempts} >= ${MAX_ATTEMPTS}`),
+      })
+      .from(mediaFiles)
+      .where(isPendingMedia);
+    return {
+      pendingCount: queue.pending + media.pending,
+      mediaCount: media.pending,
+      failedCount: queue.failed + media.failed,
+      rejectedCount: queue.rejected,
+    };
+  });
+}
+
+function getItemState(row: ChangeRow): QueueItem["state"] {
+  if (row.state === "rejected") {
+    return "rejected";
+  }
+  return row.attempts >= MAX_ATTEMPTS ? "failed" : "pending";
+}
+
+/** Pending and rejected changes, in queue order. */
+export async function listQueue(store: LocalStore): Promise<QueueItem[]> {
+  const rows = await store.read(({ db }) =>
+    db
+      .select({ row: changes, auditTitle: audits.title })
+      .from(changes)
+      .leftJoin(audits, eq(audits.id, changes.auditId))
+      .where(isUnsettled)
+      .orderBy(changes.sequence),
+  );
+  return rows.map(({ row, auditTitle }) => {
+    const { id, change, auditId, queuedAt, attempts, reason } = row;
+    const state = getItemState(row);
+    return {
+      id,
+      state,
+      change,
+      auditId,
+      auditTitle,
+      queuedAt,
+      attempts,
+      reason,
+    };
+  });
+}
+
+/** Removes the rejected changes among `ids` and returns them in queue order. */
+async function removeRejectedChanges(
+  tx: Transaction,
+  ids: readonly string[],
+): Promise<ChangeRow[]> {
+  const rows = await tx.db
+    .delete(changes)
+    .where(and(isRejected, isIn(changes.id, ids)))
+    .returning();
+  rows.forEach(({ auditId }) => markChanged(tx, "queue", auditId));
+  return rows.sort((left, right) => left.sequence - right.sequence);
+}
+
+async function requeueChange(tx: Transaction, row: ChangeRow): Promise<void> {
+  if (row.reason === "audit_closed") {
+    const audit = await selectRecord(tx, "audits", row.auditId ?? "");
+    assertRule(
+      !audit?.closedAt,
+      "audit_closed",
+      `audit ${row.auditId} is still closed`,
+    );
+  }
+  const displayed = await selectRecord(tx, row.collection, row.recordKey);
+  const change = rebaseChange(row.change, displayed, tx.timestamp);
+  await queueChange(tx, displayed, change, row.templateVersion);
+}
+
+/**
+ * Resets the attempts of the pending changes among `ids`, and queues the
+ * rejected ones again, under new ids, on top of what is displayed.
+ */
+export function retryChanges(
+  store: LocalStore,
+  ids: readonly string[],
+): Promise<void> {
+  return store.write(async (tx) => {
+    await tx.db
+      .update(changes)
+      .set({ attempts: 0 })
+      .where(and(isPending, isIn(changes.id, ids)));
+    for (const row of await removeRejectedChanges(tx, ids)) {
+      await requeueChange(tx, row);
+    }
+    markChanged(tx, "queue");
+    tx.commit.isLocalEdit = true;
+  });
+}
+
+/** Deletes rejected changes for good, with any file that only they hold. */
+export function discardChanges(
+  store: LocalStore,
+  ids: readonly string[],
+): Promise<void> {
+  return store.write(async (tx) => {
+    const rows = await removeRejectedChanges(tx, ids);
+    for (const { collection, recordKey } of rows) {
+      if (collection !== "evidence") {
+        continue;
+      }
+      const remainingCount = await tx.db.$count(
+        changes,
+        and(
+          eq(changes.collection, "evidence"),
+          eq(changes.recordKey, recordKey),
+        ),
+      );
+      const record = await selectRecord(tx, "evidence", recordKey);
+      if (remainingCount === 0 && !record) {
+        await removeMediaRow(tx, recordKey);
+      }
+    }
+  });
+}
