@@ -40,3 +40,8 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
     `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
   );
 }
+
+export function createDatabase(databaseUrl: string): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  return runStatement(databaseUrl, `CREATE DATABASE ${name}`);
+}

@@ -20,8 +20,10 @@ interface UserSessionOptions {
   schedule: (task: () => Promise<void>) => void;
 }
 
-const countUnsent = async (store: LocalStore): Promise<number> =>
-  (await countQueue(store)).total;
+const countUnsent = async (store: LocalStore): Promise<number> => {
+  const { pendingCount, rejectedCount } = await countQueue(store);
+  return pendingCount + rejectedCount;
+};
 
 const waitForAbort = (signal: AbortSignal): Promise<void> =>
   new Promise((resolve) => signal.addEventListener("abort", () => resolve()));
