@@ -1,4 +1,4 @@
-import { dropServerRecords } from "@/database/repositories/serverRecords";
+import { dropAllServerRecords } from "@/database/replica/reset";
 import type { Company, User } from "@/domain/records";
 
 import type { Account } from "./accountStorage";
@@ -27,7 +27,9 @@ export const applyUser = async (
   const hasLeft = ({ id }: Company) => !isMemberOf(user, id);
   const leftCompanies = account.user.companies.filter(hasLeft);
   for (const company of leftCompanies) {
-    await withClosedStore(context, user.id, company, dropServerRecords);
+    await withClosedStore(context, user.id, company, (store) =>
+      store.write(dropAllServerRecords),
+    );
   }
   const updatedAccount = {
     ...account,

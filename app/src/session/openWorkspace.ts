@@ -1,9 +1,8 @@
-import { ApiError } from "@/api/ApiError";
 import type { Authorizer } from "@/api/authorizer";
-import { type CompanyApi, createCompanyApi } from "@/api/companyApi";
+import { createCompanyApi } from "@/api/companyApi";
 import type { Company } from "@/domain/records";
 import { openMediaService } from "@/media/openMediaService";
-import { createLiveClient, type LiveClient } from "@/sync/createLiveClient";
+import { createLiveClient } from "@/sync/createLiveClient";
 import { createSyncEngine } from "@/sync/createSyncEngine";
 
 import { openCompanyStore } from "./companyStore";

@@ -41,10 +41,6 @@ export class FakeHttpServer {
     );
   }
 
-  removeRoute(route: string) {
-    this.handlers.delete(route);
-  }
-
   listRequests(route: string) {
     return this.requests.filter((request) => request.route === route);
   }
@@ -59,7 +55,15 @@ export class FakeHttpServer {
     this.requests.push(request);
     const handler = this.handlers.get(request.route);
     if (!handler) throw new Error(`No handler for ${request.route}`);
-    const { status, body = "" } = await handler(request);
+    const aborted = new Promise<never>((_resolve, reject) => {
+      config.signal?.addEventListener?.("abort", () =>
+        reject(new Error("The request was aborted")),
+      );
+    });
+    const { status, body = "" } = await Promise.race([
+      aborted,
+      handler(request),
+    ]);
     return { status, statusText: "", data: body, headers: {}, config };
   };
 }

@@ -47,10 +47,7 @@ function createMemoryDatabases(): DatabaseFiles {
 
 /** A socket that never opens. */
 function createIdleSocket(): WebSocket {
-  const socket: Partial<WebSocket> = {
-    addEventListener: () => undefined,
-    close: () => undefined,
-  };
+  const socket: Partial<WebSocket> = { close: () => undefined };
   return socket as WebSocket;
 }
 

@@ -10,6 +10,13 @@ import { createTestMediaPlatform } from "./testMediaPlatform";
 
 const EPOCH = "00000000-0000-7000-8000-0000000000e1";
 
+const startedSessions: SessionManager[] = [];
+
+// An open workspace holds the timers of its sync engine and live client.
+afterEach(() =>
+  Promise.all(startedSessions.splice(0).map((session) => session.stop())),
+);
+
 export const testCompany: Company = {
   id: "00000000-0000-7000-8000-0000000000c1",
   code: "SAMPLE",
@@ -117,6 +124,7 @@ export async function createTestDevice({
 
   const apiUrl = "https://api.example.test";
   const session = createSessionManager({ apiUrl, core, media });
+  startedSessions.push(session);
   await session.preferences.update({ syncAutomatically: false });
   return { apiUrl, core, media, server, session, user, tokens };
 }

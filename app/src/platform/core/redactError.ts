@@ -2,7 +2,8 @@ import type { ErrorSource } from "./CrashReporter";
 
 const IDENTIFIER_PATTERN = /^[A-Za-z_]{1,60}$/;
 /** A position in a script, as Hermes and V8 print it. */
-const STACK_FRAME_PATTERN = /^\s+at .*\.(\w*bundle|[cm]?[jt]sx?)\b\S*:\d+:\d+\)?$/;
+const STACK_FRAME_PATTERN =
+  /^\s+at .*\.(\w*bundle|[cm]?[jt]sx?)\b\S*:\d+:\d+\)?$/;
 
 const listStackFrames = ({ stack = "", message }: Error): string[] => {
   // The stack starts with the message, whose lines can look like frames.
