@@ -16,8 +16,8 @@ export const CHUNK_BYTE_SIZE = 1024 * 1024;
 
 /** The encrypted files of one directory. */
 export interface EncryptedFiles {
-  /** Encrypts the cache file at `uri`. Returns the plaintext's byte size. */
-  encryptFile(uri: string, name: string): Promise<number>;
+  /** Encrypts the cache file at `uri`. */
+  encryptFile(uri: string, name: string): Promise<void>;
   /** Returns the URI of a new cache file named `cacheFileName`. */
   decryptFile(name: string, cacheFileName: string): Promise<string>;
   listFiles(): Promise<string[]>;
@@ -66,15 +66,13 @@ export function createEncryptedFiles(
   const getPath = (name: string): string => `${directory}/${name}`;
   return {
     async encryptFile(uri, name) {
-      const reader = await files.openCacheFile(uri);
       await copyChunks({
         name,
-        reader,
+        reader: await files.openCacheFile(uri),
         createWriter: () => files.createDocument(getPath(name)),
         inputChunkSize: CHUNK_BYTE_SIZE,
         transformChunk: (chunk, data) => cipher.encrypt(chunk, data),
       });
-      return reader.byteSize;
     },
     decryptFile: async (name, cacheFileName) =>
       copyChunks({

@@ -54,6 +54,10 @@ export class MemoryFileStore implements FileStore {
     return this.cacheFiles.has(uri);
   }
 
+  async getCacheFileSize(uri: string) {
+    return this.readCacheFile(uri).length;
+  }
+
   async hashCacheFile(uri: string) {
     return createHash("sha256").update(this.readCacheFile(uri)).digest("hex");
   }

@@ -86,6 +86,7 @@ export const previewFileStore: FileStore = {
   createCacheFile: async () => createWriter(async (blob) => addCacheFile(blob)),
   openCacheFile: async (uri) => createReader(await readCacheFile(uri)),
   hasCacheFile: async (uri) => cacheUris.has(uri),
+  getCacheFileSize: async (uri) => (await readCacheFile(uri)).size,
   async hashCacheFile(uri) {
     const content = await (await readCacheFile(uri)).arrayBuffer();
     const digest = await crypto.subtle.digest("SHA-256", content);

@@ -63,6 +63,7 @@ export const expoFileStore: FileStore = {
   createCacheFile: async (fileName) => openWriter(getCacheFile(fileName)),
   openCacheFile: async (uri) => openReader(new File(uri)),
   hasCacheFile: async (uri) => new File(uri).exists,
+  getCacheFileSize: async (uri) => new File(uri).size,
   hashCacheFile: (uri) => new File(uri).digest("SHA-256"),
   deleteCacheFile: async (uri) => deleteIfPresent(new File(uri)),
   async clearCache() {

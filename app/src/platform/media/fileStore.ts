@@ -29,6 +29,7 @@ export interface FileStore {
   createCacheFile(fileName: string): Promise<FileWriter>;
   openCacheFile(uri: string): Promise<FileReader>;
   hasCacheFile(uri: string): Promise<boolean>;
+  getCacheFileSize(uri: string): Promise<number>;
   /** Returns the SHA-256 of the file as lower-case hexadecimal. */
   hashCacheFile(uri: string): Promise<string>;
   deleteCacheFile(uri: string): Promise<void>;

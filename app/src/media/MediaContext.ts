@@ -1,0 +1,18 @@
+import type { LocalStore } from "@/database/LocalStore";
+import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+
+import type { MediaApi } from "./mediaApi";
+import type { TransferProgress } from "./MediaService";
+import type { MediaStorage } from "./mediaStorage";
+import type { MediaQuality } from "./quality";
+
+/** What the parts of the media service share. */
+export interface MediaContext {
+  platform: MediaPlatform;
+  store: LocalStore;
+  storage: MediaStorage;
+  mediaApi: MediaApi;
+  progress: TransferProgress;
+  getQuality: () => MediaQuality;
+  reportError: (error: unknown) => void;
+}

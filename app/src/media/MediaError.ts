@@ -1,0 +1,13 @@
+type MediaErrorCode = "storage_full" | "file_not_uploaded" | "unreadable_image";
+
+export class MediaError extends Error {
+  override readonly name = "MediaError";
+
+  constructor(
+    readonly code: MediaErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}

@@ -1,0 +1,13 @@
+export type SerialQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time. A failure does not stop the later ones. */
+export function createSerialQueue(): SerialQueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    tail = Promise.allSettled([result]);
+    return result;
+  };
+}
