@@ -75,10 +75,9 @@ export const openWorkspace = async (
     services: { store, sync, live, media, api, unsavedEdits },
     async close() {
       live.disconnect();
-      await media.close();
       const stopped = sync.stop();
       requests.abort();
-      await stopped;
+      await Promise.all([stopped, media.close()]);
       await store.close();
     },
   };

@@ -22,7 +22,10 @@ async function sendRequest(token: string) {
 test("concurrent requests share one renewal", async () => {
   const { authorize, renewSessionToken } = createFixture();
 
-  const tokens = await Promise.all([authorize(sendRequest), authorize(sendRequest)]);
+  const tokens = await Promise.all([
+    authorize(sendRequest),
+    authorize(sendRequest),
+  ]);
 
   expect(tokens).toEqual(["renewed", "renewed"]);
   expect(renewSessionToken).toHaveBeenCalledTimes(1);
@@ -46,14 +49,18 @@ test("a refusal that arrives after the renewal reuses its token", async () => {
 test("a request is repeated only once", async () => {
   const send = jest.fn(() => sendRequest("expired"));
 
-  await expect(createFixture().authorize(send)).rejects.toMatchObject({ code: "unauthenticated" });
+  await expect(createFixture().authorize(send)).rejects.toMatchObject({
+    code: "unauthenticated",
+  });
   expect(send).toHaveBeenCalledTimes(2);
 });
 
 test("another refusal does not renew the token", async () => {
   const { authorize, renewSessionToken } = createFixture();
 
-  await expect(authorize(() => Promise.reject(new ApiError("forbidden", 403)))).rejects.toMatchObject({
+  await expect(
+    authorize(() => Promise.reject(new ApiError("forbidden", 403))),
+  ).rejects.toMatchObject({
     code: "forbidden",
   });
   expect(renewSessionToken).not.toHaveBeenCalled();

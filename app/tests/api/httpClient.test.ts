@@ -14,7 +14,9 @@ function sendRequest(response?: FakeResponse) {
 }
 
 test("resolves with the JSON body", async () => {
-  await expect(sendRequest({ status: 200, body: '{"id":1}' })).resolves.toEqual({ id: 1 });
+  await expect(sendRequest({ status: 200, body: '{"id":1}' })).resolves.toEqual(
+    { id: 1 },
+  );
 });
 
 test("rejects with the server's code, status and fields", async () => {
@@ -34,7 +36,9 @@ test("rejects with `network` when there is no response", async () => {
 test.each([200, 401, 403, 502])(
   "treats an HTML page with status %i as `unavailable`",
   async (status) => {
-    await expect(sendRequest({ status, body: "<html>Guest Wi-Fi</html>" })).rejects.toMatchObject({
+    await expect(
+      sendRequest({ status, body: "<html>Guest Wi-Fi</html>" }),
+    ).rejects.toMatchObject({
       code: "unavailable",
     });
   },

@@ -1,0 +1,45 @@
+import { saveSystem } from "@/database/repositories/systems";
+import type { SessionManager, SessionState } from "@/session/SessionManager";
+import type { PushRequest } from "@/sync/SyncTransport";
+
+import { type FakeHttpServer, okResponse } from "./fakeHttpServer";
+import { createPushResponse, getWorkspace } from "./testSession";
+
+export const credentials = {
+  email: "lead@example.test",
+  password: "correct password",
+};
+
+/** Queues one change in the active company. The user must be its planner. */
+export async function queueChange(session: SessionManager, name = "Quality") {
+  const { store } = getWorkspace(session);
+  await saveSystem(store, { id: store.createId(), name, category: "quality" });
+}
+
+export function acceptPushes(server: FakeHttpServer) {
+  server.setRoute("POST /sync/changes", ({ body }) =>
+    okResponse(createPushResponse(body as PushRequest)),
+  );
+}
+
+/** Returns the count of unsent changes by company name. */
+export async function countUnsentChanges(session: SessionManager) {
+  const entries = await session.listUnsentChanges();
+  return Object.fromEntries(entries.map(({ company, count }) => [company.name, count]));
+}
+
+export function waitForState(
+  { store }: SessionManager,
+  isExpected: (state: SessionState) => boolean,
+): Promise<SessionState> {
+  return new Promise((resolve) => {
+    const checkState = (state: SessionState) => {
+      if (isExpected(state)) resolve(state);
+    };
+    store.subscribe(checkState);
+    checkState(store.getState());
+  });
+}
+
+export const waitForStatus = (session: SessionManager, status: SessionState["status"]) =>
+  waitForState(session, (state) => state.status === status);
