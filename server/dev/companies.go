@@ -29,7 +29,7 @@ type companyRequest struct {
 
 // handleCreateCompany serves POST /dev/companies for the demo loader and the
 // browser tests. An existing user keeps the stored name and password.
-func handleCreateCompany(service *accounts.Service) gin.HandlerFunc {
+func handleCreateCompany(database *store.Store, service *accounts.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		var request companyRequest
 		if err := c.ShouldBindJSON(&request); err != nil {
@@ -37,7 +37,7 @@ func handleCreateCompany(service *accounts.Service) gin.HandlerFunc {
 			return
 		}
 		var members []api.Member
-		company, err := service.CreateCompany(c, request.Name, request.Code, func(tx *store.CompanyTx) (err error) {
+		company, err := accounts.CreateCompany(c, database, request.Name, request.Code, func(tx *store.CompanyTx) (err error) {
 			members, err = populateCompany(service, tx, request)
 			return err
 		})

@@ -10,6 +10,7 @@ import (
 	"os/signal"
 	"path/filepath"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/gin-gonic/gin"
@@ -19,7 +20,9 @@ import (
 	"clausemark/server/dev/fixedspeech"
 	"clausemark/server/internal/accounts"
 	"clausemark/server/internal/httpapi"
+	"clausemark/server/internal/jobs"
 	"clausemark/server/internal/media"
+	"clausemark/server/internal/metrics"
 	"clausemark/server/internal/serve"
 	"clausemark/server/internal/store"
 )
@@ -76,6 +79,7 @@ func run(ctx context.Context) error {
 		Transcriber:    fixedspeech.Transcriber{},
 		Store:          database,
 		Logger:         slog.Default(),
+		Metrics:        metrics.New(database),
 		TokenSecret:    tokenSecret,
 		BcryptCost:     bcrypt.MinCost,
 		AllowedOrigins: settings.AllowedOrigins,
@@ -92,9 +96,13 @@ func run(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	router.POST("/dev/companies", handleCreateCompany(accountService))
+	router.POST("/dev/companies", handleCreateCompany(database, accountService))
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return serve.ListenAndServe(ctx, "api", settings.ListenAddress, router) })
+	group.Go(func() error { return serve.ListenAndServe(ctx, "LISTEN_ADDRESS", settings.ListenAddress, router) })
+	mailer := jobs.Mailer{Store: database, Sender: fileSender{filepath.Join(settings.DataDirectory, "mail")}, TokenSecret: tokenSecret}
+	timing := jobs.DefaultTiming()
+	timing.RelayInterval = 250 * time.Millisecond
+	jobs.RunScheduler(ctx, database, inProcessQueue{mailer}, timing)
 	return group.Wait()
 }

@@ -20,7 +20,7 @@ const generatedCodeLength = 8
 // ErrCompanyCodeTaken reports that another company has the requested code.
 var ErrCompanyCodeTaken = errors.New("another company has this code")
 
-var errUnknownCompany = apierror.New(api.ErrorCodeUnknownCompany, "no company with this code has invited the user", "code")
+var errUnknownCompany = apierror.New(api.ErrorCodeUnknownCompany, "code does not match an available company", "code")
 
 // Company is a row of the companies table.
 type Company struct {
@@ -31,7 +31,7 @@ type Company struct {
 
 // CreateCompany creates a company and runs populate in the same transaction.
 // An empty code is replaced with a random one.
-func (s *Service) CreateCompany(ctx context.Context, name, code string, populate func(tx *store.CompanyTx) error) (Company, error) {
+func CreateCompany(ctx context.Context, database *store.Store, name, code string, populate func(tx *store.CompanyTx) error) (Company, error) {
 	name, err := parseName("name", name)
 	if err != nil {
 		return Company{}, err
@@ -44,25 +44,25 @@ func (s *Service) CreateCompany(ctx context.Context, name, code string, populate
 		return Company{}, apierror.New(api.ErrorCodeInvalidRequest, "code must have 3 to 64 letters, digits or hyphens", "code")
 	}
 	company := Company{ID: uuid.NewString(), Code: code, Name: name}
-	return company, s.store.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return company, database.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := requireRow(tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&company), ErrCompanyCodeTaken); err != nil {
 			return err
 		}
 		if err := tx.Exec("INSERT INTO company_clocks (company_id) VALUES (?)", company.ID).Error; err != nil {
 			return err
 		}
-		return s.store.RunLocked(&store.CompanyTx{DB: tx, CompanyID: company.ID}, populate)
+		return database.RunLocked(&store.CompanyTx{DB: tx, CompanyID: company.ID}, populate)
 	})
 }
 
 // FindCompany returns the company with code, or fails with unknown_company.
-func (s *Service) FindCompany(ctx context.Context, code string) (Company, error) {
+func FindCompany(ctx context.Context, database *store.Store, code string) (Company, error) {
 	code, isValid := parseCompanyCode(code)
 	if !isValid {
 		return Company{}, errUnknownCompany
 	}
 	var company Company
-	err := requireRow(s.store.DB.WithContext(ctx).Where("code = ?", code).Find(&company), errUnknownCompany)
+	err := requireRow(database.DB.WithContext(ctx).Where("code = ?", code).Find(&company), errUnknownCompany)
 	return company, err
 }
 
@@ -72,7 +72,7 @@ func (s *Service) FindCompany(ctx context.Context, code string) (Company, error)
 func (s *Service) JoinCompany(ctx context.Context, userID, code string) (joined api.Company, err error) {
 	counters := []ratelimit.Counter{guessesPerUser.For(secretCompanyCode, userID)}
 	err = s.limiter.CountFailure(ctx, counters, func() error {
-		company, err := s.FindCompany(ctx, code)
+		company, err := FindCompany(ctx, s.store, code)
 		if err != nil {
 			return err
 		}

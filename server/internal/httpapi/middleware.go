@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 	"time"
@@ -16,33 +17,43 @@ const (
 	pushPath        = "/sync/changes"
 
 	requestTimeout   = 2 * time.Minute
+	responseTimeout  = 5 * time.Minute
 	maxBodyBytes     = 16 << 10
 	maxPushBodyBytes = 16 << 20
 )
 
-// logRequest assigns the request id and logs the outcome. It logs the route
-// pattern, never the URL, a header or the body.
-func (h *handlers) logRequest(c *gin.Context) {
-	startedAt := time.Now()
-	requestID := uuid.NewString()
-	c.Header(requestIDHeader, requestID)
-	c.Header("X-Content-Type-Options", "nosniff")
-	c.Header("Cache-Control", "no-store")
-	c.Next()
+// logRequest assigns the request id, then logs and measures the outcome. It
+// records the operation's id, never the URL, a header or the body.
+func (h *handlers) logRequest(operations operationIndex) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		startedAt := time.Now()
+		requestID := uuid.NewString()
+		c.Header(requestIDHeader, requestID)
+		c.Header("X-Content-Type-Options", "nosniff")
+		c.Header("Cache-Control", "no-store")
+		c.Next()
 
-	level := slog.LevelInfo
-	attributes := []slog.Attr{
-		slog.String("requestId", requestID),
-		slog.String("method", c.Request.Method),
-		slog.String("route", c.FullPath()),
-		slog.Int("status", c.Writer.Status()),
-		slog.Int64("durationMs", time.Since(startedAt).Milliseconds()),
+		duration := time.Since(startedAt)
+		operationID := "none"
+		if route := operations.findRoute(c); route != nil {
+			operationID = route.Operation.OperationID
+		}
+		h.Metrics.ObserveRequest(operationID, c.Writer.Status(), duration)
+
+		level := slog.LevelInfo
+		attributes := []slog.Attr{
+			slog.String("requestId", requestID),
+			slog.String("operation", operationID),
+			slog.Int("status", c.Writer.Status()),
+			slog.Int64("durationMs", duration.Milliseconds()),
+		}
+		// A request that its caller abandoned is no fault of the server.
+		if err := c.Errors.Last(); err != nil && !errors.Is(err, context.Canceled) {
+			level = slog.LevelError
+			attributes = append(attributes, slog.String("error", err.Error()))
+		}
+		h.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}
-	if err := c.Errors.Last(); err != nil {
-		level = slog.LevelError
-		attributes = append(attributes, slog.String("error", err.Error()))
-	}
-	h.Logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
 }
 
 // limitRequest bounds the body size and the duration of a JSON request.
@@ -56,6 +67,8 @@ func limitRequest(c *gin.Context) {
 		return
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, limit)
+	// This fails only for a writer without a connection.
+	_ = http.NewResponseController(c.Writer).SetWriteDeadline(time.Now().Add(responseTimeout))
 
 	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
 	defer cancel()

@@ -19,14 +19,16 @@ import (
 	"clausemark/server/internal/auth"
 	"clausemark/server/internal/live"
 	"clausemark/server/internal/media"
+	"clausemark/server/internal/metrics"
 	"clausemark/server/internal/speech"
 	"clausemark/server/internal/store"
 )
 
 // Dependencies is everything that the router needs from its entry point.
 type Dependencies struct {
-	Store  *store.Store
-	Logger *slog.Logger
+	Store   *store.Store
+	Logger  *slog.Logger
+	Metrics *metrics.Metrics
 	// TokenSecret signs tokens and one-time codes.
 	TokenSecret    string
 	BcryptCost     int
@@ -70,7 +72,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(dependencies.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(h.logRequest, gin.CustomRecoveryWithWriter(nil, recoverPanic), allowOrigins(dependencies.AllowedOrigins))
+	router.Use(h.logRequest(operations), gin.CustomRecoveryWithWriter(nil, recoverPanic), allowOrigins(dependencies.AllowedOrigins))
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, apierror.New(api.ErrorCodeNotFound, "no operation has this method and path"))
 	})

@@ -13,27 +13,30 @@ import (
 
 const (
 	headerTimeout   = 10 * time.Second
+	readTimeout     = 2 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 25 * time.Second
 	maxHeaderBytes  = 16 << 10
 )
 
-// ListenAndServe serves handler on address until ctx ends.
-func ListenAndServe(ctx context.Context, name, address string, handler http.Handler) error {
+// ListenAndServe serves handler on address until ctx ends. variable is the
+// environment variable that holds address.
+func ListenAndServe(ctx context.Context, variable, address string, handler http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return fmt.Errorf("open the %s listener: %w", name, err)
+		return fmt.Errorf("listen on %s: %w", variable, err)
 	}
-	slog.InfoContext(ctx, "listening", "listener", name, "address", listener.Addr().String())
+	slog.InfoContext(ctx, "listening", "variable", variable, "address", listener.Addr().String())
 	return Serve(ctx, listener, handler)
 }
 
 // Serve serves handler until ctx ends, then waits for the running requests.
-// It sets no body timeout: each route sets one that suits its body size.
+// Upload routes extend the read timeout while their body makes progress.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: headerTimeout,
+		ReadTimeout:       readTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 	}

@@ -21,6 +21,7 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/auth"
 	"clausemark/server/internal/httpapi"
+	"clausemark/server/internal/metrics"
 	"clausemark/server/internal/store"
 	"clausemark/server/internal/store/storetest"
 )
@@ -59,6 +60,7 @@ func NewServer(t testing.TB, options ...func(*httpapi.Dependencies)) *Server {
 	server.Dependencies = httpapi.Dependencies{
 		Store:       server.Store,
 		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Metrics:     metrics.New(server.Store),
 		TokenSecret: TokenSecret,
 		BcryptCost:  bcrypt.MinCost,
 	}
