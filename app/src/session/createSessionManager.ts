@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { ApiError } from "@/api/ApiError";
 import { createHttpClient } from "@/api/httpClient";
 import { createPublicApi } from "@/api/publicApi";
+import { createSerialQueue } from "@/media/serialQueue";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
 import type { MediaPlatform } from "@/platform/media/mediaPlatform";
 
@@ -15,7 +16,6 @@ import {
 import { withCompanies } from "./memberships";
 import { createPasswordVerifier } from "./passwordVerifier";
 import { createPreferencesManager } from "./preferences";
-import { createSerialQueue } from "./serialQueue";
 import { createServerSession } from "./serverSession";
 import type { SessionContext } from "./SessionContext";
 import type {
