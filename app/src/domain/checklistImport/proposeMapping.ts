@@ -5,7 +5,7 @@ import { classifyRows, hasGuidanceLabel } from "./classifyRows";
 import { detectColumns } from "./detectColumns";
 import { detectHeaderRow, matchHeader } from "./detectHeader";
 import { hasQuestionDetails } from "./sourceRows";
-import { FIELDS, type Mapping } from "./types";
+import { FIELDS, type ColumnIndexes, type Field, type Mapping } from "./types";
 
 export function getHeaders(sheet: Sheet, rowIndex: number | null): string[] {
   return sheet.rows[rowIndex ?? -1] ?? [];
@@ -80,4 +80,17 @@ export function proposeSheet({ sheets }: Workbook): Sheet {
   return sheets
     .map((sheet) => ({ sheet, score: scoreSheet(sheet) }))
     .reduce((best, other) => (other.score > best.score ? other : best)).sheet;
+}
+
+/** Assigns a column to `field` and releases it from any other field. */
+export function assignColumn(
+  columns: ColumnIndexes,
+  field: Field,
+  columnIndex: number | null,
+): ColumnIndexes {
+  const assignedColumns = { ...columns };
+  for (const otherField of FIELDS) {
+    if (columns[otherField] === columnIndex) assignedColumns[otherField] = null;
+  }
+  return { ...assignedColumns, [field]: columnIndex };
 }

@@ -1,4 +1,16 @@
 import type { StackScreens, TabScreens } from "@/common/navigation/routes";
 
-export const templatesScreens: StackScreens = {};
-export const templatesTab: TabScreens = {};
+import { ManagementSystemsScreen } from "./screens/ManagementSystemsScreen";
+import { TemplateEditorScreen } from "./screens/TemplateEditorScreen";
+import { TemplateImportScreen } from "./screens/TemplateImportScreen";
+import { TemplatesScreen } from "./screens/TemplatesScreen";
+import { TemplateVersionsScreen } from "./screens/TemplateVersionsScreen";
+
+export const templatesScreens: StackScreens = {
+  ManagementSystems: ManagementSystemsScreen,
+  TemplateEditor: TemplateEditorScreen,
+  TemplateImport: TemplateImportScreen,
+  TemplateVersions: TemplateVersionsScreen,
+};
+
+export const templatesTab: TabScreens = { Templates: TemplatesScreen };

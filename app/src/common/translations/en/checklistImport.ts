@@ -16,8 +16,6 @@ export const checklistImport = {
     guidance: "Ask for the last three delivery notes.",
   },
   unreadable: "This file cannot be imported",
-  name: "Template name",
-  source: "File",
   sheet: "Sheet",
   encoding: "Character set",
   headerRow: "Header row",

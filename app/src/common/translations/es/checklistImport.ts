@@ -18,8 +18,6 @@ export const checklistImport: Translation<typeof english> = {
     guidance: "Pida los tres últimos albaranes.",
   },
   unreadable: "No se puede importar este archivo",
-  name: "Nombre de la plantilla",
-  source: "Archivo",
   sheet: "Hoja",
   encoding: "Juego de caracteres",
   headerRow: "Fila de encabezado",

@@ -1,0 +1,88 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createAutosaver } from "@/common/feedback/autosave";
+import { runTask, showError, showMessage } from "@/common/feedback/messages";
+import { useServices } from "@/common/hooks/useServices";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { useTheme } from "@/common/theme/theme";
+import {
+  deleteTemplateDraft,
+  publishTemplateDraft,
+  saveTemplateDraft,
+} from "@/database/repositories/templateDrafts";
+import { findDraftProblem } from "@/domain/templateDraft";
+
+import { confirmDiscard } from "../services/confirmDiscard";
+import { createEditor, type Editor } from "../services/editorStore";
+import type { EditableTemplate } from "../services/templateEntries";
+
+export interface EditorSession {
+  editor: Editor;
+  isPublishing: boolean;
+  publishDraft: () => void;
+  discardDraft: () => void;
+}
+
+/** Holds the draft being edited and stores it shortly after each change. */
+export function useEditorSession(template: EditableTemplate): EditorSession {
+  const { t } = useTranslation("templates");
+  const { store } = useWorkspace();
+  const { haptics } = useServices().core;
+  const { isWide } = useTheme();
+  const navigation = useAppNavigation();
+  const [autosaver] = useState(() => createAutosaver());
+  const [editor] = useState(() =>
+    createEditor({
+      ...template,
+      selectedId: isWide
+        ? (template.draft.sections[0]?.questions[0]?.key ?? null)
+        : null,
+      createId: store.createId,
+      onChange: (draft) =>
+        autosaver.schedule(() => saveTemplateDraft(store, draft)),
+      onLimitReached: () => showMessage(t("editor.limitReached")),
+    }),
+  );
+  useEffect(() => () => void autosaver.flush(), [autosaver]);
+
+  const publication = useMutation({
+    async mutationFn() {
+      await autosaver.flush();
+      const { draft } = editor.store.getState();
+      await publishTemplateDraft(store, draft);
+      showMessage(t("editor.published", { name: draft.name.trim() }));
+      navigation.goBack();
+    },
+    onError: showError,
+  });
+
+  function publishDraft(): void {
+    const problem = findDraftProblem(editor.store.getState().draft);
+    if (!problem) {
+      publication.mutate();
+      return;
+    }
+    haptics.play("warning");
+    editor.store.setState({ showsProblems: true });
+    if (problem.itemId !== null) editor.selectItem(problem.itemId);
+    if (problem.code === "noQuestions")
+      showMessage(t("editor.problems.noQuestions"));
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (!(await confirmDiscard(t))) return;
+    await autosaver.flush();
+    await deleteTemplateDraft(store, template.draft.templateId);
+    navigation.goBack();
+  }
+
+  return {
+    editor,
+    isPublishing: publication.isPending || publication.isSuccess,
+    publishDraft,
+    discardDraft: () => runTask(discardDraft),
+  };
+}

@@ -1,0 +1,129 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import { Button } from "@/common/components/Button";
+import { EmptyState } from "@/common/components/EmptyState";
+import { QueryView } from "@/common/components/QueryView";
+import { Screen } from "@/common/components/Screen";
+import { SearchField } from "@/common/components/SearchField";
+import { Column, Row } from "@/common/components/Stack";
+import { matchesSearch } from "@/common/format/matchesSearch";
+import { useStoreQuery } from "@/common/hooks/useStoreQuery";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { useTheme } from "@/common/theme/theme";
+
+import { SystemList } from "../components/SystemList";
+import { TemplateRow } from "../components/TemplateRow";
+import {
+  listTemplateEntries,
+  type TemplateEntry,
+} from "../services/templateEntries";
+import { usePaneStyles } from "../styles/usePaneStyles";
+
+function TemplateList({ entries }: { entries: TemplateEntry[] }): ReactNode {
+  const { t } = useTranslation("templates");
+  const navigation = useAppNavigation();
+  const [search, setSearch] = useState("");
+  const emptyState =
+    entries.length > 0 ? (
+      <EmptyState icon="magnify" tone="neutral" title={t("noMatches")} />
+    ) : (
+      <EmptyState
+        icon="format-list-checks"
+        title={t("empty.title")}
+        message={t("empty.message")}
+      >
+        <Button
+          variant="tonal"
+          icon="file-import-outline"
+          label={t("import.title")}
+          onPress={() => navigation.navigate("TemplateImport")}
+        />
+      </EmptyState>
+    );
+
+  return (
+    <>
+      {entries.length > 0 && (
+        <SearchField
+          label={t("search")}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <FlashList
+        data={entries.filter(({ name }) => matchesSearch(name, search))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TemplateRow entry={item} />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={emptyState}
+      />
+    </>
+  );
+}
+
+export function TemplatesScreen(): ReactNode {
+  const { t } = useTranslation("templates");
+  const { company } = useWorkspace();
+  const { isLarge } = useTheme();
+  const styles = usePaneStyles();
+  const navigation = useAppNavigation();
+  const query = useStoreQuery({
+    key: ["templateEntries"],
+    entities: ["templates", "audits", "drafts"],
+    read: listTemplateEntries,
+  });
+
+  const actions = (
+    <>
+      {!isLarge && (
+        <Button
+          icon="shape-outline"
+          label={t("systems.shortTitle")}
+          accessibilityLabel={t("systems.title")}
+          onPress={() => navigation.navigate("ManagementSystems")}
+        />
+      )}
+      <Button
+        icon="file-import-outline"
+        label={t("startImport")}
+        onPress={() => navigation.navigate("TemplateImport")}
+      />
+      <Button
+        variant="primary"
+        icon="plus"
+        label={t("create")}
+        onPress={() => navigation.navigate("TemplateEditor")}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      isScrollable={false}
+      title={t("title")}
+      eyebrow={company.name}
+      actions={actions}
+    >
+      <Row fill gap={20} align="stretch">
+        <Column fill gap={12}>
+          <QueryView query={query}>
+            {(entries) => <TemplateList entries={entries} />}
+          </QueryView>
+        </Column>
+        {isLarge && (
+          <Column style={styles.sidePane}>
+            <ScrollView contentContainerStyle={styles.panes}>
+              <SystemList title={t("systems.title")} />
+            </ScrollView>
+          </Column>
+        )}
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { createStyleHook } from "@/common/theme/createStyleHook";
+
+/** A side pane and a main pane that fill the page. */
+export const usePaneStyles = createStyleHook(({ isLarge }) => ({
+  panes: { paddingBottom: 16 },
+  sidePane: { width: isLarge ? 400 : 320 },
+  fill: { flex: 1 },
+  paneContent: { gap: 16, padding: 16 },
+  form: { flexGrow: 1, padding: 20, paddingTop: 8 },
+  inset: { paddingBottom: 8, paddingHorizontal: 16 },
+}));
