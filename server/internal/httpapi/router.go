@@ -17,6 +17,7 @@ import (
 	"clausemark/server/internal/accounts"
 	"clausemark/server/internal/apierror"
 	"clausemark/server/internal/auth"
+	"clausemark/server/internal/datasync"
 	"clausemark/server/internal/live"
 	"clausemark/server/internal/media"
 	"clausemark/server/internal/metrics"
@@ -46,6 +47,7 @@ type handlers struct {
 	Dependencies
 	sessions *auth.Sessions
 	accounts *accounts.Service
+	sync     *datasync.Service
 }
 
 type pendingOperations struct{ api.StrictServerInterface }
@@ -56,7 +58,12 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	if err != nil {
 		return nil, err
 	}
+	syncService, err := datasync.NewService(dependencies.Store)
+	if err != nil {
+		return nil, err
+	}
 	h := &handlers{
+		sync:         syncService,
 		accounts:     accountService,
 		Dependencies: dependencies,
 		sessions:     auth.NewSessions(dependencies.Store, dependencies.TokenSecret),

@@ -1,0 +1,61 @@
+package audit
+
+import (
+	"cmp"
+	"slices"
+
+	"clausemark/server/api"
+)
+
+// ReviseFinding stores revision in finding and shows the newest revision. It
+// returns false, and changes nothing, if another author used revision.ID.
+func ReviseFinding(finding *api.Finding, revision api.FindingRevision) bool {
+	revisions, ok := putRevision(finding.Revisions, revision, func(revision *api.FindingRevision) revisionHeader {
+		return revisionHeader{revision.ID, revision.CreatedBy, &revision.CreatedAt}
+	})
+	if ok {
+		newest := revisions[len(revisions)-1]
+		finding.Revisions, finding.Description, finding.Severity = revisions, newest.Description, newest.Severity
+	}
+	return ok
+}
+
+// ReviseEvidence is ReviseFinding for evidence.
+func ReviseEvidence(evidence *api.Evidence, revision api.EvidenceRevision) bool {
+	revisions, ok := putRevision(evidence.Revisions, revision, func(revision *api.EvidenceRevision) revisionHeader {
+		return revisionHeader{revision.ID, revision.CreatedBy, &revision.CreatedAt}
+	})
+	if ok {
+		newest := revisions[len(revisions)-1]
+		evidence.Revisions, evidence.Text, evidence.Caption, evidence.FindingID = revisions, newest.Text, newest.Caption, newest.FindingID
+	}
+	return ok
+}
+
+type revisionHeader struct {
+	id, authorID string
+	createdAt    *api.Timestamp
+}
+
+// putRevision returns a sorted copy of revisions with next appended, or with
+// next replacing an earlier autosave of the same editing pass.
+func putRevision[Revision any](revisions []Revision, next Revision, getHeader func(*Revision) revisionHeader) ([]Revision, bool) {
+	nextHeader := getHeader(&next)
+	updated := make([]Revision, 0, len(revisions)+1)
+	for _, revision := range revisions {
+		switch header := getHeader(&revision); {
+		case header.id != nextHeader.id:
+			updated = append(updated, revision)
+		case header.authorID != nextHeader.authorID:
+			return nil, false
+		default:
+			*nextHeader.createdAt = max(*nextHeader.createdAt, *header.createdAt)
+		}
+	}
+	updated = append(updated, next)
+	slices.SortFunc(updated, func(a, b Revision) int {
+		headerA, headerB := getHeader(&a), getHeader(&b)
+		return cmp.Or(cmp.Compare(*headerA.createdAt, *headerB.createdAt), cmp.Compare(headerA.id, headerB.id))
+	})
+	return updated, true
+}

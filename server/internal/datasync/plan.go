@@ -1,0 +1,134 @@
+package datasync
+
+import (
+	"slices"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/audit"
+	"clausemark/server/internal/outbox"
+	"clausemark/server/internal/store/auditstore"
+)
+
+type saveAudit api.AuditPayload
+
+// isValid leaves the checks to apply, because they depend on the merged fields.
+func (c saveAudit) isValid() bool { return true }
+
+func (c saveAudit) getTarget() target { return target{kind: kindAudit, key: c.ID, auditID: c.ID} }
+
+func (c saveAudit) apply(run *execution) error {
+	current, err := run.audits.find(c.ID)
+	if err != nil {
+		return err
+	}
+	if current == nil && c.Base == nil {
+		return c.create(run)
+	}
+	return c.edit(run)
+}
+
+func (c saveAudit) create(run *execution) error {
+	if !run.author.isPlanner() {
+		return errForbidden
+	}
+	created := api.Audit{ID: c.ID, Status: api.AuditStatusPlanned, Reopenings: []api.Reopening{}, CreatedBy: run.author.userID}
+	audit.PatchAuditPlan(&created, c.Fields, api.AuditFields{})
+	audit.PatchAuditText(&created, c.Fields, api.AuditFields{})
+	return run.savePlan(api.Audit{}, created)
+}
+
+func (c saveAudit) edit(run *execution) error {
+	current, err := run.requireWritableAudit(c.ID)
+	if err != nil {
+		return err
+	}
+	edited := api.Audit(*current)
+	plan := audit.PatchAuditPlan(&edited, c.Fields, getOrZero(c.Base))
+	text := audit.PatchAuditText(&edited, c.Fields, getOrZero(c.Base))
+
+	switch {
+	case !plan.HasChanges && !text.HasChanges:
+		return nil
+	case plan.HasChanges && !run.author.isPlanner():
+		return errForbidden
+	case current.ClosedAt != nil && text.HasChanges:
+		return run.rejectAsLate(c.ID)
+	case current.ClosedAt != nil:
+		return errAuditClosed
+	case plan.HasConflict || text.HasConflict:
+		return errEditedElsewhere
+	case current.StartedAt != nil && edited.TemplateID != current.TemplateID:
+		return errAuditStarted
+	case plan.HasChanges:
+		return run.savePlan(api.Audit(*current), edited)
+	default:
+		run.putAudit((*auditstore.Audit)(&edited))
+		return nil
+	}
+}
+
+// savePlan stores an audit whose plan fields changed. before is the zero value
+// for a new audit.
+func (run *execution) savePlan(before, after api.Audit) error {
+	if !audit.IsValidPlan(after) {
+		return errInvalidChange
+	}
+	if err := run.checkPlanReferences(after); err != nil {
+		return err
+	}
+	run.putAudit((*auditstore.Audit)(&after))
+	run.templatesToRelink.add(after.TemplateID)
+
+	for _, auditorID := range after.AuditorIds {
+		if slices.Contains(before.AuditorIds, auditorID) {
+			continue
+		}
+		// Every row of a new audit is newer than any cursor.
+		if before.ID != "" {
+			run.auditsToRestamp.add(after.ID)
+		}
+		if after.PreviousAuditID != nil {
+			run.auditsToRestamp.add(*after.PreviousAuditID)
+		}
+		if auditorID != run.author.userID {
+			run.mail = append(run.mail, outbox.Entry{
+				Kind: outbox.KindAuditAssigned, CompanyID: run.company.ID, UserID: auditorID, SubjectID: after.ID,
+			})
+		}
+	}
+	return nil
+}
+
+func (run *execution) checkPlanReferences(plan api.Audit) error {
+	for _, auditorID := range plan.AuditorIds {
+		if _, err := run.requireMember(auditorID); err != nil {
+			return err
+		}
+	}
+	system, err := run.systems.require(plan.SystemID, "")
+	if err != nil {
+		return err
+	}
+	versions, err := run.listTemplateVersions(plan.TemplateID)
+	if err != nil {
+		return err
+	}
+	if system.Deleted || len(versions) == 0 || versions[0].Deleted {
+		return errNotFound
+	}
+	return nil
+}
+
+func (run *execution) cancelAudit(auditID string) error {
+	record, err := run.audits.require(auditID, auditID)
+	if err != nil || record.Deleted {
+		return err
+	}
+	if err := run.rejectIf(run.company.HasWork, auditID, errAuditHasWork); err != nil {
+		return err
+	}
+	// A cancelled audit gives its auditors no access to the previous one.
+	record.Deleted, record.PreviousAuditID = true, nil
+	run.putAudit(record)
+	return nil
+}

@@ -1,0 +1,136 @@
+package auditstore
+
+import (
+	"fmt"
+	"strings"
+	"time"
+
+	"gorm.io/gorm"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/store"
+)
+
+// maxPageBytes ends a page of large rows, such as signatures, before its row limit.
+const maxPageBytes = 4 << 20
+
+// Clock is the state of a company's clock row.
+type Clock struct {
+	LastStamp time.Time
+	Epoch     string
+}
+
+// ReadClock returns the company's clock without locking it.
+func (c Company) ReadClock() (Clock, error) {
+	var clock Clock
+	err := c.selectFrom("company_clocks").Select("last_stamp, epoch").Take(&clock).Error
+	return clock, err
+}
+
+// PageRequest selects the rows stamped after Since.
+type PageRequest struct {
+	Since       time.Time
+	MaxRowCount int
+	// AuditIDs limits the page to these audits, unless IncludesAllAudits.
+	AuditIDs          []string
+	IncludesAllAudits bool
+}
+
+// Page is the next run of rows in stamp order.
+type Page struct {
+	Records   api.Records
+	LastStamp time.Time
+	HasMore   bool
+}
+
+// ReadPage returns one page. c.DB must be a REPEATABLE READ transaction.
+func (c Company) ReadPage(request PageRequest) (Page, error) {
+	ranges, err := c.findPageRanges(request)
+	if err != nil {
+		return Page{}, fmt.Errorf("find the end of the page: %w", err)
+	}
+	page := Page{Records: NewRecords(), LastStamp: request.Since}
+	for _, pageRange := range ranges {
+		if !pageRange.IsInPage {
+			page.HasMore = true
+			continue
+		}
+		table := syncedTables[pageRange.TableIndex]
+		query := c.selectChangedRows(table.getLayout(), request).Where("changed_at <= ?", pageRange.LastStamp)
+		if err := table.appendRows(query, &page.Records); err != nil {
+			return Page{}, err
+		}
+		if pageRange.LastStamp.After(page.LastStamp) {
+			page.LastStamp = pageRange.LastStamp
+		}
+	}
+	return page, nil
+}
+
+type pageRange struct {
+	TableIndex int
+	IsInPage   bool
+	LastStamp  time.Time
+}
+
+// findPageRanges merges the stamps of all tables in one statement. It tells
+// which tables have rows in the page and up to which stamp, so that no other
+// table is read.
+func (c Company) findPageRanges(request PageRequest) ([]pageRange, error) {
+	arguments := []any{request.MaxRowCount, maxPageBytes}
+	branches := make([]string, len(syncedTables))
+	for index, table := range syncedTables {
+		layout := table.getLayout()
+		columns := fmt.Sprintf("%d AS table_index, changed_at, %s AS byte_count", index, layout.byteCount)
+		branches[index] = "(?)"
+		arguments = append(arguments, c.selectChangedRows(layout, request).Select(columns).Limit(request.MaxRowCount+1))
+	}
+	var ranges []pageRange
+	err := c.DB.Raw(`
+		SELECT table_index, row_number <= ? AND preceding_bytes < ? AS is_in_page, max(changed_at) AS last_stamp
+		FROM (
+			SELECT table_index, changed_at, row_number() OVER stamps, sum(byte_count) OVER stamps - byte_count AS preceding_bytes
+			FROM (`+strings.Join(branches, " UNION ALL ")+` ORDER BY changed_at LIMIT ?) AS candidates
+			WINDOW stamps AS (ORDER BY changed_at ROWS UNBOUNDED PRECEDING)
+		) AS numbered
+		GROUP BY table_index, is_in_page`, append(arguments, request.MaxRowCount+1)...).Find(&ranges).Error
+	return ranges, err
+}
+
+func (c Company) selectChangedRows(layout tableLayout, request PageRequest) *gorm.DB {
+	query := c.selectFrom(layout.name).Where("changed_at > ?", request.Since).Order("changed_at")
+	if layout.auditColumn != "" && !request.IncludesAllAudits {
+		query = query.Where(layout.auditColumn+" = ANY(?::uuid[])", toArray(request.AuditIDs))
+	}
+	return query
+}
+
+// RestampAudits gives every row of auditIDs a new stamp, so that a user who
+// gained access receives them although the user's cursor is past them.
+func RestampAudits(tx *store.CompanyTx, auditIDs []string) error {
+	for _, table := range syncedTables {
+		layout := table.getLayout()
+		if layout.auditColumn == "" {
+			continue
+		}
+		firstStamp := tx.ReserveStamps(0)
+		update := tx.DB.Exec(`
+			UPDATE `+layout.name+` AS target SET changed_at = ?::timestamptz + (row_number - 1) * interval '1 microsecond'
+			FROM (
+				SELECT ctid, row_number() OVER (ORDER BY changed_at) FROM `+layout.name+`
+				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(?::uuid[])
+			) AS numbered
+			WHERE target.ctid = numbered.ctid`, firstStamp, tx.CompanyID, toArray(auditIDs))
+		if update.Error != nil {
+			return layout.wrapError("restamp", update.Error)
+		}
+		tx.ReserveStamps(int(update.RowsAffected))
+	}
+	return nil
+}
+
+// RotateEpochs gives every company a new epoch and returns the company count.
+func RotateEpochs(db *gorm.DB) (int64, error) {
+	update := db.Exec("UPDATE company_clocks SET epoch = gen_random_uuid()")
+	return update.RowsAffected, update.Error
+}
