@@ -62,3 +62,9 @@ export function getFraction<Item>(
 ): number {
   return items.filter(predicate).length / Math.max(items.length, 1);
 }
+
+/** Whether `parent` is "4", "4." or "4.0" and `child` is "4.1". */
+export function isParentClause(parent: string, child: string): boolean {
+  const prefix = parent.replace(/\.0?$/, "");
+  return parent !== "" && parent !== child && child.startsWith(`${prefix}.`);
+}

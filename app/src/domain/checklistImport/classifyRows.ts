@@ -1,6 +1,11 @@
 import type { Sheet } from "../spreadsheet/workbook";
 
-import { getFraction, isInterrogative, isReference } from "./cellValues";
+import {
+  getFraction,
+  isInterrogative,
+  isParentClause,
+  isReference,
+} from "./cellValues";
 import {
   hasQuestionDetails,
   readSourceRows,
@@ -77,12 +82,6 @@ function isSectionTotalRow(row: SourceRow): boolean {
   );
 }
 
-/** Whether `parent` is "4", "4." or "4.0" and `child` is "4.1". */
-function isParentClause(parent: string, child: string): boolean {
-  const prefix = parent.replace(/\.0?$/, "");
-  return parent !== "" && parent !== child && child.startsWith(`${prefix}.`);
-}
-
 function isHeadingInQuestionColumn(
   row: SourceRow,
   nextRow: SourceRow | undefined,
@@ -90,19 +89,19 @@ function isHeadingInQuestionColumn(
 ): boolean {
   const text = row.question;
   const canBeHeading =
-    !hasQuestionDetails(row) &&
+    row.guidance === "" &&
+    row.allowNA === "" &&
     text.length <= MAX_HEADING_LENGTH &&
     !isInterrogative(text) &&
     !text.endsWith(".");
   if (!canBeHeading) return false;
-  if (row.clause !== "") {
-    return isParentClause(row.clause, nextRow?.clause ?? "");
-  }
+  // A numbered heading may carry the total score of its questions.
+  if (isParentClause(row.clause, nextRow?.clause ?? "")) return true;
+  if (row.maxScore !== "") return false;
+  if (isUpperCase(text) && !style.isUpperCase) return true;
   return (
     row.filledCells.length === 1 &&
-    (style.hasSeveralCells ||
-      style.isInterrogative ||
-      (isUpperCase(text) && !style.isUpperCase))
+    (style.hasSeveralCells || style.isInterrogative)
   );
 }
 

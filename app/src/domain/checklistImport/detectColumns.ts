@@ -117,7 +117,7 @@ function suggestsField(
     return precedesQuestion && isGrouped;
   }
   if (field === "clause") {
-    return precedesQuestion && scoreContent(column, field) >= 0.5;
+    return precedesQuestion && scoreContent(column, field) >= 0.35;
   }
   return field === "question";
 }
@@ -132,9 +132,14 @@ function scoreColumn(
     // A certain header still wins if no other column is named for the field.
     return match === MATCH.certain ? MATCH.probable - 0.1 : 0;
   }
-  const isCandidate =
-    match > MATCH.none || suggestsField(column, field, questionIndex);
-  return isCandidate ? 0.1 + match + scoreContent(column, field) * 0.7 : 0;
+  const isSuggested = suggestsField(column, field, questionIndex);
+  if (match === MATCH.none && !isSuggested) return 0;
+  const isScattered = column.runCount > column.distinctCount;
+  if (field === "section" && match < MATCH.probable && isScattered) return 0;
+  // Dotted references identify a clause as well as an ambiguous header does.
+  const baseScore =
+    field === "clause" && isSuggested ? Math.max(match, MATCH.possible) : match;
+  return 0.1 + baseScore + scoreContent(column, field) * 0.7;
 }
 
 function isReservedForOtherField(header: string, field: Field): boolean {

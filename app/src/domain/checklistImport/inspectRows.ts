@@ -1,6 +1,6 @@
 import type { Sheet } from "../spreadsheet/workbook";
 
-import { getFraction } from "./cellValues";
+import { getFraction, isInterrogative, isParentClause } from "./cellValues";
 import type { ClassifiedRow } from "./classifyRows";
 import { hasQuestionDetails } from "./sourceRows";
 import type { RowWarningCode } from "./types";
@@ -65,6 +65,15 @@ export function inspectQuestionRows(
       "alteredClause",
       rows.filter((row, index) =>
         isAlteredClause(row.clause, rows[index - 1]?.clause ?? ""),
+      ),
+    ],
+    [
+      "parentClauses",
+      rows.filter(
+        (row, index) =>
+          row.allowNA === "" &&
+          !isInterrogative(row.question) &&
+          isParentClause(row.clause, rows[index + 1]?.clause ?? ""),
       ),
     ],
     ["pairedClauses", findPairedRows(rows)],

@@ -49,6 +49,7 @@ export type RowWarningCode =
   | "missingSection"
   | "missingClause"
   | "alteredClause"
+  | "parentClauses"
   | "pairedClauses"
   | "invalidMaxScore"
   | "invalidAllowNA"

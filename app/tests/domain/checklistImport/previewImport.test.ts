@@ -204,6 +204,17 @@ describe("sections", () => {
       ],
     ],
     [
+      "headings with a total score",
+      [
+        "No,Question,Max",
+        "1,Workshop,10",
+        "1.1,Are guards fitted?,5",
+        "1.2,Is the floor dry?,5",
+        "2,Yard,3",
+        "2.1,Is the gate locked?,3",
+      ],
+    ],
+    [
       "headings in a single column",
       [
         "Question",
@@ -229,6 +240,34 @@ describe("sections", () => {
     ],
   ])("reads %s", (_name, lines) => {
     expect(getOutline(previewLines(...lines))).toEqual(OUTLINE);
+  });
+
+  it("reads lettered headings in capitals", () => {
+    const preview = previewLines(
+      "Item,Description",
+      "A,FIRE",
+      "1,Exits are clear",
+      "2,Hoses are tested",
+      "B,POWER",
+      "1,Panels are closed",
+    );
+
+    expect(getOutline(preview)).toEqual([
+      ["FIRE", "Exits are clear", "Hoses are tested"],
+      ["POWER", "Panels are closed"],
+    ]);
+  });
+
+  it("warns of numbered headings beside a section column", () => {
+    const preview = previewLines(
+      "Section,Clause,Question",
+      "Site,4,Yard",
+      "Site,4.1,Is the gate locked?",
+    );
+
+    expect(preview.warnings).toEqual([
+      { code: "parentClauses", rowNumbers: [2] },
+    ]);
   });
 
   it("does not read a question without a clause as a heading", () => {

@@ -89,6 +89,8 @@ export const checklistImport = {
       "Imported as questions, but with no clause they may be headings or guidance: {{rows}}.",
     alteredClause:
       "The spreadsheet may have changed the clause into a number or a date: {{rows}}.",
+    parentClauses:
+      "Imported as questions, but their clauses suggest headings: {{rows}}.",
     pairedClauses:
       "Each clause has two rows, and the second may be guidance: {{rows}}.",
     invalidMaxScore:

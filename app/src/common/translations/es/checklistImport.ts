@@ -92,6 +92,8 @@ export const checklistImport: Translation<typeof english> = {
       "Se importan como preguntas, pero al no tener cláusula pueden ser títulos o guías: {{rows}}.",
     alteredClause:
       "La hoja de cálculo puede haber convertido la cláusula en un número o una fecha: {{rows}}.",
+    parentClauses:
+      "Se importan como preguntas, pero sus cláusulas sugieren que son títulos: {{rows}}.",
     pairedClauses:
       "Cada cláusula tiene dos filas y la segunda puede ser una guía: {{rows}}.",
     invalidMaxScore:
