@@ -11,6 +11,7 @@ import (
 	"clausemark/server/internal/auth"
 	"clausemark/server/internal/live"
 	"clausemark/server/internal/store"
+	"clausemark/server/internal/store/auditstore"
 )
 
 // StartLiveHub starts the hub for dependencies.LiveHub. The caller closes it
@@ -50,9 +51,14 @@ func (a liveAuthorizer) Authenticate(ctx context.Context, credentials live.Crede
 	return principal.UserID, err
 }
 
-func (a liveAuthorizer) CanReadAudit(ctx context.Context, credentials live.Credentials, _ string) (bool, error) {
+func (a liveAuthorizer) CanReadAudit(ctx context.Context, credentials live.Credentials, auditID string) (bool, error) {
 	principal, err := a.resolvePrincipal(ctx, credentials)
-	return principal.IsPlanner(), err
+	if err != nil {
+		return false, err
+	}
+	company := auditstore.Company{DB: a.store.DB.WithContext(ctx), ID: principal.CompanyID}
+	access, err := company.GetAccess(principal.UserID, principal.Role, auditID)
+	return access.CanRead(), err
 }
 
 func (a liveAuthorizer) resolvePrincipal(ctx context.Context, credentials live.Credentials) (auth.Principal, error) {

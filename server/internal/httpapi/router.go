@@ -105,6 +105,8 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 // registerStreamingRoutes adds the operations tagged `streaming`. They set
 // their own body limits and timeouts, and are not compressed.
 func (h *handlers) registerStreamingRoutes(routes gin.IRoutes) {
+	routes.POST("/media", handleFormFile(media.MaxFileBytes, transferIdleTimeout, h.uploadMedia))
+	routes.GET("/media/:key", h.downloadMedia)
 	routes.POST("/transcribe", h.requireTranscriber, handleFormFile(speech.MaxFileBytes, transferIdleTimeout, h.transcribeAudio))
 	routes.GET("/live", h.openLiveSocket)
 }

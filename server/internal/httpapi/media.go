@@ -1,0 +1,124 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"io"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/apierror"
+	"clausemark/server/internal/media"
+	"clausemark/server/internal/store"
+	"clausemark/server/internal/store/auditstore"
+)
+
+// errFileNotFound also answers a caller who may not read the audit, so that
+// the response does not reveal which evidence exists.
+var errFileNotFound = apierror.New(api.ErrorCodeNotFound, "no readable evidence file has this id")
+
+// uploadMedia needs only read access: the record fixes the file's hash, so an
+// upload cannot change an audit's content, even after Close.
+func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error) {
+	for _, field := range []string{"auditId", "evidenceId"} {
+		if !isCanonicalID(c.PostForm(field)) {
+			return nil, apierror.New(api.ErrorCodeInvalidRequest, field+" must be a lower-case UUID", field)
+		}
+	}
+	evidenceID := c.PostForm("evidenceId")
+	record, descriptor, err := h.findReadableFile(c.Request.Context(), evidenceID)
+	if err != nil {
+		return nil, err
+	}
+	if record.AuditID != c.PostForm("auditId") {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "auditId differs from that of the evidence record", "auditId")
+	}
+
+	switch err := h.Media.Save(descriptor, content); {
+	case errors.Is(err, media.ErrHashMismatch):
+		return nil, apierror.New(api.ErrorCodeHashMismatch, err.Error(), "file")
+	case errors.Is(err, media.ErrTypeMismatch):
+		return nil, apierror.New(api.ErrorCodeUnsupportedMedia, err.Error(), "file")
+	case err != nil:
+		return nil, err
+	}
+
+	// The file is durable, so the key is recorded even if the client has disconnected.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), requestTimeout)
+	defer cancel()
+	remoteKey := evidenceID
+	err = h.Store.WriteCompany(ctx, descriptor.CompanyID, func(tx *store.CompanyTx) error {
+		return auditstore.SetRemoteKey(tx, evidenceID, remoteKey)
+	})
+	return gin.H{"remoteKey": remoteKey}, err
+}
+
+func (h *handlers) downloadMedia(c *gin.Context) {
+	if err := h.serveFile(c, c.Param("key")); err != nil {
+		writeError(c, err)
+	}
+}
+
+func (h *handlers) serveFile(c *gin.Context, evidenceID string) error {
+	if !isCanonicalID(evidenceID) {
+		return errFileNotFound
+	}
+	record, descriptor, err := h.findReadableFile(c.Request.Context(), evidenceID)
+	if err != nil {
+		return err
+	}
+	if record.Deleted {
+		return errFileNotFound
+	}
+	file, err := h.Media.Open(descriptor)
+	if errors.Is(err, media.ErrNotFound) {
+		return errFileNotFound
+	}
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+
+	c.Header("Content-Type", descriptor.MIMEType)
+	c.Header("ETag", `"`+descriptor.SHA256+`"`)
+	http.ServeContent(idleTimeoutWriter{c.Writer, transferIdleTimeout}, c.Request, "", time.Time{}, file)
+	return nil
+}
+
+func (h *handlers) findReadableFile(ctx context.Context, evidenceID string) (*auditstore.EvidenceFile, media.Descriptor, error) {
+	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+	defer cancel()
+	principal := getPrincipal(ctx)
+	company := auditstore.Company{DB: h.Store.DB.WithContext(ctx), ID: principal.CompanyID}
+	record, err := company.FindEvidenceFile(evidenceID)
+	if err != nil {
+		return nil, media.Descriptor{}, err
+	}
+	if record == nil {
+		return nil, media.Descriptor{}, errFileNotFound
+	}
+	access, err := company.GetAccess(principal.UserID, principal.Role, record.AuditID)
+	if err != nil {
+		return nil, media.Descriptor{}, err
+	}
+	if !access.CanRead() {
+		return nil, media.Descriptor{}, errFileNotFound
+	}
+	return record, media.Descriptor{
+		CompanyID:  principal.CompanyID,
+		AuditID:    record.AuditID,
+		EvidenceID: evidenceID,
+		MIMEType:   string(record.File.MimeType),
+		ByteSize:   record.File.ByteSize,
+		SHA256:     record.File.Sha256,
+	}, nil
+}
+
+func isCanonicalID(text string) bool {
+	id, err := uuid.Parse(text)
+	return err == nil && id.String() == text
+}
