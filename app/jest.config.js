@@ -31,7 +31,10 @@ const createNativeProject = (platform) => ({
   testMatch: ["<rootDir>/tests/**/*.test.tsx"],
   resolver: "react-native-reanimated/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/tests/support/setupNative.ts"],
+  setupFilesAfterEnv: [
+    "<rootDir>/tests/support/setupNative.ts",
+    "<rootDir>/tests/support/setupNativeMedia.ts",
+  ],
   moduleNameMapper,
   transformIgnorePatterns,
 });

@@ -1,3 +1,9 @@
+import type { EvidenceTarget } from "@/media/MediaService";
+
+export type CameraMode = "photo" | "video";
+
 export interface EvidenceRoutes {
-  EvidenceViewer: { auditId: string; evidenceId: string };
+  Camera: { target: EvidenceTarget; mode: CameraMode };
+  PhotoEditor: { auditId: string; evidenceId: string };
+  EvidenceViewer: { auditId: string; evidenceId: string; readOnly?: boolean };
 }

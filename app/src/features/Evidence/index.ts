@@ -1,3 +1,15 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const evidenceScreens: StackScreens = {};
+import { CameraScreen } from "./screens/CameraScreen";
+import { EvidenceViewerScreen } from "./screens/EvidenceViewerScreen";
+import { PhotoEditorScreen } from "./screens/PhotoEditorScreen";
+
+export { DictateButton } from "./components/DictateButton";
+export { EvidencePanel } from "./components/EvidencePanel";
+export { EvidenceThumbnail } from "./components/EvidenceThumbnail";
+
+export const evidenceScreens: StackScreens = {
+  Camera: CameraScreen,
+  PhotoEditor: PhotoEditorScreen,
+  EvidenceViewer: EvidenceViewerScreen,
+};

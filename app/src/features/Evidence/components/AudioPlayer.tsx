@@ -1,0 +1,95 @@
+import Slider from "@react-native-community/slider";
+import {
+  setAudioModeAsync,
+  useAudioPlayer,
+  useAudioPlayerStatus,
+} from "expo-audio";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Icon } from "@/common/components/Icon";
+import { Column, Row } from "@/common/components/Stack";
+import { Text } from "@/common/components/Text";
+import { Touchable } from "@/common/components/Touchable";
+import { runTask } from "@/common/feedback/messages";
+import { createStyleHook } from "@/common/theme/createStyleHook";
+import { useTheme } from "@/common/theme/theme";
+import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
+
+import { formatDuration } from "../services/formatDuration";
+
+interface AudioPlayerProps {
+  uri: string;
+  durationSec: number;
+}
+
+export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
+  const { t } = useTranslation("evidence");
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const player = useAudioPlayer(uri, { updateInterval: 200 });
+  const { playing, currentTime } = useAudioPlayerStatus(player);
+  const [draggedTime, setDraggedTime] = useState<number | null>(null);
+
+  async function togglePlayback(): Promise<void> {
+    if (playing) return player.pause();
+    await setAudioModeAsync({ playsInSilentMode: true });
+    // `durationSec` is rounded, so the end is within half a second of it.
+    if (currentTime >= durationSec - 0.5) await player.seekTo(0);
+    player.play();
+  }
+
+  async function seekTo(time: number): Promise<void> {
+    await player.seekTo(time).finally(() => setDraggedTime(null));
+  }
+
+  return (
+    <Column gap={16} style={styles.player}>
+      <Touchable
+        aria-label={t(playing ? "viewer.pause" : "viewer.play")}
+        onPress={() => runTask(togglePlayback)}
+        style={styles.playButton}
+      >
+        <Icon
+          name={playing ? "pause" : "play"}
+          size={44}
+          color={colors.onPrimary}
+        />
+      </Touchable>
+      <Row gap={12}>
+        <Text variant="captionStrong" style={styles.time}>
+          {formatDuration(Math.min(currentTime, durationSec))}
+        </Text>
+        <Slider
+          accessibilityLabel={t("viewer.position")}
+          value={draggedTime ?? currentTime}
+          maximumValue={durationSec}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          onSlidingStart={setDraggedTime}
+          onSlidingComplete={(time) => runTask(() => seekTo(time))}
+          style={styles.slider}
+        />
+        <Text variant="captionStrong" tone="muted" style={styles.time}>
+          {formatDuration(durationSec)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  player: { maxWidth: 520, paddingHorizontal: 24, width: "100%" },
+  playButton: {
+    alignItems: "center",
+    alignSelf: "center",
+    backgroundColor: colors.primary,
+    borderRadius: radii.full,
+    height: 88,
+    justifyContent: "center",
+    width: 88,
+  },
+  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  time: { flexShrink: 0, fontVariant: ["tabular-nums"] },
+}));

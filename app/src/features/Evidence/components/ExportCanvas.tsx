@@ -1,0 +1,53 @@
+import { Image } from "expo-image";
+import type { ReactNode, Ref } from "react";
+import { PixelRatio, StyleSheet, View } from "react-native";
+
+import type { Mark, Size } from "../services/annotation";
+import { MarkLayer } from "./MarkLayer";
+
+interface ExportCanvasProps {
+  uri: string;
+  photo: Size;
+  marks: Mark[];
+  /** Called when the photo is drawn, and the view can be captured. */
+  onDisplay: () => void;
+  ref: Ref<View>;
+}
+
+/**
+ * The marked photo with one screen pixel for each of its own, so that a capture
+ * keeps the photo's resolution. The editor covers it.
+ */
+export function ExportCanvas({
+  uri,
+  photo,
+  marks,
+  onDisplay,
+  ref,
+}: ExportCanvasProps): ReactNode {
+  const size = {
+    width: photo.width / PixelRatio.get(),
+    height: photo.height / PixelRatio.get(),
+  };
+  return (
+    <View
+      ref={ref}
+      aria-hidden
+      collapsable={false}
+      style={[styles.canvas, size]}
+    >
+      <Image
+        source={{ uri }}
+        cachePolicy="none"
+        contentFit="fill"
+        onDisplay={onDisplay}
+        style={size}
+      />
+      <MarkLayer marks={marks} photo={photo} size={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { left: 0, position: "absolute", top: 0 },
+});

@@ -1,0 +1,180 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/common/components/Button";
+import { IconButton } from "@/common/components/IconButton";
+import { Column, Row } from "@/common/components/Stack";
+import { Text } from "@/common/components/Text";
+import { showError, showMessage } from "@/common/feedback/messages";
+import { askConfirmation } from "@/common/feedback/prompts";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import type { Evidence } from "@/domain/records";
+
+import { useDecryptedFile } from "../hooks/useDecryptedFile";
+import { useMeasuredSize } from "../hooks/useMeasuredSize";
+import { useQualityPreset } from "../hooks/useQualityPreset";
+import {
+  fitSize,
+  getPhotoSize,
+  type Mark,
+  type Point,
+  type Tool,
+} from "../services/annotation";
+import {
+  type MarkColorName,
+  markColors,
+  mediaColors,
+} from "../styles/mediaColors";
+import { DarkFrame } from "./DarkFrame";
+import { DrawingCanvas } from "./DrawingCanvas";
+import { EditorToolbar } from "./EditorToolbar";
+import { ExportCanvas } from "./ExportCanvas";
+import { FileStatus } from "./FileStatus";
+import { LabelDialog } from "./LabelDialog";
+
+export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
+  const { t } = useTranslation(["evidence", "common"]);
+  const navigation = useAppNavigation();
+  const { media } = useWorkspace();
+  const { quality } = useQualityPreset().photo;
+  const file = useDecryptedFile(original);
+  const photo = getPhotoSize(original);
+  const exportRef = useRef<View>(null);
+  const [bounds, handleLayout] = useMeasuredSize();
+  const [marks, setMarks] = useState<Mark[]>([]);
+  const [tool, setTool] = useState<Tool>("rectangle");
+  const [colorName, setColorName] = useState<MarkColorName>("red");
+  const [labelPosition, setLabelPosition] = useState<Point | null>(null);
+  const [isExportReady, setIsExportReady] = useState(false);
+  const [phase, setPhase] = useState<"editing" | "saving" | "saved">("editing");
+  const color = markColors[colorName];
+
+  usePreventRemove(marks.length > 0 && phase !== "saved", ({ data }) => {
+    if (phase === "saving") return;
+    void askConfirmation({
+      title: t("editor.discardTitle"),
+      message: t("editor.discardMessage"),
+      confirmLabel: t("editor.discard"),
+      cancelLabel: t("editor.keepEditing"),
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+  useEffect(() => {
+    if (phase === "saved") navigation.goBack();
+  }, [phase, navigation]);
+
+  function addMark(mark: Mark): void {
+    if (phase === "editing") setMarks((previous) => [...previous, mark]);
+  }
+
+  async function saveCopy(): Promise<void> {
+    if (!exportRef.current) return;
+    setPhase("saving");
+    try {
+      const image = await media.platform.images.captureView(exportRef.current, {
+        maxSize: Math.max(photo.width, photo.height),
+        quality,
+      });
+      await media.saveAnnotatedPhoto(original, image);
+      showMessage(t("editor.saved"));
+      setPhase("saved");
+    } catch (error) {
+      showError(error);
+      setPhase("editing");
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      {file.status === "ready" && (
+        <ExportCanvas
+          ref={exportRef}
+          uri={file.uri}
+          photo={photo}
+          marks={marks}
+          onDisplay={() => setIsExportReady(true)}
+        />
+      )}
+      <DarkFrame>
+        <Row gap={8} style={styles.header}>
+          <IconButton
+            isOutlined
+            icon="close"
+            label={t("common:cancel")}
+            onPress={() => navigation.goBack()}
+          />
+          <Column fill style={styles.title}>
+            <Text role="heading" variant="heading">
+              {t("editor.title")}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {t(`editor.hint.${tool}`)}
+            </Text>
+          </Column>
+          <IconButton
+            icon="undo"
+            label={t("common:undo")}
+            isDisabled={marks.length === 0 || phase !== "editing"}
+            onPress={() => setMarks(marks.slice(0, -1))}
+          />
+          <Button
+            variant="primary"
+            label={t("common:save")}
+            isDisabled={marks.length === 0 || !isExportReady}
+            isLoading={phase !== "editing"}
+            onPress={() => void saveCopy()}
+          />
+        </Row>
+        <Column
+          fill
+          testID="editor-stage"
+          align="center"
+          justify="center"
+          onLayout={handleLayout}
+          style={styles.stage}
+        >
+          <FileStatus evidence={original} file={file} />
+          {file.status === "ready" && bounds && (
+            <DrawingCanvas
+              uri={file.uri}
+              photo={photo}
+              size={fitSize(photo, bounds)}
+              marks={marks}
+              tool={tool}
+              color={color}
+              onAddMark={addMark}
+              onPlaceLabel={setLabelPosition}
+            />
+          )}
+        </Column>
+        <EditorToolbar
+          tool={tool}
+          colorName={colorName}
+          onToolChange={setTool}
+          onColorChange={setColorName}
+        />
+      </DarkFrame>
+      {labelPosition && (
+        <LabelDialog
+          onDismiss={() => setLabelPosition(null)}
+          onSubmit={(text) => {
+            addMark({ tool: "label", color, position: labelPosition, text });
+            setLabelPosition(null);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: mediaColors.stage, flex: 1, overflow: "hidden" },
+  header: { paddingHorizontal: 16, paddingVertical: 12 },
+  title: { paddingStart: 4 },
+  stage: { marginHorizontal: 16, minHeight: 0 },
+});

@@ -1,0 +1,27 @@
+import { useVideoPlayer, VideoView } from "expo-video";
+import type { ReactNode } from "react";
+
+import type { Size } from "../services/annotation";
+
+interface VideoPlayerProps {
+  uri: string;
+  label: string;
+  viewport: Size;
+}
+
+export function VideoPlayer({
+  uri,
+  label,
+  viewport,
+}: VideoPlayerProps): ReactNode {
+  const player = useVideoPlayer(uri);
+  return (
+    <VideoView
+      aria-label={label}
+      player={player}
+      nativeControls
+      contentFit="contain"
+      style={viewport}
+    />
+  );
+}
