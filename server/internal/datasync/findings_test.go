@@ -1,0 +1,101 @@
+package datasync_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/store"
+	"clausemark/server/internal/store/auditstore"
+)
+
+func TestTheNewestRevisionIsShownWhateverTheArrivalOrder(t *testing.T) {
+	f := newFixture(t)
+	finding := f.finding(nil)
+	f.lead.apply(finding, revise(finding, object{"revisionId": newID(), "severity": "major", "updatedAt": minutesAgo(5)}))
+
+	f.second.apply(revise(finding, object{"revisionId": newID(), "severity": "observation", "updatedAt": minutesAgo(10)}))
+
+	stored := f.lead.pullAll().Findings[0]
+	require.Equal(t, api.SeverityMajor, stored.Severity)
+	require.Len(t, stored.Revisions, 3)
+}
+
+func TestAnAutosaveReplacesItsOwnRevision(t *testing.T) {
+	f := newFixture(t)
+	finding := f.finding(nil)
+	f.lead.apply(finding)
+
+	stored := f.lead.apply(revise(finding, object{"description": "Label missing on drum 4"})).Findings[0]
+
+	require.Equal(t, "Label missing on drum 4", stored.Description)
+	require.Len(t, stored.Revisions, 1)
+}
+
+func TestARevisionOfADeletedFindingIsStoredAndLeavesItDeleted(t *testing.T) {
+	f := newFixture(t)
+	finding := f.finding(nil)
+	f.lead.apply(finding, newDelete("finding", finding.getEntityID(), f.auditID))
+
+	stored := f.second.apply(revise(finding, object{"revisionId": newID()})).Findings[0]
+
+	require.True(t, stored.Deleted)
+	require.Len(t, stored.Revisions, 2)
+}
+
+func TestTheEvidenceOfADeletedFindingStays(t *testing.T) {
+	f := newFixture(t)
+	finding := f.finding(nil)
+	f.lead.apply(finding, newDelete("finding", finding.getEntityID(), f.auditID))
+
+	f.second.apply(f.photo(object{"findingId": finding.getEntityID()}))
+
+	require.False(t, f.lead.pullAll().Evidence[0].Deleted)
+}
+
+func TestAFindingNeedsNoQuestion(t *testing.T) {
+	f := newFixture(t)
+
+	f.lead.apply(f.finding(object{"questionId": nil}))
+
+	require.Nil(t, f.second.pullAll().Findings[0].QuestionID)
+}
+
+func TestAnAnnotatedCopyRefersToItsOriginal(t *testing.T) {
+	f := newFixture(t)
+	original := f.photo(nil)
+
+	records := f.lead.apply(original, f.photo(object{"annotatedOf": original.getEntityID()}))
+
+	require.Equal(t, original.getEntityID(), *records.Evidence[1].AnnotatedOf)
+}
+
+func (f *fixture) setRemoteKey(evidenceID string) {
+	f.t.Helper()
+	require.NoError(f.t, f.server.Store.WriteCompany(f.t.Context(), f.lead.CompanyID, func(tx *store.CompanyTx) error {
+		return auditstore.SetRemoteKey(tx, evidenceID, "stored")
+	}))
+}
+
+func TestARemoteKeyReachesOtherDevices(t *testing.T) {
+	f := newFixture(t)
+	photo := f.photo(nil)
+	f.lead.apply(photo)
+	f.second.pullChanges()
+
+	f.setRemoteKey(photo.getEntityID())
+
+	require.Equal(t, new("stored"), f.second.pullChanges().Evidence[0].RemoteKey)
+}
+
+func TestACaptionEditKeepsTheRemoteKey(t *testing.T) {
+	f := newFixture(t)
+	photo := f.photo(nil)
+	f.lead.apply(photo)
+	f.setRemoteKey(photo.getEntityID())
+
+	stored := f.lead.apply(revise(photo, object{"revisionId": newID(), "caption": "Gauge 4"})).Evidence[0]
+
+	require.Equal(t, []any{"Gauge 4", new("stored")}, []any{stored.Caption, stored.RemoteKey})
+}

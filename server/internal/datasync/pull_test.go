@@ -1,0 +1,120 @@
+package datasync_test
+
+import (
+	"net/http"
+	"net/url"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/httpapi/apitest"
+)
+
+func countRows(page api.SyncPage) int {
+	return len(page.Members) + len(page.Systems) + len(page.Templates) + len(page.Audits) + len(page.Answers) +
+		len(page.Findings) + len(page.Evidence) + len(page.Signatures) + len(page.Snapshots) + len(page.Actions) + len(page.LateChanges)
+}
+
+func TestPagesDeliverEveryRowOnce(t *testing.T) {
+	f := newFixture(t)
+	f.addAction(nil)
+	f.completeAndClose()
+	f.planner.apply(f.reopen(), f.assignOnly(f.outsider))
+
+	var pageSizes []int
+	for hasMore := true; hasMore; {
+		page := f.outsider.pullNext(4)
+		pageSizes, hasMore = append(pageSizes, countRows(page)), page.HasMore
+		require.Equal(t, hasMore, page.VisibleAuditIds == nil)
+	}
+
+	require.Equal(t, 13, countRows(f.outsider.pullAll()))
+	require.Equal(t, []int{4, 4, 4, 1}, pageSizes)
+}
+
+func TestAFullLastPageHasNoMore(t *testing.T) {
+	f := newFixture(t)
+
+	require.False(t, f.lead.pullNext(countRows(f.lead.pullAll())).HasMore)
+}
+
+func TestLargeRowsEndAPageEarly(t *testing.T) {
+	t.Parallel()
+	f := newCompany(t, apitest.NewServer(t), 500)
+	var changes []any
+	for index := range f.questionIDs {
+		changes = append(changes, f.answer(index, object{"note": strings.Repeat("x", 10000)}))
+	}
+	f.lead.apply(changes...)
+
+	first, second := f.second.pullChanges(), f.second.pullChanges()
+
+	require.True(t, first.HasMore)
+	require.Len(t, append(first.Answers, second.Answers...), 500)
+}
+
+func TestAPullReturnsOnlyWhatChangedSinceTheCursor(t *testing.T) {
+	f := newFixture(t)
+	f.lead.apply(f.start())
+	f.second.pullChanges()
+
+	f.lead.apply(f.answer(1, nil))
+
+	page := f.second.pullChanges()
+	require.Equal(t, 1, countRows(page))
+	require.Equal(t, f.questionIDs[1], page.Answers[0].QuestionID)
+}
+
+func TestTheCursorIsInUTCWithMicroseconds(t *testing.T) {
+	f := newFixture(t)
+	instant := time.Date(2100, 1, 1, 9, 0, 0, 1000, time.FixedZone("KST", 9*60*60))
+	require.NoError(t, f.server.Store.DB.Exec("UPDATE company_clocks SET last_stamp = ?", instant).Error)
+
+	require.Equal(t, "2100-01-01T00:00:00.000001Z", f.lead.pullAll().Cursor)
+}
+
+func TestAServerClockThatStepsBackHidesNoRow(t *testing.T) {
+	f := newFixture(t)
+	f.second.pullChanges()
+	f.server.AdvanceClock(-time.Second)
+
+	f.lead.apply(f.start())
+
+	require.Len(t, f.second.pullChanges().Answers, 3)
+}
+
+func TestAnUnchangedVisibilityOmitsTheAuditIDs(t *testing.T) {
+	f := newFixture(t)
+	first := f.second.pullAll()
+	query := url.Values{"since": {first.Cursor}, "visibilityHash": {*first.VisibilityHash}}
+
+	idle := f.second.pullPage(query)
+	f.lead.apply(f.start())
+	changed := f.second.pullPage(query)
+
+	for _, page := range []api.SyncPage{idle, changed} {
+		require.Nil(t, page.VisibleAuditIds)
+		require.Equal(t, first.VisibilityHash, page.VisibilityHash)
+	}
+}
+
+func TestARoleChangeShowsInThePage(t *testing.T) {
+	f := newFixture(t)
+	f.outsider.pullChanges()
+
+	f.server.Send(f.planner.Member, http.MethodPatch, "/team/members/"+f.outsider.UserID, object{"role": "planner"})
+
+	page := f.outsider.pullChanges()
+	require.Equal(t, []api.Role{api.RolePlanner, api.RolePlanner}, []api.Role{page.Role, page.Members[0].Role})
+}
+
+func TestAMalformedPullIsRefused(t *testing.T) {
+	f := newFixture(t)
+
+	for _, query := range []string{"since=yesterday", "since=2027-01-01", "limit=0", "limit=5001"} {
+		apitest.RequireError(t, f.server.Send(f.lead.Member, http.MethodGet, "/sync?"+query, nil), api.ErrorCodeInvalidRequest)
+	}
+}
