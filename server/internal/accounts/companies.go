@@ -83,14 +83,16 @@ func (s *Service) JoinCompany(ctx context.Context, userID, code string) (joined 
 				joined.Role = member.Role
 				return err
 			}
+			var accepted invitation
 			deletion := tx.DB.Raw(`
 				DELETE FROM invitations
 				WHERE company_id = ? AND email = (SELECT email FROM users WHERE id = ?) AND expires_at > ?
-				RETURNING role`, company.ID, userID, tx.Now).Scan(&joined.Role)
+				RETURNING role`, company.ID, userID, tx.Now).Scan(&accepted)
 			if err := requireRow(deletion, errUnknownCompany); err != nil {
 				return err
 			}
-			return SaveMembership(tx, userID, joined.Role)
+			joined.Role = accepted.Role
+			return SaveMembership(tx, userID, accepted.Role)
 		})
 	})
 	return joined, err
