@@ -4,15 +4,18 @@ import { Screen } from "@/common/components/Screen";
 import { Skeleton } from "@/common/components/Skeleton";
 import { useServices, useSessionState } from "@/common/hooks/useServices";
 import { actionsScreens } from "@/features/Actions";
-import { auditsScreens } from "@/features/Audits";
-import { noCompanyScreens, signedOutScreens } from "@/features/Auth";
+import { auditPlanningScreens, auditsScreens } from "@/features/Audits";
+import {
+  accountScreens,
+  noCompanyScreens,
+  signedOutScreens,
+} from "@/features/Auth";
 import { evidenceScreens } from "@/features/Evidence";
 import { findingsScreens } from "@/features/Findings";
 import { historyScreens } from "@/features/History";
 import { insightsScreens } from "@/features/Insights";
 import { questionsScreens } from "@/features/Questions";
 import { reportScreens } from "@/features/Report";
-import { settingsScreens } from "@/features/Settings";
 import { syncScreens } from "@/features/Sync";
 import { teamScreens } from "@/features/Team";
 import { templatesScreens } from "@/features/Templates";
@@ -24,6 +27,7 @@ import { TabNavigator } from "./TabNavigator";
 
 const auditorScreens = {
   Tabs: TabNavigator,
+  ...accountScreens,
   ...actionsScreens,
   ...auditsScreens,
   ...evidenceScreens,
@@ -31,12 +35,12 @@ const auditorScreens = {
   ...historyScreens,
   ...questionsScreens,
   ...reportScreens,
-  ...settingsScreens,
   ...syncScreens,
 };
 
 const plannerScreens = {
   ...auditorScreens,
+  ...auditPlanningScreens,
   ...insightsScreens,
   ...teamScreens,
   ...templatesScreens,

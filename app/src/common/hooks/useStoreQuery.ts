@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import {
+  keepPreviousData,
   QueryClient,
   useQuery,
   type Query,
@@ -7,11 +8,19 @@ import {
 } from "@tanstack/react-query";
 
 import type { LocalStore } from "@/database/LocalStore";
+import type { Commit, Entity } from "@/database/Transaction";
 
 import { useWorkspace } from "./useWorkspace";
 
-type Commit = Parameters<Parameters<LocalStore["subscribe"]>[0]>[0];
-type Entity = Commit["entities"] extends ReadonlySet<infer Name> ? Name : never;
+/** These belong to no single audit, so a query's `auditId` does not narrow them. */
+const COMPANY_ENTITIES: ReadonlySet<Entity> = new Set([
+  "members",
+  "systems",
+  "templates",
+  "drafts",
+  "role",
+  "hasAllRecords",
+]);
 
 interface QueryScope {
   /** The query reads again after a commit that wrote one of these. */
@@ -25,6 +34,8 @@ interface StoreQueryOptions<Data> extends QueryScope {
   key: readonly unknown[];
   /** Resolves to null, not undefined, for a missing record. */
   read: (store: LocalStore) => Promise<Data>;
+  /** Returns the previous key's data while a new key is being read. */
+  keepsPreviousData?: boolean;
 }
 
 /** Reads from the local database, and keeps current while its screen shows. */
@@ -33,12 +44,14 @@ export function useStoreQuery<Data>({
   read,
   entities,
   auditId,
+  keepsPreviousData = false,
 }: StoreQueryOptions<Data>): UseQueryResult<Data> {
   const { store } = useWorkspace();
   return useQuery({
     queryKey: [...key, auditId],
     queryFn: () => read(store),
     meta: { entities, auditId },
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
 }
@@ -58,11 +71,13 @@ export function invalidateStoreQueries(
 ): void {
   function predicate({ meta }: Query): boolean {
     const { entities = [], auditId } = (meta ?? {}) as Partial<QueryScope>;
-    const isOtherAudit =
-      auditId !== undefined &&
-      commit.auditIds.size > 0 &&
-      !commit.auditIds.has(auditId);
-    return !isOtherAudit && entities.some((name) => commit.entities.has(name));
+    const isAuditWritten =
+      auditId === undefined || commit.auditIds.has(auditId);
+    return entities.some(
+      (entity) =>
+        commit.entities.has(entity) &&
+        (isAuditWritten || COMPANY_ENTITIES.has(entity)),
+    );
   }
   // Invalidation alone keeps a first read that is under way, with older rows.
   void queryClient.cancelQueries({ predicate });

@@ -20,6 +20,7 @@ interface AuditRoutes {
   AuditForm: { auditId?: string; sourceAuditId?: string } | undefined;
   QuestionStep: { auditId: string; questionId?: string };
   Findings: { auditId: string };
+  GeneralFindings: { auditId: string; isAdding?: boolean };
   Signature: { auditId: string };
   Report: { auditId: string };
   History: { auditId: string };

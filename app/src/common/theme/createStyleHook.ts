@@ -1,9 +1,16 @@
-import { StyleSheet } from "react-native";
+import {
+  StyleSheet,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from "react-native";
 
 import { useTheme, type Theme } from "./theme";
 
+type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
+
 /** Returns a hook whose styles are built once per theme, for all instances. */
-export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function createStyleHook<Styles extends NamedStyles>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
   const stylesByTheme = new WeakMap<Theme, Styles>();

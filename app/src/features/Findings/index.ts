@@ -1,3 +1,11 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const findingsScreens: StackScreens = {};
+import { FindingsScreen } from "./screens/FindingsScreen";
+import { GeneralFindingsScreen } from "./screens/GeneralFindingsScreen";
+
+export { FindingEditors } from "./components/FindingEditors";
+
+export const findingsScreens: StackScreens = {
+  Findings: FindingsScreen,
+  GeneralFindings: GeneralFindingsScreen,
+};

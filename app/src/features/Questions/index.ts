@@ -1,3 +1,7 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const questionsScreens: StackScreens = {};
+import { QuestionStepScreen } from "./screens/QuestionStepScreen";
+
+export const questionsScreens: StackScreens = {
+  QuestionStep: QuestionStepScreen,
+};

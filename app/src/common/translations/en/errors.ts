@@ -46,4 +46,9 @@ export const errors = {
   text_required: "A required field is empty.",
   text_too_long: "This text is too long.",
   invalid_dates: "The end date is before the start date.",
+  storage_full:
+    "There is not enough free space on this device. Free some space and try again.",
+  file_not_uploaded:
+    "This file is still on the device that captured it. It appears here after that device syncs.",
+  unreadable_image: "This image could not be read. Try another one.",
 };

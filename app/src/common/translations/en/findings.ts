@@ -7,7 +7,7 @@ export const findings = {
   severity: "Severity",
   add: "Add finding",
   addAnother: "Add another finding",
-  addObservation: "Add observation",
+  dictate: "Dictate finding",
   addGeneral: "Add general finding",
   general: "General finding",
   generalTitle: "General findings",

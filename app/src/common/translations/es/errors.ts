@@ -51,4 +51,9 @@ export const errors: Translation<typeof english> = {
   text_required: "Hay un campo obligatorio vacío.",
   text_too_long: "El texto es demasiado largo.",
   invalid_dates: "La fecha de fin es anterior a la de inicio.",
+  storage_full:
+    "No hay espacio libre suficiente en este dispositivo. Libera espacio e inténtalo de nuevo.",
+  file_not_uploaded:
+    "Este archivo sigue en el dispositivo que lo capturó. Aparecerá aquí cuando ese dispositivo se sincronice.",
+  unreadable_image: "No se pudo leer esta imagen. Prueba con otra.",
 };

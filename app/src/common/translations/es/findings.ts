@@ -9,7 +9,7 @@ export const findings: Translation<typeof english> = {
   severity: "Gravedad",
   add: "Añadir hallazgo",
   addAnother: "Añadir otro hallazgo",
-  addObservation: "Añadir observación",
+  dictate: "Dictar hallazgo",
   addGeneral: "Añadir hallazgo general",
   general: "Hallazgo general",
   generalTitle: "Hallazgos generales",

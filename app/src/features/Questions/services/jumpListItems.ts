@@ -1,18 +1,15 @@
 import { matchesSearch } from "@/common/format/matchesSearch";
+import type { AnswerMark } from "@/database/repositories/answerMarks";
 import { isFlagged } from "@/domain/answers";
 import type {
   Checklist,
   ChecklistSection,
   NumberedQuestion,
 } from "@/domain/checklist";
-import type { Answer } from "@/domain/records";
 
 export type JumpListFilter = "all" | "toDo" | "flagged";
 
-export type AnswersByQuestionId = ReadonlyMap<
-  string,
-  Pick<Answer, "result" | "flagged">
->;
+export type AnswersByQuestionId = ReadonlyMap<string, AnswerMark>;
 
 export type JumpListItem =
   | {

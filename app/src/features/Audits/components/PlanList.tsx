@@ -1,0 +1,144 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/common/components/Button";
+import { ChipGroup } from "@/common/components/ChipGroup";
+import { EmptyState } from "@/common/components/EmptyState";
+import { Icon } from "@/common/components/Icon";
+import { QueryView } from "@/common/components/QueryView";
+import { SearchField } from "@/common/components/SearchField";
+import { Column, Row } from "@/common/components/Stack";
+import { Text } from "@/common/components/Text";
+import { useMemberName, useSystems } from "@/common/hooks/companyQueries";
+import { categoryIcons } from "@/common/theme/appearances";
+import { createStyleHook } from "@/common/theme/createStyleHook";
+import { useTheme } from "@/common/theme/theme";
+import type { AuditSummary } from "@/database/repositories/auditQueries";
+
+import {
+  buildPlanItems,
+  filterByStatus,
+  searchAudits,
+  type PlanItem,
+  type StatusFilter,
+} from "../services/planItems";
+import { AuditRow } from "./AuditRow";
+
+const FILTERS: StatusFilter[] = [
+  "all",
+  "planned",
+  "in_progress",
+  "completed",
+  "closed",
+];
+
+export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
+  const { t } = useTranslation(["audits", "common"]);
+  const { colors, isLarge } = useTheme();
+  const styles = useStyles();
+  const systemsQuery = useSystems();
+  const getMemberName = useMemberName();
+  const [filter, setFilter] = useState<StatusFilter>("all");
+  const [search, setSearch] = useState("");
+  const matchingAudits = searchAudits(audits, search);
+
+  function renderItem({ item }: { item: PlanItem }) {
+    if (item.kind === "audit") {
+      return (
+        <AuditRow
+          audit={item.audit}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          getMemberName={getMemberName}
+        />
+      );
+    }
+    return (
+      <Row style={styles.systemHeader}>
+        <Icon
+          name={categoryIcons[item.system?.category ?? "other"]}
+          size={20}
+          color={colors.primary}
+        />
+        <Text role="heading" variant="heading">
+          {item.system?.name ?? t("plan.otherSystem")}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t("plan.auditCount", { count: item.auditCount })}
+        </Text>
+      </Row>
+    );
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      <Column fill={isLarge}>
+        <ChipGroup
+          label={t("plan.filter")}
+          isScrollable
+          value={filter}
+          onChange={setFilter}
+          options={FILTERS.map((value) => ({
+            value,
+            label: `${value === "all" ? t("plan.all") : t(`common:status.${value}`)} ${filterByStatus(matchingAudits, value).length}`,
+          }))}
+        />
+      </Column>
+      <View style={styles.search}>
+        <SearchField
+          label={t("plan.search")}
+          value={search}
+          onChangeText={setSearch}
+        />
+      </View>
+    </View>
+  );
+  const noMatch = (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t("plan.noMatchTitle")}
+      message={t("plan.noMatchMessage")}
+    >
+      <Button
+        label={t("plan.showAll")}
+        onPress={() => {
+          setFilter("all");
+          setSearch("");
+        }}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <QueryView query={systemsQuery}>
+      {(systems) => (
+        <FlashList
+          data={buildPlanItems(filterByStatus(matchingAudits, filter), systems)}
+          renderItem={renderItem}
+          keyExtractor={({ id }) => id}
+          getItemType={({ kind }) => kind}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          showsVerticalScrollIndicator={false}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={controls}
+          ListEmptyComponent={noMatch}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const useStyles = createStyleHook(({ isLarge }) => ({
+  controls: {
+    flexDirection: isLarge ? "row" : "column-reverse",
+    gap: isLarge ? 16 : 6,
+  },
+  search: isLarge ? { width: 290 } : {},
+  systemHeader: { paddingBottom: 12, paddingTop: 16 },
+  list: { paddingBottom: 24 },
+}));

@@ -1,0 +1,97 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
+
+import { flushAutosaves } from "@/common/feedback/autosave";
+import { runTask } from "@/common/feedback/messages";
+import { useServices } from "@/common/hooks/useServices";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import {
+  setLastQuestionId,
+  type AuditDetail,
+} from "@/database/repositories/auditQueries";
+import type { NumberedQuestion } from "@/domain/checklist";
+
+import { isFindingOwed } from "../services/isFindingOwed";
+
+export interface StepSource {
+  audit: AuditDetail;
+  resumedQuestion: NumberedQuestion;
+}
+
+interface StepNavigation {
+  question: NumberedQuestion;
+  /** How often leaving this question was refused for a missing finding. */
+  blockedCount: number;
+  openQuestion: (questionId: string) => void;
+}
+
+/** Tracks the open question, and refuses to leave a negative without a finding. */
+export function useStepNavigation(
+  { audit, resumedQuestion }: StepSource,
+  requestedQuestionId: string | undefined,
+  isRemovalGuarded: (questionId: string) => boolean,
+): StepNavigation {
+  const { store } = useWorkspace();
+  const { haptics } = useServices().core;
+  const navigation = useAppNavigation();
+  const [position, setPosition] = useState({
+    questionId: requestedQuestionId ?? resumedQuestion.id,
+    blockedCount: 0,
+  });
+  // Sync can replace the checklist if a colleague started another version.
+  const question =
+    audit.checklist.questionsById.get(position.questionId) ?? resumedQuestion;
+  const { id: auditId, isEditable } = audit;
+  const questionId = question.id;
+
+  const leaveQuestion = useCallback(
+    (leave: () => void) =>
+      runTask(async () => {
+        await flushAutosaves();
+        if (
+          isEditable &&
+          (await isFindingOwed(store, { auditId, questionId }))
+        ) {
+          haptics.play("warning");
+          setPosition(({ blockedCount }) => ({
+            questionId,
+            blockedCount: blockedCount + 1,
+          }));
+          return;
+        }
+        leave();
+      }),
+    [auditId, haptics, isEditable, questionId, store],
+  );
+
+  const openQuestion = useCallback(
+    (targetId: string) => {
+      if (targetId !== questionId)
+        leaveQuestion(() =>
+          setPosition({ questionId: targetId, blockedCount: 0 }),
+        );
+    },
+    [leaveQuestion, questionId],
+  );
+
+  usePreventRemove(isEditable && isRemovalGuarded(questionId), ({ data }) =>
+    leaveQuestion(() => navigation.dispatch(data.action)),
+  );
+
+  // Another screen asks for a question through the route's parameters.
+  const openRequestedQuestion = useEffectEvent((targetId: string) => {
+    openQuestion(targetId);
+    navigation.setParams({ questionId: undefined });
+  });
+  useEffect(() => {
+    if (requestedQuestionId !== undefined)
+      openRequestedQuestion(requestedQuestionId);
+  }, [requestedQuestionId]);
+
+  useEffect(() => {
+    runTask(() => setLastQuestionId(store, { auditId, questionId }));
+  }, [auditId, questionId, store]);
+
+  return { question, blockedCount: position.blockedCount, openQuestion };
+}

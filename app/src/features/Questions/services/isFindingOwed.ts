@@ -1,0 +1,17 @@
+import type { LocalStore } from "@/database/LocalStore";
+import { getAnswer, type AnswerKey } from "@/database/repositories/answers";
+import { listFindings } from "@/database/repositories/findings";
+
+/**
+ * True when the user's own negative result has no finding. A colleague's does
+ * not hold the user back: that finding may still be on its way.
+ */
+export async function isFindingOwed(
+  store: LocalStore,
+  key: AnswerKey,
+): Promise<boolean> {
+  const { result, updatedBy } = await getAnswer(store, key);
+  if (result !== "negative" || updatedBy !== store.userId) return false;
+  const findings = await listFindings(store, key.auditId);
+  return !findings.some(({ questionId }) => questionId === key.questionId);
+}

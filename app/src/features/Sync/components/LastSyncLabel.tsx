@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Text } from "@/common/components/Text";
+import { Touchable } from "@/common/components/Touchable";
+import { useFormatter } from "@/common/hooks/useFormatter";
+import { useSyncState } from "@/common/hooks/useSyncState";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { createStyleHook } from "@/common/theme/createStyleHook";
+import { TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
+
+export function LastSyncLabel(): ReactNode {
+  const { t } = useTranslation("sync");
+  const { formatRecentTime } = useFormatter();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const lastSyncAt = useSyncState((state) => state.lastSyncAt);
+  const variant = useSyncState(({ isOnline, lastError }) => {
+    if (!isOnline) return "offlineAt";
+    return lastError === null ? "at" : "failedAt";
+  });
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("Sync")}
+      style={styles.target}
+    >
+      <Text
+        variant="caption"
+        tone={variant === "failedAt" ? "warning" : "muted"}
+        style={styles.text}
+      >
+        {lastSyncAt === null
+          ? t("lastSync.never")
+          : t(`lastSync.${variant}`, { time: formatRecentTime(lastSyncAt) })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ isWide }) => ({
+  target: {
+    flexShrink: 1,
+    justifyContent: "center",
+    maxWidth: isWide ? 150 : undefined,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  text: { textAlign: isWide ? "right" : "left" },
+}));
