@@ -1,6 +1,7 @@
 package datasync
 
 import (
+	"bytes"
 	"encoding/json"
 	"strings"
 
@@ -65,7 +66,10 @@ func (d *changeDecoder) isValidID(id string) bool { return d.schemas["Id"].Value
 func (d *changeDecoder) decode(rawJSON []byte) change {
 	decoded := change{rawJSON: rawJSON}
 	var properties map[string]any
-	if json.Unmarshal(rawJSON, &properties) != nil {
+	decoder := json.NewDecoder(bytes.NewReader(rawJSON))
+	// As a float64, an integer of seven digits would not bind to an int field.
+	decoder.UseNumber()
+	if decoder.Decode(&properties) != nil {
 		return decoded
 	}
 	decoded.id, _ = properties["id"].(string)

@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"encoding/json"
 	"image"
 	"strings"
 	"testing"
@@ -78,6 +79,10 @@ func TestAnInvalidChangeIsRejected(t *testing.T) {
 		"a photo over 2048 px":            f.photo(object{"file": newFile(object{"height": 2049})}),
 		"a photo over 16 MiB":             f.photo(object{"file": newFile(object{"byteSize": 17 << 20})}),
 		"a video over its limit":          recording("video", "video/mp4", 131),
+		"a video over 256 MiB":            f.photo(object{"kind": "video", "durationSec": 1, "file": newFile(object{"mimeType": "video/mp4", "byteSize": 256<<20 + 1})}),
+		"a negative baseRev":              f.answer(0, object{"baseRev": -1}),
+		"a number past float64":           f.answer(0, object{"baseRev": json.Number("1e999")}),
+		"a number as a note":              f.answer(0, object{"note": 7}),
 		"a video without a duration":      recording("video", "video/mp4", nil),
 		"audio over its limit":            recording("audio", "audio/mp4", 611),
 		"audio with a video file":         recording("audio", "video/mp4", 5),
@@ -121,6 +126,21 @@ func TestMediaAtItsLimitIsAccepted(t *testing.T) {
 	)
 
 	require.Len(t, records.Evidence, 3)
+}
+
+func TestIntegersAtTheirMaximumAreAccepted(t *testing.T) {
+	f := newFixture(t)
+	template := newTemplate(1)
+	template.Sections[0].Order = 1_000_000
+
+	records := f.planner.apply(
+		newTemplateChange(template),
+		f.answer(0, object{"baseRev": 2_000_000_000}),
+		f.photo(object{"file": newFile(object{"byteSize": 16 << 20})}),
+		f.photo(object{"kind": "video", "durationSec": 120, "file": newFile(object{"mimeType": "video/mp4", "byteSize": 256 << 20})}),
+	)
+
+	require.EqualValues(t, 256<<20, records.Evidence[1].File.ByteSize)
 }
 
 func TestAMissingReferenceIsNotFound(t *testing.T) {
