@@ -38,6 +38,8 @@ export function spawnExpo(
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_NO_TYPESCRIPT_SETUP: "1",
+        // Without a terminal, skip the debugger download and Bonjour.
+        EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
         ...options.env,
       },
     },
