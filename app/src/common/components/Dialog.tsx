@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, ScrollView, useAnimatedValue } from "react-native";
+import { Animated, ScrollView } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
@@ -41,7 +41,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const translateY = useAnimatedValue(useReducedMotion() ? 0 : 24);
+  const initialOffset = useReducedMotion() ? 0 : 24;
+  const [translateY] = useState(() => new Animated.Value(initialOffset));
   useEffect(() => {
     Animated.timing(translateY, {
       toValue: 0,

@@ -1,6 +1,11 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
+import {
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
@@ -21,7 +26,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** The visible line count of a `multiline` field before it grows. */
   minLines?: number;
   isRounded?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 const LINE_HEIGHT = 21;

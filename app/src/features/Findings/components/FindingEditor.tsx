@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput } from "react-native";
+import { StyleSheet, type TextInputInstance } from "react-native";
 
 import { SeverityBadge } from "@/common/components/Badge";
 import { Banner } from "@/common/components/Banner";
@@ -48,7 +48,7 @@ export function FindingEditor({
 }: FindingEditorProps): ReactNode {
   const { t } = useTranslation(["findings", "common"]);
   const { colors, isLarge } = useTheme();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   const { description, severity, changeDescription, changeSeverity, flush } =
     useFindingEditor(values);
   const isEmpty = description.trim() === "";
