@@ -99,7 +99,10 @@ export async function loadDemoData(apiUrl: string): Promise<void> {
     await loadCompany(apiUrl, company).catch((error: unknown) => {
       const isCodeTaken =
         error instanceof ResponseError && error.status === 409;
-      if (!isCodeTaken) throw error;
+      if (isCodeTaken) return;
+      throw new Error(
+        `Loading ${company.name} failed; drop the database before the next start. ${String(error)}`,
+      );
     });
   }
 }
