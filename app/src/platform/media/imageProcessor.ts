@@ -1,4 +1,4 @@
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 export interface ImageFile {
   uri: string;
@@ -23,5 +23,5 @@ export interface ImageProcessor {
     options: JpegOptions,
   ): Promise<ImageFile & { base64: string }>;
   /** Writes what `view` shows, at its size in pixels, to a new cache file. */
-  captureView(view: View, options: JpegOptions): Promise<ImageFile>;
+  captureView(view: ViewInstance, options: JpegOptions): Promise<ImageFile>;
 }

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactNode, Ref } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View, type ViewInstance } from "react-native";
 
 import type { Mark, Size } from "../services/annotation";
 import { MarkLayer } from "./MarkLayer";
@@ -11,7 +11,7 @@ interface ExportCanvasProps {
   marks: Mark[];
   /** Called when the photo is drawn, and the view can be captured. */
   onDisplay: () => void;
-  ref: Ref<View>;
+  ref: Ref<ViewInstance>;
 }
 
 /**

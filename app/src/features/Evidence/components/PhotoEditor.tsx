@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { IconButton } from "@/common/components/IconButton";
@@ -42,7 +42,7 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
   const { quality } = useQualityPreset().photo;
   const file = useDecryptedFile(original);
   const photo = getPhotoSize(original);
-  const exportRef = useRef<View>(null);
+  const exportRef = useRef<ViewInstance>(null);
   const [bounds, handleLayout] = useMeasuredSize();
   const [marks, setMarks] = useState<Mark[]>([]);
   const [tool, setTool] = useState<Tool>("rectangle");
