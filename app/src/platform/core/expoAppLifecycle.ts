@@ -2,12 +2,12 @@ import { AppState } from "react-native";
 
 import type { AppLifecycle } from "./AppLifecycle";
 
+/** iOS's `inactive`, as under a system prompt, counts as the foreground. */
 export const expoAppLifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState !== "background",
   subscribe(listener) {
-    // iOS can end the app from the app switcher, where it is only `inactive`.
     const subscription = AppState.addEventListener("change", (status) => {
-      listener(status === "active");
+      if (status !== "inactive") listener(status === "active");
     });
     return () => subscription.remove();
   },

@@ -23,7 +23,7 @@ export const auth = {
     message: "Use your work e-mail to open your audits.",
     submit: "Sign in",
     forgotPassword: "Forgot password?",
-    invitationHint: "New here? Use the code that we mailed you.",
+    invitationHint: "New here? Use your invitation code.",
     offline:
       "You are offline. Anyone who has signed in on this device before can still sign in.",
     connectionNeeded: "Connection needed for first sign-in",

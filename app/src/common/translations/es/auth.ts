@@ -27,7 +27,7 @@ export const auth: Translation<typeof english> = {
     message: "Usa tu correo de trabajo para abrir tus auditorías.",
     submit: "Iniciar sesión",
     forgotPassword: "¿Olvidaste la contraseña?",
-    invitationHint: "¿Primera vez? Usa el código que te enviamos.",
+    invitationHint: "¿Primera vez? Usa tu código de invitación.",
     offline:
       "No hay conexión. Quien ya haya iniciado sesión en este dispositivo puede entrar igualmente.",
     connectionNeeded: "Se necesita conexión para el primer inicio de sesión",

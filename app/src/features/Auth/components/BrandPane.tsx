@@ -104,7 +104,9 @@ const useStyles = createStyleHook(({ isWide, isLarge }) => ({
     padding: isLarge ? 44 : 24,
   },
   text: { color: brandColors.text },
-  headline: isWide ? {} : { fontSize: 22, letterSpacing: -0.3, lineHeight: 28 },
+  headline: isWide
+    ? { maxWidth: 400 }
+    : { fontSize: 22, letterSpacing: -0.3, lineHeight: 28, maxWidth: 240 },
   summary: {
     color: brandColors.mutedText,
     fontSize: 16,

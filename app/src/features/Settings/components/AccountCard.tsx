@@ -26,7 +26,9 @@ export function AccountCard(): ReactNode {
           <Text role="heading" variant="title">
             {user.displayName}
           </Text>
-          <Text tone="muted">{user.email}</Text>
+          <Text tone="muted" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
         </Column>
       </Row>
       <ListRow
