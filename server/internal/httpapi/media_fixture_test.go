@@ -1,0 +1,136 @@
+package httpapi_test
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"encoding/base64"
+	"fmt"
+	"image"
+	"image/png"
+	"io"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"clausemark/server/api"
+	"clausemark/server/internal/audit"
+	"clausemark/server/internal/httpapi"
+	"clausemark/server/internal/httpapi/apitest"
+	"clausemark/server/internal/media"
+)
+
+const videoContent = "\x00\x00\x00\x18ftypmp42\x00\x00\x00\x00isommp42 frames"
+
+// mediaFixture is a company with one started audit of one question.
+type mediaFixture struct {
+	*apitest.Server
+	t                              *testing.T
+	planner, auditor, unassigned   apitest.Member
+	auditID, questionID, versionID string
+	mediaDirectory, timestamp      string
+}
+
+func newMediaFixture(t *testing.T) *mediaFixture {
+	f := &mediaFixture{
+		t: t, auditID: uuid.NewString(), questionID: uuid.NewString(), versionID: uuid.NewString(),
+		mediaDirectory: t.TempDir(), timestamp: api.FormatTimestamp(time.Now()),
+	}
+	mediaStore, err := media.NewStore(f.mediaDirectory)
+	require.NoError(t, err)
+	f.Server = apitest.NewServer(t, func(dependencies *httpapi.Dependencies) { dependencies.Media = mediaStore })
+	companyID := f.CreateCompany()
+	f.planner = f.CreateMember(companyID, api.RolePlanner)
+	f.auditor = f.CreateMember(companyID, api.RoleAuditor)
+	f.unassigned = f.CreateMember(companyID, api.RoleAuditor)
+
+	systemID, templateID := uuid.NewString(), uuid.NewString()
+	question := api.Question{ID: f.questionID, Key: f.questionID, Text: "Question", MaxScore: 1}
+	section := api.Section{ID: uuid.NewString(), Title: "Section", Questions: []api.Question{question}}
+	f.applyUpsert("system", systemID, gin.H{"id": systemID, "name": "Quality", "category": "quality"})
+	f.applyUpsert("template", templateID, gin.H{
+		"id": templateID, "versionId": f.versionID, "name": "Checklist", "sections": []api.Section{section}, "createdAt": f.timestamp,
+	})
+	f.applyUpsert("audit", f.auditID, gin.H{"id": f.auditID, "fields": gin.H{
+		"systemId": systemID, "templateId": templateID, "title": "Audit", "site": "Plant",
+		"startDate": "2027-01-01", "endDate": "2027-01-01", "auditorIds": []string{f.auditor.UserID},
+	}})
+	f.applyUpsert("auditStart", f.auditID, gin.H{"auditId": f.auditID, "templateVersionId": f.versionID, "startedAt": f.timestamp})
+	return f
+}
+
+// pushChange pushes one change as the planner.
+func (f *mediaFixture) pushChange(operation, entity, entityID string, payload gin.H) api.ChangeResult {
+	f.t.Helper()
+	change := gin.H{"id": uuid.NewString(), "op": operation, "entity": entity, "entityId": entityID, "payload": payload}
+	response := f.Send(f.planner, http.MethodPost, "/sync/changes", gin.H{"clientId": f.planner.UserID, "changes": []gin.H{change}})
+	return apitest.DecodeOK[api.PushResponse](f.t, response).Results[0]
+}
+
+func (f *mediaFixture) applyUpsert(entity, entityID string, payload gin.H) {
+	f.t.Helper()
+	require.Nil(f.t, f.pushChange("upsert", entity, entityID, payload).Reason, entity)
+}
+
+// pushVideo declares content as video evidence and returns its id with the result.
+func (f *mediaFixture) pushVideo(content io.Reader) (string, api.ChangeResult) {
+	evidenceID, hash := uuid.NewString(), sha256.New()
+	byteSize, err := io.Copy(hash, content)
+	require.NoError(f.t, err)
+	return evidenceID, f.pushChange("upsert", "evidence", evidenceID, gin.H{
+		"id": evidenceID, "auditId": f.auditID, "questionId": f.questionID, "kind": "video", "durationSec": 1,
+		"file":     api.EvidenceFile{MimeType: "video/mp4", ByteSize: byteSize, Sha256: fmt.Sprintf("%x", hash.Sum(nil))},
+		"actionId": nil, "annotatedOf": nil, "findingId": nil, "text": nil, "caption": "",
+		"revisionId": uuid.NewString(), "updatedAt": f.timestamp,
+	})
+}
+
+func (f *mediaFixture) createVideo(content string) string {
+	evidenceID, result := f.pushVideo(strings.NewReader(content))
+	require.Nil(f.t, result.Reason)
+	return evidenceID
+}
+
+func (f *mediaFixture) createUploadedVideo() string {
+	evidenceID := f.createVideo(videoContent)
+	apitest.RequireStatus(f.t, f.uploadFile(f.auditor, evidenceID, videoContent), http.StatusOK)
+	return evidenceID
+}
+
+func (f *mediaFixture) closeAudit() {
+	f.applyUpsert("answer", f.auditID+":"+f.questionID, gin.H{
+		"auditId": f.auditID, "questionId": f.questionID, "result": "positive", "score": nil, "note": "", "flagged": false,
+		"templateVersionId": f.versionID, "baseRev": 0, "updatedAt": f.timestamp,
+	})
+	records := f.pullPage("")
+	contentHash := audit.Content{Answers: records.Answers, Evidence: records.Evidence}.ComputeHash()
+	var drawing bytes.Buffer
+	require.NoError(f.t, png.Encode(&drawing, image.NewGray(image.Rect(0, 0, 1, 1))))
+	signatureID := uuid.NewString()
+	f.applyUpsert("signature", signatureID, gin.H{
+		"id": signatureID, "auditId": f.auditID, "operatorName": "Operator", "operatorRole": "Supervisor",
+		"imagePngBase64": base64.StdEncoding.EncodeToString(drawing.Bytes()), "contentHash": contentHash, "signedAt": f.timestamp,
+	})
+	f.applyUpsert("auditClose", f.auditID, gin.H{"auditId": f.auditID, "contentHash": contentHash, "closedAt": f.timestamp})
+}
+
+func (f *mediaFixture) pullPage(query string) api.SyncPage {
+	return apitest.DecodeOK[api.SyncPage](f.t, f.Send(f.planner, http.MethodGet, "/sync"+query, nil))
+}
+
+func (f *mediaFixture) newUploadRequest(caller apitest.Member, evidenceID string, content io.Reader) *http.Request {
+	return f.NewFormRequest(caller, "/media", map[string]string{"auditId": f.auditID, "evidenceId": evidenceID}, content)
+}
+
+func (f *mediaFixture) uploadFile(caller apitest.Member, evidenceID, content string) *httptest.ResponseRecorder {
+	return f.Serve(f.newUploadRequest(caller, evidenceID, strings.NewReader(content)))
+}
+
+func (f *mediaFixture) downloadFile(caller apitest.Member, remoteKey string) *httptest.ResponseRecorder {
+	return f.Send(caller, http.MethodGet, "/media/"+remoteKey, nil)
+}
