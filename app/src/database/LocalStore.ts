@@ -2,7 +2,7 @@ import { DrizzleQueryError, max } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { Role } from "@/domain/records";
-import type { SqlConnection } from "@/platform/core/SqlConnection";
+import type { SqlConnection, SqlValue } from "@/platform/core/SqlConnection";
 
 import { migrate } from "./migrate";
 import { runStartupMaintenance } from "./replica/maintenance";
@@ -14,6 +14,16 @@ import type {
   StoreMemory,
   Transaction,
 } from "./Transaction";
+
+/**
+ * Every commit is flushed to storage. The page cache and the log each hold
+ * 16 MB, so that a large pull is not decrypted or checkpointed midway.
+ */
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 4000;`;
 
 type Task<Result> = (tx: Transaction) => Promise<Result>;
 
@@ -51,7 +61,7 @@ export interface LocalStoreOptions {
 }
 
 function createDrizzle(connection: SqlConnection): SqliteRemoteDatabase {
-  return drizzle(async (sql, parameters, method) => {
+  return drizzle(async (sql, parameters: SqlValue[], method) => {
     const rows = await connection.query(sql, parameters);
     // For `get`, the driver expects the first row, or undefined, as `rows`.
     return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
@@ -89,9 +99,7 @@ export async function openLocalStore(
   options: LocalStoreOptions,
 ): Promise<LocalStore> {
   const { connection, userId, companyId, now, createId } = options;
-  await connection.execute(
-    "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000;",
-  );
+  await connection.execute(CONNECTION_SETTINGS);
   await migrate(connection);
 
   const db = createDrizzle(connection);

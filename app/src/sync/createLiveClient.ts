@@ -116,13 +116,14 @@ export function createLiveClient(options: LiveClientOptions): LiveClient {
         sendMessage(socket, { type: "authenticate", token, companyId });
       socket.onmessage = ({ data }) =>
         handleMessage(connection, JSON.parse(String(data)) as ServerMessage);
-      socket.onclose = ({ code }) => finish(code ?? null);
+      socket.onclose = ({ code }) => finish(code);
     });
   }
 
   async function runConnection(): Promise<void> {
     const connection: Connection = { socket: null };
     activeConnection = connection;
+    // A failure to renew the token is retried like any lost connection.
     const closeCode = await authorize(async (token) => {
       const code =
         activeConnection === connection
@@ -132,7 +133,6 @@ export function createLiveClient(options: LiveClientOptions): LiveClient {
         throw new ApiError("unauthenticated");
       }
       return code;
-      // The session handles a refused renewal; any other failure is retried.
     }).catch(() => null);
 
     if (activeConnection !== connection) {

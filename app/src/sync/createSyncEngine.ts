@@ -9,7 +9,7 @@ import {
 import { listUploadableMedia } from "@/database/repositories/media";
 
 import { createBackoff } from "./backoff";
-import { createCoalescedTask } from "./coalescedTask";
+import { type CoalescedTask, createCoalescedTask } from "./coalescedTask";
 import type { MediaTransfer } from "./MediaTransfer";
 import { pullRecords } from "./pull";
 import { pushChanges } from "./push";
@@ -82,11 +82,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     isOnline: () => getState().isOnline,
     reportProgress: (progress) => setState({ progress }),
   };
-  const recordSync = createCoalescedTask(syncRecords);
-  const upload = createCoalescedTask(() => uploadFiles().catch(reportDefect));
-  const reconciliation = createCoalescedTask(() =>
-    reconcileFiles().catch(reportDefect),
-  );
+  const recordSync = createTask(syncRecords);
+  const upload = createTask(uploadFiles);
+  const reconciliation = createTask(() => media.reconcileFiles(signal));
   const syncBackoff = createBackoff(requestSync);
   const uploadBackoff = createBackoff(requestSync);
   let uploadRunCount = 0;
@@ -97,6 +95,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
+  function createTask(task: () => Promise<void>): CoalescedTask {
+    return createCoalescedTask(async () => {
+      if (!signal.aborted) {
+        await task().catch(reportDefect);
+      }
+    });
+  }
+
   function canSyncAutomatically(): boolean {
     const { isOnline, isAutomatic } = getState();
     return isOnline && isAutomatic && !signal.aborted;
@@ -104,19 +110,21 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   async function uploadFiles(): Promise<void> {
     // Without the delay, a few quick saves would use up a file's attempts.
-    if (uploadBackoff.isScheduled() || signal.aborted) {
-      return;
-    }
-    const files = await listUploadableMedia(store);
-    if (files.length === 0) {
+    const files = uploadBackoff.isScheduled()
+      ? []
+      : await listUploadableMedia(store);
+    if (files.length === 0 || signal.aborted) {
       return;
     }
     uploadRunCount += 1;
     setState({ isUploading: true });
     await media.uploadPendingFiles(signal).catch(reportDefect);
     setState({ isUploading: false });
+    await scheduleUploadRetry(new Set(files.map((file) => file.evidenceId)));
+  }
+
+  async function scheduleUploadRetry(attemptedIds: Set<string>): Promise<void> {
     const remainingFiles = await listUploadableMedia(store);
-    const attemptedIds = new Set(files.map((file) => file.evidenceId));
     const hasFailed = remainingFiles.some((file) =>
       attemptedIds.has(file.evidenceId),
     );
@@ -124,12 +132,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       uploadBackoff.schedule();
     } else {
       uploadBackoff.reset();
-    }
-  }
-
-  async function reconcileFiles(): Promise<void> {
-    if (!signal.aborted) {
-      await media.reconcileFiles(signal);
     }
   }
 
@@ -161,9 +163,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function syncRecords(): Promise<void> {
-    if (signal.aborted) {
-      return;
-    }
     let lastError: ApiErrorCode | null = null;
     try {
       await pushAndPullWithRecovery();

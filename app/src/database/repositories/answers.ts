@@ -1,4 +1,4 @@
-import { and, desc, eq, lte } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import {
   type AnswerChange,
@@ -15,13 +15,14 @@ import { getEditTimestamp } from "@/domain/time";
 
 import type { LocalStore } from "../LocalStore";
 import { queueChange } from "../replica/queueChange";
-import { historySnapshots } from "../schema/local";
 import { answers } from "../schema/records";
-import { markChanged, type Transaction } from "../Transaction";
+import type { Transaction } from "../Transaction";
 import { selectAuditChecklist } from "./auditQueries";
 import { ensureAuditStarted, type StartedAudit } from "./audits";
-
-const MAX_HISTORY_SNAPSHOTS = 50;
+import {
+  extendTypingSnapshot,
+  insertHistorySnapshot,
+} from "./historySnapshots";
 
 export interface AnswerKey {
   auditId: string;
@@ -80,35 +81,6 @@ export async function getAnswer(
   return stored ?? createBlankAnswer(key.auditId, key.questionId);
 }
 
-/** Marks the audit's current answers in History and evicts the oldest mark. */
-export async function insertHistorySnapshot(
-  tx: Transaction,
-  auditId: string,
-  kind: (typeof historySnapshots.$inferInsert)["kind"],
-  changes: AnswerChange[],
-): Promise<void> {
-  await tx.db.insert(historySnapshots).values({
-    id: tx.createId(),
-    auditId,
-    kind,
-    changes,
-    createdBy: tx.userId,
-    createdAt: tx.timestamp,
-  });
-  const isOfAudit = eq(historySnapshots.auditId, auditId);
-  const newestEvicted = tx.db
-    .select({ sequence: historySnapshots.sequence })
-    .from(historySnapshots)
-    .where(isOfAudit)
-    .orderBy(desc(historySnapshots.sequence))
-    .limit(1)
-    .offset(MAX_HISTORY_SNAPSHOTS);
-  await tx.db
-    .delete(historySnapshots)
-    .where(and(isOfAudit, lte(historySnapshots.sequence, newestEvicted)));
-  markChanged(tx, "history", auditId);
-}
-
 async function writeAnswer(
   tx: Transaction,
   { auditId, templateVersionId, checklist }: StartedAudit,
@@ -153,7 +125,14 @@ export async function writeAnswers(
       changes.push(change);
     }
   }
-  if (changes.length > 0) {
+  const [firstChange] = changes;
+  if (!firstChange) {
+    return;
+  }
+  if (
+    kind !== "save" ||
+    !(await extendTypingSnapshot(tx, auditId, firstChange))
+  ) {
     await insertHistorySnapshot(tx, auditId, kind, changes);
   }
 }

@@ -16,10 +16,11 @@ import { compareStrings } from "@/domain/text";
 import type { LocalStore } from "../LocalStore";
 import { answerVersions, historySnapshots } from "../schema/local";
 import type { Transaction } from "../Transaction";
-import { insertHistorySnapshot, selectAnswers, writeAnswers } from "./answers";
+import { selectAnswers, writeAnswers } from "./answers";
 import { selectAuditChecklist } from "./auditQueries";
 import { selectConflicts } from "./conflicts";
 import { requireLiveRecord } from "./guards";
+import { insertHistorySnapshot } from "./historySnapshots";
 
 export interface HistoryEntry {
   id: string;

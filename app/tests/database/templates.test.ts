@@ -1,0 +1,77 @@
+import {
+  deleteSystem,
+  listSystems,
+  saveSystem,
+} from "@/database/repositories/systems";
+import {
+  deleteTemplate,
+  listTemplates,
+  listTemplateVersions,
+  saveTemplate,
+} from "@/database/repositories/templates";
+
+import { openAuditFixture } from "../support/auditFixture";
+import { buildTemplate } from "../support/recordBuilders";
+import { openTestStore } from "../support/testStore";
+
+const { name, sections } = buildTemplate();
+
+test("the list shows the newest version with the template's usage", async () => {
+  const { store, template } = await openAuditFixture();
+
+  await saveTemplate(store, { ...template, name: "Revised" });
+
+  expect(await listTemplates(store)).toMatchObject([
+    { name: "Revised", version: 2, questionCount: 3, auditCount: 1 },
+  ]);
+});
+
+test("earlier versions stay, each with its own usage", async () => {
+  const { store, template } = await openAuditFixture();
+
+  await saveTemplate(store, template);
+
+  expect(await listTemplateVersions(store, template.id)).toMatchObject([
+    { version: 2, auditCount: 0 },
+    { version: 1, auditCount: 1 },
+  ]);
+});
+
+test("deleting a template removes all its versions from the list", async () => {
+  const store = await openTestStore();
+  const { id } = await saveTemplate(store, { name, sections });
+  await saveTemplate(store, { id, name, sections });
+
+  await deleteTemplate(store, id);
+
+  expect(await listTemplates(store)).toEqual([]);
+});
+
+test("a template or system that an audit uses cannot be deleted", async () => {
+  const { store, template, system } = await openAuditFixture();
+  const expected = { code: "in_use" };
+
+  await expect(deleteTemplate(store, template.id)).rejects.toMatchObject(
+    expected,
+  );
+  await expect(deleteSystem(store, system.id)).rejects.toMatchObject(expected);
+});
+
+test("an auditor cannot save a template", async () => {
+  const store = await openTestStore({ role: "auditor" });
+
+  await expect(saveTemplate(store, { name, sections })).rejects.toMatchObject({
+    code: "forbidden",
+  });
+});
+
+test("a management system can be renamed", async () => {
+  const store = await openTestStore();
+  const id = await saveSystem(store, { name: "ISO", category: "other" });
+
+  await saveSystem(store, { id, name: "ISO 14001", category: "environment" });
+
+  expect(await listSystems(store)).toMatchObject([
+    { id, name: "ISO 14001", category: "environment", auditCount: 0 },
+  ]);
+});

@@ -1,0 +1,62 @@
+import * as fc from "fast-check";
+
+import { parseRequiredText, parseText, sanitizeText } from "@/domain/text";
+import { assertCalendarDate, getEditTimestamp } from "@/domain/time";
+
+import { SEEDED } from "../support/property";
+
+const codeUnits = fc.string({
+  unit: fc.constantFrom("\0", "\uD83D", "\uDE00", "a", "é"),
+});
+
+test("sanitized text has no U+0000 and survives UTF-8", () => {
+  fc.assert(
+    fc.property(codeUnits, (text) => {
+      const sanitized = sanitizeText(text);
+
+      expect(sanitized).not.toContain("\0");
+      expect(Buffer.from(sanitized).toString()).toBe(sanitized);
+    }),
+    SEEDED,
+  );
+});
+
+test("sanitizing leaves well-formed text unchanged", () => {
+  fc.assert(
+    fc.property(fc.string({ unit: "grapheme" }), (text) => {
+      expect(sanitizeText(text)).toBe(text);
+    }),
+    SEEDED,
+  );
+});
+
+test("a limit counts code points", () => {
+  expect(parseText("note", "😀😀", 2)).toBe("😀😀");
+  expect(() => parseText("note", "😀😀a", 2)).toThrow("exceeds 2 code points");
+});
+
+test("required text may not be only white space", () => {
+  expect(() => parseRequiredText("title", " \0\n", 10)).toThrow("is empty");
+});
+
+test.each(["2027-02-30", "2027-13-01", "1 May 2027", ""])(
+  "%j is not a calendar date",
+  (value) => {
+    expect(() => assertCalendarDate("dueDate", value)).toThrow("dueDate");
+  },
+);
+
+test("an edit is later than the version it replaces, on any clock", () => {
+  const timestamp = fc
+    .integer({ min: 0, max: 5 })
+    .map((offset) => new Date(1_800_000_000_000 + offset).toISOString());
+
+  fc.assert(
+    fc.property(timestamp, timestamp, (now, previous) => {
+      const actual = getEditTimestamp(now, previous);
+
+      expect(actual > previous && actual >= now).toBe(true);
+    }),
+    SEEDED,
+  );
+});

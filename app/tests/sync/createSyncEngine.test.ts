@@ -1,0 +1,252 @@
+import { ApiError } from "@/api/ApiError";
+import { createEvidence } from "@/database/repositories/evidence";
+import {
+  listMediaFiles,
+  listOrphanedMedia,
+  listUploadableMedia,
+  markMediaFailed,
+  markMediaUploaded,
+  retryUpload,
+} from "@/database/repositories/media";
+import {
+  countQueue,
+  discardChanges,
+  listQueue,
+} from "@/database/repositories/queue";
+
+import { buildEvidence, buildPhotoFile } from "../support/recordBuilders";
+import {
+  buildPage,
+  createPushHandler,
+  openSyncFixture,
+  waitForState,
+} from "./syncFixture";
+
+describe("automatic sync", () => {
+  async function openAutomaticFixture() {
+    jest.useFakeTimers();
+    const fixture = await openSyncFixture();
+    fixture.engine.setAutomatic(true);
+    await jest.advanceTimersByTimeAsync(0);
+    return fixture;
+  }
+
+  test("sends a save without a tap", async () => {
+    const { saveAnswerAt, listChanges } = await openAutomaticFixture();
+
+    await saveAnswerAt(0, { result: "positive" });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listChanges()).toEqual([]);
+  });
+
+  test("sends nothing while it is off", async () => {
+    const { engine, push, saveAnswerAt } = await openAutomaticFixture();
+    engine.setAutomatic(false);
+
+    await saveAnswerAt(0, { result: "positive" });
+    engine.requestSync();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(push).not.toHaveBeenCalled();
+  });
+
+  test("waits for a connection", async () => {
+    const { engine, push, saveAnswerAt } = await openAutomaticFixture();
+    engine.setOnline(false);
+    await saveAnswerAt(0, { result: "positive" });
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(push).not.toHaveBeenCalled();
+
+    engine.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(push).toHaveBeenCalledTimes(1);
+  });
+
+  test("retries a failure after a delay, not after each save", async () => {
+    const { push, saveAnswerAt, listChanges } = await openAutomaticFixture();
+    push.mockRejectedValueOnce(new ApiError("unavailable", 503));
+    for (const index of [0, 1, 2]) {
+      await saveAnswerAt(index, { result: "positive" });
+      await jest.advanceTimersByTimeAsync(100);
+    }
+    expect(push).toHaveBeenCalledTimes(1);
+
+    await jest.advanceTimersByTimeAsync(1500);
+
+    expect(await listChanges()).toEqual([]);
+  });
+
+  test("ends with stop", async () => {
+    const { engine, push, saveAnswerAt } = await openAutomaticFixture();
+
+    await engine.stop();
+    await saveAnswerAt(0, { result: "positive" });
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(push).not.toHaveBeenCalled();
+  });
+});
+
+test("requests made during a sync share one further sync", async () => {
+  const { engine, pull } = await openSyncFixture();
+  const requests: Promise<void>[] = [];
+  pull.mockImplementationOnce(() => {
+    requests.push(engine.sync(), engine.sync(), engine.sync());
+    return Promise.resolve(buildPage());
+  });
+
+  await engine.sync();
+  await Promise.all(requests);
+
+  expect(pull).toHaveBeenCalledTimes(2);
+});
+
+test("a success clears the error and sets the last sync time", async () => {
+  const { engine, pull } = await openSyncFixture();
+  const page = buildPage();
+  pull.mockRejectedValueOnce(new ApiError("network")).mockResolvedValue(page);
+  await engine.sync();
+  expect(engine.getState()).toMatchObject({
+    lastError: "network",
+    lastSyncAt: null,
+  });
+
+  await engine.sync();
+
+  expect(engine.getState()).toMatchObject({
+    phase: "idle",
+    lastError: null,
+    lastSyncAt: page.serverTime,
+  });
+});
+
+test("a defect is reported and a lost connection is not", async () => {
+  const { engine, pull, reportError } = await openSyncFixture();
+  const defect = new TypeError("page.answers is undefined");
+  pull.mockRejectedValueOnce(new ApiError("network")).mockRejectedValue(defect);
+
+  await engine.sync();
+  await engine.sync();
+
+  expect(reportError.mock.calls).toEqual([[defect]]);
+});
+
+describe("media", () => {
+  async function openPhotoFixture(photoCount = 1) {
+    const fixture = await openSyncFixture();
+    const photo = { ...fixture.getKey(0), kind: "photo" } as const;
+    const evidence = Array.from({ length: photoCount }, () =>
+      buildEvidence({ ...photo, file: buildPhotoFile() }),
+    );
+    for (const record of evidence) {
+      await createEvidence(fixture.store, record);
+    }
+    fixture.push.mockImplementation(createPushHandler({ evidence }));
+    return { ...fixture, evidenceId: evidence[0]?.id ?? "" };
+  }
+
+  test("is not uploadable before the server has its record", async () => {
+    const { store } = await openPhotoFixture();
+
+    expect(await listUploadableMedia(store)).toEqual([]);
+  });
+
+  test("is uploaded before a sync from the button ends", async () => {
+    const { store, engine } = await openPhotoFixture();
+
+    await engine.sync();
+
+    expect((await countQueue(store)).pendingCount).toBe(0);
+  });
+
+  test("does not hold back answers or the pull while it stalls", async () => {
+    const fixture = await openPhotoFixture();
+    const { engine } = fixture;
+    fixture.uploadPendingFiles.mockImplementation(
+      (signal) =>
+        new Promise((resolve) =>
+          signal.addEventListener("abort", () => resolve()),
+        ),
+    );
+    engine.setAutomatic(true);
+    await waitForState(engine, (it) => it.isUploading && it.phase === "idle");
+
+    const synced = waitForState(engine, (it) => it.phase === "idle");
+    await fixture.saveAnswerAt(0, { result: "positive" });
+    await synced;
+
+    expect(await fixture.listChanges()).toEqual([]);
+    expect(fixture.pull).toHaveBeenCalledTimes(2);
+    expect(engine.getState().isUploading).toBe(true);
+  });
+
+  test("has 40 files left after a drop at 60 of 100", async () => {
+    const { store, engine, uploadPendingFiles } = await openPhotoFixture(100);
+    uploadPendingFiles.mockImplementation(async () => {
+      for (const file of (await listUploadableMedia(store)).slice(0, 60)) {
+        await markMediaUploaded(store, file.evidenceId);
+      }
+      throw new ApiError("network");
+    });
+
+    await engine.sync();
+
+    expect(await listUploadableMedia(store)).toHaveLength(40);
+  });
+
+  test("waits for Retry after 5 failed syncs", async () => {
+    const { store, engine, uploadPendingFiles, evidenceId } =
+      await openPhotoFixture();
+    uploadPendingFiles.mockImplementation(() =>
+      markMediaFailed(store, evidenceId),
+    );
+    for (let index = 0; index < 6; index++) {
+      await engine.sync();
+    }
+    expect(uploadPendingFiles).toHaveBeenCalledTimes(5);
+    expect((await countQueue(store)).failedCount).toBe(1);
+
+    await retryUpload(store, evidenceId);
+
+    expect(await listUploadableMedia(store)).toHaveLength(1);
+  });
+
+  test.each([
+    ["audit_closed", "uploaded"],
+    ["not_assigned", "local"],
+  ] as const)(
+    "of evidence rejected as %s is kept, %s",
+    async (reason, uploadState) => {
+      const { store, engine, push } = await openPhotoFixture();
+      push.mockImplementation(createPushHandler({}, reason));
+
+      await engine.sync();
+
+      expect(await listMediaFiles(store)).toMatchObject([{ uploadState }]);
+      expect(await listOrphanedMedia(store)).toEqual([]);
+    },
+  );
+
+  test("is released when its rejected evidence is discarded", async () => {
+    const { store, engine, push } = await openPhotoFixture();
+    push.mockImplementation(createPushHandler({}, "not_assigned"));
+    await engine.sync();
+    const ids = (await listQueue(store)).map((it) => it.id);
+
+    await discardChanges(store, ids);
+
+    expect(await listMediaFiles(store)).toEqual([]);
+  });
+
+  test("is uploaded again after the server is restored", async () => {
+    const { engine, pull, uploadPendingFiles } = await openPhotoFixture();
+    await engine.sync();
+    pull.mockRejectedValueOnce(new ApiError("epoch_changed", 409));
+
+    await engine.sync();
+
+    expect(uploadPendingFiles).toHaveBeenCalledTimes(2);
+  });
+});
