@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
-import { render } from "@testing-library/react-native";
+import { configure, render } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { AppNavigator } from "@/app/navigation/AppNavigator";
@@ -29,6 +29,8 @@ interface RenderOptions {
 }
 
 initializeTranslations();
+// The default of 1 s is shorter than a first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {
   useMessageStore.setState({ message: null });

@@ -39,6 +39,7 @@ export function TabBar({
           <Touchable
             key={route.key}
             role="tab"
+ aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
