@@ -102,7 +102,7 @@ interface EvidencePanelProps extends PanelOptions {
   actionId?: string | null;
 }
 
-/** The evidence of a question, a general finding or a corrective action. */
+/** The evidence of a question, a corrective action or the audit itself. */
 export function EvidencePanel({
   auditId,
   questionId,
@@ -113,7 +113,7 @@ export function EvidencePanel({
   return (
     <PanelContent
       // Drafts and recordings stay with the record that they were begun on.
-      key={actionId ?? questionId ?? findingId ?? auditId}
+      key={actionId ?? questionId ?? auditId}
       target={{ auditId, questionId, findingId, actionId }}
       {...options}
     />

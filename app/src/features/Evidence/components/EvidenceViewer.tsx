@@ -6,10 +6,9 @@ import {
 } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { useStoreQuery } from "@/common/hooks/useStoreQuery";
+import { useAudit } from "@/common/hooks/auditQueries";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
-import { getAudit } from "@/database/repositories/auditQueries";
 import type { EvidenceItem } from "@/database/repositories/evidence";
 
 import { useEvidenceList } from "../hooks/useEvidence";
@@ -31,17 +30,11 @@ export function EvidenceViewer({
   const { width, height } = useWindowDimensions();
   const { data: siblings = [opened] } = useEvidenceList(opened);
   const [selectedId, setSelectedId] = useState(opened.id);
-  const { data: isAuditEditable } = useStoreQuery({
-    key: ["isAuditEditable"],
-    auditId: opened.auditId,
-    entities: ["audits", "role"],
-    read: async (store) =>
-      (await getAudit(store, opened.auditId))?.isEditable ?? false,
-  });
+  const isAuditEditable = useAudit(opened.auditId).data?.isEditable ?? false;
 
   const evidence = siblings.find(({ id }) => id === selectedId) ?? opened;
   // The evidence of a corrective action stays editable after Close.
-  const isEditable = evidence.actionId !== null || isAuditEditable === true;
+  const isEditable = evidence.actionId !== null || isAuditEditable;
   const hasFile = evidence.file !== null;
   const hasSidePane = hasFile && width > height;
   const stageShare = evidence.kind === "audio" ? styles.lowStage : styles.stage;

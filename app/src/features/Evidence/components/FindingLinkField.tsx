@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SelectField } from "@/common/components/SelectField";
-import { useStoreQuery } from "@/common/hooks/useStoreQuery";
-import { listFindings } from "@/database/repositories/findings";
+import { useFindings } from "@/common/hooks/auditQueries";
 import type { Evidence } from "@/domain/records";
 
 const NO_FINDING = "none";
@@ -22,15 +21,9 @@ export function FindingLinkField({
   onChange,
 }: FindingLinkFieldProps): ReactNode {
   const { t } = useTranslation("evidence");
-  const { data: findings = [] } = useStoreQuery({
-    key: ["linkableFindings", questionId],
-    auditId,
-    entities: ["findings"],
-    read: async (store) =>
-      (await listFindings(store, auditId)).filter(
-        (finding) => finding.questionId === questionId,
-      ),
-  });
+  const findings = (useFindings(auditId).data ?? []).filter(
+    (finding) => finding.questionId === questionId,
+  );
   if (findings.length === 0) return null;
 
   const options = findings.map(({ id, reference, description }) => {
@@ -39,10 +32,7 @@ export function FindingLinkField({
     const ellipsis = characters.length > DESCRIPTION_PREVIEW_LENGTH ? "…" : "";
     return { value: id, label: `${reference} · ${preview}${ellipsis}` };
   });
-  // Unlinked from its finding, evidence without a question is listed nowhere.
-  if (questionId !== null) {
-    options.push({ value: NO_FINDING, label: t("viewer.noFinding") });
-  }
+  options.push({ value: NO_FINDING, label: t("viewer.noFinding") });
   return (
     <SelectField
       label={t("viewer.finding")}

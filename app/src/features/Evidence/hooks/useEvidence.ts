@@ -20,29 +20,17 @@ export function useEvidence(
   });
 }
 
-/**
- * The evidence of an action, or else of a question. Without either, it is the
- * evidence of the target's finding, or what belongs to no finding.
- */
+/** The evidence of an action, or else of a question or of no question. */
 export function useEvidenceList({
   auditId,
   questionId,
   actionId,
-  findingId,
 }: EvidenceTarget): UseQueryResult<EvidenceItem[]> {
-  const isGeneral = questionId === null && actionId === null;
+  const filter = actionId === null ? { questionId, actionId } : { actionId };
   return useStoreQuery({
-    key: ["evidenceList", questionId, actionId, isGeneral && findingId],
+    key: ["evidenceList", filter],
     auditId,
     entities: ["evidence", "media", "findings"],
-    async read(store) {
-      if (actionId !== null) return listEvidence(store, { auditId, actionId });
-      const items = await listEvidence(store, {
-        auditId,
-        questionId,
-        actionId,
-      });
-      return items.filter((item) => !isGeneral || item.findingId === findingId);
-    },
+    read: (store) => listEvidence(store, { auditId, ...filter }),
   });
 }

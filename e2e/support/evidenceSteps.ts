@@ -1,0 +1,77 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import type { ApiClient } from "../../dev/seed/apiClient";
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+/** The thumbnails of the open question. */
+export function getThumbnails(page: Page): Locator {
+  return page.getByRole("group", { name: "Evidence" }).getByRole("button");
+}
+
+/** Goes from the Audit Plan to the first question of an audit not yet begun. */
+export async function openFirstQuestion(
+  page: Page,
+  auditTitle: string,
+): Promise<void> {
+  await page.getByText(auditTitle).click();
+  await getButton(page, /^(Start|Continue)$/).click();
+  await expect(getButton(page, "Add photo")).toBeVisible();
+}
+
+/** Opens the camera, takes `count` photos and leaves the camera open. */
+export async function takePhotos(page: Page, count: number): Promise<void> {
+  await getButton(page, "Add photo").click();
+  for (let index = 0; index < count; index++) {
+    await getButton(page, "Take photo").click();
+  }
+  await expect(page.getByText(`${count} saved`)).toBeVisible();
+}
+
+/** Drags over the editor's photo. Points are fractions of its size. */
+export async function dragOnPhoto(
+  page: Page,
+  [start, ...points]: [[number, number], ...[number, number][]],
+): Promise<void> {
+  const canvas = page.getByRole("img", { name: "Photo to annotate" });
+  await canvas.hover();
+  const box = await canvas.boundingBox();
+  if (!box) throw new Error("The editor's canvas has no bounding box.");
+  const moveTo = ([x, y]: [number, number]) =>
+    page.mouse.move(box.x + x * box.width, box.y + y * box.height, {
+      steps: 6,
+    });
+  await moveTo(start);
+  await page.mouse.down();
+  for (const point of points) await moveTo(point);
+  await page.mouse.up();
+}
+
+/** The red, green and blue values at a point given in fractions of `image`. */
+export async function readPixel(
+  image: Locator,
+  point: [number, number],
+): Promise<number[]> {
+  return image.evaluate(async (element: HTMLImageElement, [x, y]) => {
+    await element.decode();
+    const { naturalWidth: width, naturalHeight: height } = element;
+    const context = new OffscreenCanvas(width, height).getContext("2d");
+    if (!context) throw new Error("OffscreenCanvas has no 2d context.");
+    context.drawImage(element, 0, 0);
+    return [
+      ...context.getImageData(x * width, y * height, 1, 1).data.slice(0, 3),
+    ];
+  }, point);
+}
+
+/** Waits until the server has the files of `count` evidence records. */
+export async function waitForUploads(client: ApiClient, count: number) {
+  const listUploaded = async () =>
+    (await client.pull()).evidence
+      .filter(({ remoteKey }) => remoteKey !== null)
+      .sort((left, right) => left.id.localeCompare(right.id));
+  await expect.poll(listUploaded).toHaveLength(count);
+  return listUploaded();
+}
