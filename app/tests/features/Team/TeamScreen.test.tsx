@@ -1,0 +1,155 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import type { Member } from "@/domain/records";
+
+import {
+  errorResponse,
+  noContentResponse,
+  okResponse,
+} from "../../support/fakeHttpServer";
+import { fillField, pressButton } from "../../support/interactions";
+import { renderApp } from "../../support/renderApp";
+import { createTestSession, createTestUser } from "../../support/testSession";
+
+const planner: Member = {
+  ...createTestUser(),
+  role: "planner",
+  removed: false,
+};
+const auditor: Member = {
+  id: "00000000-0000-7000-8000-0000000000a2",
+  email: "quality@example.test",
+  displayName: "Quality Auditor",
+  role: "auditor",
+  removed: false,
+};
+const invitation = {
+  id: "00000000-0000-7000-8000-0000000000b1",
+  email: "safety@example.test",
+  role: "auditor",
+  expiresAt: "2027-01-25T09:00:00.000Z",
+};
+
+async function renderTeam(invitations: object[] = []) {
+  const device = await createTestSession();
+  device.server.setRoute(
+    "GET /team",
+    okResponse({ members: [planner, auditor], invitations }),
+  );
+  await renderApp(device, { route: { name: "Team" } });
+  await screen.findByText("2 members");
+  return device;
+}
+
+async function chooseMenuItem(subject: string, name: RegExp) {
+  await pressButton(`Actions for ${subject}`);
+  await fireEvent.press(await screen.findByRole("menuitem", { name }));
+}
+
+test("an invitation is sent with the chosen role and then listed", async () => {
+  const { server } = await renderTeam();
+  server.setRoute("POST /team/invitations", okResponse(invitation));
+  server.setRoute(
+    "GET /team",
+    okResponse({ members: [planner], invitations: [invitation] }),
+  );
+
+  await pressButton("Invite");
+  await fillField("E-mail", invitation.email);
+  await fireEvent.press(screen.getByRole("radio", { name: "Planner" }));
+  await pressButton("Send invitation");
+
+  await screen.findByText(/^Valid until/);
+  expect(server.listRequests("POST /team/invitations")[0]?.body).toEqual({
+    email: invitation.email,
+    role: "planner",
+    language: "en",
+  });
+});
+
+test("inviting a member is explained in the dialog", async () => {
+  const { server } = await renderTeam();
+  server.setRoute(
+    "POST /team/invitations",
+    errorResponse(409, "already_member"),
+  );
+
+  await pressButton("Invite");
+  await fillField("E-mail", auditor.email);
+  await pressButton("Send invitation");
+
+  expect(
+    await screen.findByText("This person is already a member."),
+  ).toBeOnTheScreen();
+});
+
+test("an invitation is revoked after a confirmation", async () => {
+  const { server } = await renderTeam([invitation]);
+  server.setRoute(
+    `DELETE /team/invitations/${invitation.id}`,
+    noContentResponse,
+  );
+
+  await chooseMenuItem(invitation.email, /Revoke invitation/);
+  await pressButton("Revoke invitation");
+
+  expect(
+    await screen.findByText("The invitation was revoked."),
+  ).toBeOnTheScreen();
+});
+
+test("an auditor can be made a planner", async () => {
+  const { server } = await renderTeam();
+  const route = `PATCH /team/members/${auditor.id}`;
+  server.setRoute(route, okResponse({ ...auditor, role: "planner" }));
+
+  await chooseMenuItem("Quality Auditor", /Make planner/);
+
+  await screen.findByText("Quality Auditor is now a planner.");
+  expect(server.listRequests(route)[0]?.body).toEqual({ role: "planner" });
+});
+
+test("a member is removed only after a confirmation", async () => {
+  const { server } = await renderTeam();
+  const route = `DELETE /team/members/${auditor.id}`;
+  server.setRoute(route, noContentResponse);
+
+  await chooseMenuItem("Quality Auditor", /Remove from company/);
+  expect(server.listRequests(route)).toEqual([]);
+  await pressButton("Remove");
+
+  expect(
+    await screen.findByText("Quality Auditor was removed."),
+  ).toBeOnTheScreen();
+});
+
+test("the only planner has no actions", async () => {
+  await renderTeam();
+
+  expect(
+    screen.queryByRole("button", { name: /Actions for Lead Auditor/ }),
+  ).toBeNull();
+});
+
+test("offline, the team is read-only", async () => {
+  const { core } = await renderTeam();
+
+  await act(() => core.setOnline(false));
+
+  expect(screen.getByRole("button", { name: "Invite" })).toBeDisabled();
+  expect(screen.queryByRole("button", { name: /Actions for/ })).toBeNull();
+});
+
+test("a failed load can be retried", async () => {
+  const device = await createTestSession();
+  await renderApp(device, { route: { name: "Team" } });
+  await screen.findByText(/^The server cannot be reached/);
+  device.server.setRoute(
+    "GET /team",
+    okResponse({ members: [planner], invitations: [] }),
+  );
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("1 member")).toBeOnTheScreen();
+});
