@@ -12,6 +12,11 @@ import path from "node:path";
 
 import { spawnExpo, waitForSuccess } from "../dev/processes/childProcesses";
 
+/** Metro writes a source map with one section per module. */
+interface IndexMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const productionEnvironment = {
   APP_PROFILE: "production",
   API_URL: "https://audit.example.com",
@@ -53,11 +58,10 @@ async function exportBundles(
     "--output-dir",
     outputDirectory,
   ]);
-  return globSync(`${outputDirectory}/**/*.map`).flatMap(
-    (mapPath) =>
-      (JSON.parse(readFileSync(mapPath, "utf8")) as { sources: string[] })
-        .sources,
-  );
+  return globSync(`${outputDirectory}/**/*.map`)
+    .map((mapPath) => JSON.parse(readFileSync(mapPath, "utf8")) as IndexMap)
+    .flatMap(({ sections }) => sections)
+    .flatMap(({ map }) => map.sources);
 }
 
 async function checkProductionBundles(): Promise<void> {
