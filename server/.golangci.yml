@@ -24,9 +24,6 @@ linters:
               desc: production code must not import the dev entry
   exclusions:
     presets: [std-error-handling]
-    rules:
-      - path: internal/mail/spanish
-        linters: [misspell]
 formatters:
   enable: [gofmt, goimports]
   settings:

@@ -9,6 +9,7 @@ import (
 	"clausemark/server/internal/accounts"
 	"clausemark/server/internal/config"
 	"clausemark/server/internal/store"
+	"clausemark/server/internal/store/auditstore"
 )
 
 func runMigrate(ctx context.Context, call invocation) error {
@@ -43,11 +44,18 @@ func runCompanyInvite(ctx context.Context, call invocation) error {
 	planner := plannerFlags{language: "en"}
 	flags := map[string]*string{"code": &code, "planner-email": &planner.email, "language": &planner.language}
 	return runAdminTask(ctx, call, flags, func(database *store.Store) (string, error) {
-		company, err := accounts.FindCompany(ctx, database, code)
+		company, err := accounts.FindCompany(database.DB.WithContext(ctx), code)
 		if err != nil {
 			return "", fmt.Errorf("find the company with --code %q: %w", code, err)
 		}
 		return planner.describe(), database.WriteCompany(ctx, company.ID, planner.invite)
+	})
+}
+
+func runEpochRotate(ctx context.Context, call invocation) error {
+	return runAdminTask(ctx, call, nil, func(database *store.Store) (string, error) {
+		companyCount, err := auditstore.RotateEpochs(database.DB.WithContext(ctx))
+		return fmt.Sprintf("Companies with a new epoch: %d", companyCount), err
 	})
 }
 

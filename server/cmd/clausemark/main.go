@@ -46,6 +46,7 @@ var commands = map[string]func(context.Context, invocation) error{
 	"migrate":        runMigrate,
 	"company create": runCompanyCreate,
 	"company invite": runCompanyInvite,
+	"epoch rotate":   runEpochRotate,
 }
 
 func main() {

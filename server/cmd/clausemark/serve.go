@@ -9,6 +9,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/hibiken/asynq"
+	"golang.org/x/sync/errgroup"
 
 	"clausemark/server/internal/config"
 	"clausemark/server/internal/httpapi"
@@ -19,7 +20,6 @@ import (
 	"clausemark/server/internal/serve"
 	"clausemark/server/internal/speech"
 	"clausemark/server/internal/store"
-	"golang.org/x/sync/errgroup"
 )
 
 const bcryptCost = 12

@@ -55,14 +55,15 @@ func CreateCompany(ctx context.Context, database *store.Store, name, code string
 	})
 }
 
-// FindCompany returns the company with code, or fails with unknown_company.
-func FindCompany(ctx context.Context, database *store.Store, code string) (Company, error) {
+// FindCompany returns the company with code among those that query selects, or
+// fails with unknown_company.
+func FindCompany(query *gorm.DB, code string) (Company, error) {
 	code, isValid := parseCompanyCode(code)
 	if !isValid {
 		return Company{}, errUnknownCompany
 	}
 	var company Company
-	err := requireRow(database.DB.WithContext(ctx).Where("code = ?", code).Find(&company), errUnknownCompany)
+	err := requireRow(query.Where("code = ?", code).Find(&company), errUnknownCompany)
 	return company, err
 }
 
@@ -72,7 +73,11 @@ func FindCompany(ctx context.Context, database *store.Store, code string) (Compa
 func (s *Service) JoinCompany(ctx context.Context, userID, code string) (joined api.Company, err error) {
 	counters := []ratelimit.Counter{guessesPerUser.For(secretCompanyCode, userID)}
 	err = s.limiter.CountFailure(ctx, counters, func() error {
-		company, err := FindCompany(ctx, s.store, code)
+		// The filter keeps an outsider from taking the company lock, whose delay would reveal a valid code.
+		knownCompanies := s.store.DB.WithContext(ctx).Where(`id IN (
+			SELECT company_id FROM memberships WHERE user_id = ?
+			UNION SELECT company_id FROM invitations JOIN users USING (email) WHERE users.id = ?)`, userID, userID)
+		company, err := FindCompany(knownCompanies, code)
 		if err != nil {
 			return err
 		}

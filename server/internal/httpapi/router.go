@@ -43,14 +43,11 @@ type Dependencies struct {
 
 // handlers implements the operations, one file per subject.
 type handlers struct {
-	pendingOperations
 	Dependencies
 	sessions *auth.Sessions
 	accounts *accounts.Service
 	sync     *datasync.Service
 }
-
-type pendingOperations struct{ api.StrictServerInterface }
 
 // NewRouter returns the handler of the whole API.
 func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
