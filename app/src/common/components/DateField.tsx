@@ -2,11 +2,9 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DatePickerModal } from "react-native-paper-dates";
 
-import {
-  parseCalendarDate,
-  toCalendarDate,
-} from "@/common/format/calendarDate";
+import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { toCalendarDate } from "@/domain/time";
 
 import { PickerField, type PickerFieldProps } from "./PickerField";
 

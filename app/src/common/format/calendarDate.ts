@@ -1,15 +1,10 @@
+import { toCalendarDate } from "@/domain/time";
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns local noon of a `YYYY-MM-DD` day, which no offset change moves. */
 export function parseCalendarDate(calendarDate: string): Date {
   return new Date(`${calendarDate}T12:00:00`);
-}
-
-/** Returns the local day of `date` as `YYYY-MM-DD`. */
-export function toCalendarDate(date: Date): string {
-  const month = String(date.getMonth() + 1).padStart(2, "0");
-  const day = String(date.getDate()).padStart(2, "0");
-  return `${date.getFullYear()}-${month}-${day}`;
 }
 
 export function getToday(): string {

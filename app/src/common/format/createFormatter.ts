@@ -1,11 +1,8 @@
 import type { TFunction } from "i18next";
 
-import {
-  addDays,
-  getToday,
-  parseCalendarDate,
-  toCalendarDate,
-} from "./calendarDate";
+import { toCalendarDate } from "@/domain/time";
+
+import { addDays, getToday, parseCalendarDate } from "./calendarDate";
 
 /** `day` is a `YYYY-MM-DD` calendar date; `timestamp` is an ISO instant. */
 export interface Formatter {

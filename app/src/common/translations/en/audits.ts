@@ -11,6 +11,8 @@ export const audits = {
     auditCount_other: "{{count}} audits",
     findingCount_one: "{{count}} finding",
     findingCount_other: "{{count}} findings",
+    olderAudits_one: "{{count}} older",
+    olderAudits_other: "{{count}} older",
     otherSystem: "Other audits",
     emptyTitle: "No audits scheduled",
     emptyForPlanner:

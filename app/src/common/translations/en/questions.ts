@@ -13,7 +13,6 @@ export const questions = {
   reset: "Reset answer",
   flag: "Flag this question",
   unflag: "Remove flag",
-  flaggedByResult: "Flagged by its negative result",
   decreaseScore: "Decrease score",
   increaseScore: "Increase score",
   noScore: "–",

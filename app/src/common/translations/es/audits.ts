@@ -14,6 +14,8 @@ export const audits: Translation<typeof english> = {
     auditCount_other: "{{count}} auditorías",
     findingCount_one: "{{count}} hallazgo",
     findingCount_other: "{{count}} hallazgos",
+    olderAudits_one: "{{count}} anterior",
+    olderAudits_other: "{{count}} anteriores",
     otherSystem: "Otras auditorías",
     emptyTitle: "No hay auditorías programadas",
     emptyForPlanner:

@@ -16,7 +16,6 @@ export const questions: Translation<typeof english> = {
   reset: "Restablecer respuesta",
   flag: "Marcar esta pregunta",
   unflag: "Quitar marca",
-  flaggedByResult: "Marcada por su resultado no conforme",
   decreaseScore: "Bajar puntuación",
   increaseScore: "Subir puntuación",
   noScore: "–",

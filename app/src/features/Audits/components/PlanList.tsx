@@ -26,6 +26,7 @@ import {
 } from "../services/planItems";
 import { AuditRow } from "./AuditRow";
 
+const OVERVIEW_CLOSED_COUNT = 1;
 const FILTERS: StatusFilter[] = [
   "all",
   "planned",
@@ -36,12 +37,13 @@ const FILTERS: StatusFilter[] = [
 
 export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
   const { t } = useTranslation(["audits", "common"]);
-  const { colors, isLarge } = useTheme();
+  const { colors, isLarge, isPhone } = useTheme();
   const styles = useStyles();
   const systemsQuery = useSystems();
   const getMemberName = useMemberName();
   const [filter, setFilter] = useState<StatusFilter>("all");
   const [search, setSearch] = useState("");
+  const isOverview = filter === "all" && search === "";
   const matchingAudits = searchAudits(audits, search);
 
   function renderItem({ item }: { item: PlanItem }) {
@@ -65,9 +67,20 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
         <Text role="heading" variant="heading">
           {item.system?.name ?? t("plan.otherSystem")}
         </Text>
-        <Text variant="caption" tone="muted">
-          {t("plan.auditCount", { count: item.auditCount })}
-        </Text>
+        <Column fill>
+          {!isPhone && (
+            <Text variant="caption" tone="muted">
+              {t("plan.auditCount", { count: item.auditCount })}
+            </Text>
+          )}
+        </Column>
+        {item.hiddenCount > 0 && (
+          <Button
+            variant="text"
+            label={t("plan.olderAudits", { count: item.hiddenCount })}
+            onPress={() => setFilter("closed")}
+          />
+        )}
       </Row>
     );
   }
@@ -116,7 +129,11 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
     <QueryView query={systemsQuery}>
       {(systems) => (
         <FlashList
-          data={buildPlanItems(filterByStatus(matchingAudits, filter), systems)}
+          data={buildPlanItems(
+            filterByStatus(matchingAudits, filter),
+            systems,
+            isOverview ? OVERVIEW_CLOSED_COUNT : Infinity,
+          )}
           renderItem={renderItem}
           keyExtractor={({ id }) => id}
           getItemType={({ kind }) => kind}
@@ -139,6 +156,6 @@ const useStyles = createStyleHook(({ isLarge }) => ({
     gap: isLarge ? 16 : 6,
   },
   search: isLarge ? { width: 290 } : {},
-  systemHeader: { paddingBottom: 12, paddingTop: 16 },
+  systemHeader: { minHeight: 52, paddingTop: 4 },
   list: { paddingBottom: 24 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/common/components/Card";
 import { Chip } from "@/common/components/Chip";
@@ -44,7 +45,7 @@ export function ScheduleFields(): ReactNode {
           label={t("form.site")}
           maxLength={TEXT_LIMITS.name}
         />
-        <Row wrap>
+        <Row wrap style={styles.suggestions}>
           {suggestedSites.map((site) => (
             <Chip
               key={site}
@@ -77,3 +78,5 @@ export function ScheduleFields(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

@@ -18,7 +18,7 @@ import { PlanList } from "../components/PlanList";
 
 export function AuditPlanScreen(): ReactNode {
   const { t } = useTranslation("audits");
-  const { isWide } = useTheme();
+  const { isWide, isPhone } = useTheme();
   const navigation = useAppNavigation();
   const auditsQuery = useAudits();
   const hasCreateButton = useIsPlanner() && Boolean(auditsQuery.data?.length);
@@ -26,6 +26,7 @@ export function AuditPlanScreen(): ReactNode {
     <Button
       variant="primary"
       icon="plus"
+      isLabelHidden={isPhone}
       label={t("createAudit")}
       onPress={() => navigation.navigate("AuditForm")}
     />
@@ -40,14 +41,13 @@ export function AuditPlanScreen(): ReactNode {
         <>
           {isWide && <LastSyncLabel />}
           <SyncButton />
-          {isWide && createButton}
+          {createButton}
         </>
       }
     >
       {!isWide && (
-        <Row justify="space-between" style={styles.syncRow}>
+        <Row style={styles.syncRow}>
           <LastSyncLabel />
-          {createButton}
         </Row>
       )}
       <QueryView query={auditsQuery}>
@@ -59,4 +59,4 @@ export function AuditPlanScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ syncRow: { marginVertical: -8 } });
+const styles = StyleSheet.create({ syncRow: { marginVertical: -16 } });

@@ -11,6 +11,8 @@ export type PlanItem =
       id: string;
       system: ManagementSystem | null;
       auditCount: number;
+      /** The older closed audits that are not listed. */
+      hiddenCount: number;
     }
   | {
       kind: "audit";
@@ -40,35 +42,38 @@ export function filterByStatus(
 
 /**
  * Groups `audits`, which are sorted by date, by management system. Closed
- * audits follow the open ones, so that past years do not bury today's work.
+ * audits follow the open ones, latest first and at most `maxClosedCount` to a
+ * group, so that past years do not bury today's work.
  */
 export function buildPlanItems(
   audits: AuditSummary[],
   systems: ManagementSystem[],
+  maxClosedCount: number,
 ): PlanItem[] {
   const systemIds = new Set(systems.map(({ id }) => id));
-  const orderedAudits = [
-    ...audits.filter(({ status }) => status !== "closed"),
-    ...filterByStatus(audits, "closed").reverse(),
-  ];
   return [...systems, null].flatMap((system): PlanItem[] => {
-    const group = orderedAudits.filter(({ systemId }) =>
+    const group = audits.filter(({ systemId }) =>
       system ? systemId === system.id : !systemIds.has(systemId),
     );
     if (group.length === 0) return [];
+    const listedAudits = [
+      ...group.filter(({ status }) => status !== "closed"),
+      ...filterByStatus(group, "closed").reverse().slice(0, maxClosedCount),
+    ];
     return [
       {
         kind: "system",
         id: system?.id ?? "other",
         system,
         auditCount: group.length,
+        hiddenCount: group.length - listedAudits.length,
       },
-      ...group.map((audit, index): PlanItem => ({
+      ...listedAudits.map((audit, index): PlanItem => ({
         kind: "audit",
         id: audit.id,
         audit,
         isFirst: index === 0,
-        isLast: index === group.length - 1,
+        isLast: index === listedAudits.length - 1,
       })),
     ];
   });

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/common/components/Badge";
+import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
@@ -33,13 +34,10 @@ export function QuestionHeading({
   onToggleFlag,
 }: QuestionHeadingProps): ReactNode {
   const { t } = useTranslation(["questions", "common"]);
-  const { isWide } = useTheme();
+  const { colors, isWide } = useTheme();
   const getMemberName = useMemberName();
   const viewerNames = usePresence(audit.id, question.id).map(getMemberName);
   const isNegative = answer.result === "negative";
-  const flagLabel = isNegative
-    ? t("flaggedByResult")
-    : t(answer.flagged ? "unflag" : "flag");
   const canReset =
     audit.isEditable && (answer.result !== "none" || answer.score !== null);
   return (
@@ -72,13 +70,25 @@ export function QuestionHeading({
         {canReset && (
           <IconButton icon="restore" label={t("reset")} onPress={onReset} />
         )}
-        <IconButton
-          icon={isFlagged(answer) ? "flag" : "flag-outline"}
-          tone={isFlagged(answer) ? "negative" : "neutral"}
-          label={flagLabel}
-          isDisabled={!audit.isEditable || isNegative}
-          onPress={onToggleFlag}
-        />
+        {audit.isEditable && !isNegative ? (
+          <IconButton
+            icon={answer.flagged ? "flag" : "flag-outline"}
+            tone={answer.flagged ? "negative" : "neutral"}
+            label={t(answer.flagged ? "unflag" : "flag")}
+            onPress={onToggleFlag}
+          />
+        ) : (
+          isFlagged(answer) && (
+            <View
+              accessible
+              role="img"
+              aria-label={t("jumpList.flagged")}
+              style={styles.fixedFlag}
+            >
+              <Icon name="flag" color={colors.tones.negative.text} />
+            </View>
+          )
+        )}
       </Row>
       <Text role="heading" variant="question">
         {question.text}
@@ -89,6 +99,7 @@ export function QuestionHeading({
 }
 
 const styles = StyleSheet.create({
+  fixedFlag: { padding: 13 },
   toolbar: { marginEnd: -12 },
   badges: {
     alignContent: "center",

@@ -1,0 +1,104 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
+
+import { flushAutosaves } from "@/common/feedback/autosave";
+import { getToday } from "@/common/format/calendarDate";
+import { getAudit, listAudits } from "@/database/repositories/auditQueries";
+
+import { renderApp } from "../../support/renderApp";
+import { createTestSession } from "../../support/testSession";
+import { seedAudit, seedRecords } from "../../support/testStore";
+
+async function prepareAudit() {
+  const device = await createTestSession();
+  const { store } = device.workspace;
+  const seeded = await seedAudit(store, {
+    title: "Calibration",
+    site: "North plant",
+    isStarted: false,
+  });
+  return { device, store, ...seeded };
+}
+
+const press = async (name: string) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+
+test("an incomplete form names each missing field", async () => {
+  const { device } = await prepareAudit();
+  await renderApp(device, { route: { name: "AuditForm" } });
+
+  await press("Schedule audit");
+
+  expect(await screen.findAllByText("Fill in this field.")).toHaveLength(2);
+  expect(screen.getAllByText("Choose one.")).toHaveLength(2);
+});
+
+test("a site of an earlier audit is suggested", async () => {
+  const { device } = await prepareAudit();
+  await renderApp(device, { route: { name: "AuditForm" } });
+
+  await press("North plant");
+
+  expect(screen.getByLabelText("Site")).toHaveDisplayValue("North plant");
+});
+
+test("typed text is restored after leaving the form", async () => {
+  const { device } = await prepareAudit();
+  await renderApp(device, { route: { name: "AuditForm" } });
+  await fireEvent.changeText(
+    await screen.findByLabelText("Title"),
+    "Half a title",
+  );
+  await press("Back");
+  await act(flushAutosaves);
+
+  await press("Create audit");
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue(
+    "Half a title",
+  );
+});
+
+test("saving an edit keeps a colleague's change to another field", async () => {
+  const { device, store, audit, auditId } = await prepareAudit();
+  await renderApp(device, {
+    route: { name: "AuditForm", params: { auditId } },
+  });
+  await fireEvent.changeText(await screen.findByLabelText("Title"), "Gauges");
+  await act(() =>
+    seedRecords(store, { audits: [{ ...audit, site: "South depot" }] }),
+  );
+
+  await press("Save changes");
+
+  await waitFor(async () =>
+    expect(await getAudit(store, auditId)).toMatchObject({
+      title: "Gauges",
+      site: "South depot",
+    }),
+  );
+});
+
+test("Schedule again copies the plan to today", async () => {
+  const { device, store, audit, auditId } = await prepareAudit();
+  await renderApp(device, {
+    route: { name: "AuditForm", params: { sourceAuditId: auditId } },
+  });
+
+  await press("Schedule audit");
+
+  await screen.findByRole("button", { name: "Start" });
+  const copies = (await listAudits(store)).filter(({ id }) => id !== auditId);
+  expect(copies).toMatchObject([
+    {
+      title: "Calibration",
+      templateId: audit.templateId,
+      startDate: getToday(),
+    },
+  ]);
+});
