@@ -88,6 +88,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const syncBackoff = createBackoff(requestSync);
   const uploadBackoff = createBackoff(requestSync);
   let uploadRunCount = 0;
+  let uploadController = new AbortController();
 
   function reportDefect(error: unknown): void {
     if (!signal.aborted && isDefect(error)) {
@@ -118,7 +119,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
     uploadRunCount += 1;
     setState({ isUploading: true });
-    await media.uploadPendingFiles(signal).catch(reportDefect);
+    uploadController = new AbortController();
+    await media.uploadPendingFiles(uploadController.signal).catch(reportDefect);
     setState({ isUploading: false });
     await scheduleUploadRetry(new Set(files.map((file) => file.evidenceId)));
   }
@@ -128,7 +130,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const hasFailed = remainingFiles.some((file) =>
       attemptedIds.has(file.evidenceId),
     );
-    if (hasFailed && !signal.aborted) {
+    if (hasFailed && !uploadController.signal.aborted) {
       uploadBackoff.schedule();
     } else {
       uploadBackoff.reset();
@@ -214,7 +216,13 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     getState,
     subscribe,
     requestSync,
-    setOnline: (isOnline) => setCondition("isOnline", isOnline),
+    setOnline(isOnline) {
+      if (!isOnline) {
+        // An aborted upload is not an attempt.
+        uploadController.abort();
+      }
+      setCondition("isOnline", isOnline);
+    },
     setAutomatic: (isAutomatic) => setCondition("isAutomatic", isAutomatic),
     async sync() {
       const initialRunCount = uploadRunCount;
@@ -228,6 +236,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     },
     async stop() {
       abortController.abort();
+      uploadController.abort();
       unsubscribe();
       resetBackoffs();
       await recordSync.waitUntilIdle();

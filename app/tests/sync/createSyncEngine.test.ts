@@ -161,7 +161,8 @@ describe("media", () => {
     expect((await countQueue(store)).pendingCount).toBe(0);
   });
 
-  test("does not hold back answers or the pull while it stalls", async () => {
+  /** Starts an upload that ends only when it is aborted. */
+  async function startStalledUpload() {
     const fixture = await openPhotoFixture();
     const { engine } = fixture;
     fixture.uploadPendingFiles.mockImplementation(
@@ -172,6 +173,20 @@ describe("media", () => {
     );
     engine.setAutomatic(true);
     await waitForState(engine, (it) => it.isUploading && it.phase === "idle");
+    return fixture;
+  }
+
+  test("is aborted when the device goes offline", async () => {
+    const { engine, uploadPendingFiles } = await startStalledUpload();
+
+    engine.setOnline(false);
+
+    expect(uploadPendingFiles.mock.lastCall?.[0].aborted).toBe(true);
+  });
+
+  test("does not hold back answers or the pull while it stalls", async () => {
+    const fixture = await startStalledUpload();
+    const { engine } = fixture;
 
     const synced = waitForState(engine, (it) => it.phase === "idle");
     await fixture.saveAnswerAt(0, { result: "positive" });
