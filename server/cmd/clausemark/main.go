@@ -3,7 +3,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"io"
@@ -71,7 +70,7 @@ func run(ctx context.Context, call invocation) error {
 			return command(ctx, call)
 		}
 	}
-	return errors.New(usage)
+	return fmt.Errorf("unknown command %q\n\n%s", strings.Join(call.arguments, " "), usage)
 }
 
 // parseFlags stores each --name argument in values[name] and refuses any other argument.

@@ -47,12 +47,15 @@ func queryStrings(t *testing.T, environment map[string]string, query string) []s
 	return values
 }
 
-func findFreeAddress(t *testing.T) string {
+// assignFreeAddresses sets each of variables to a distinct free loopback address.
+func assignFreeAddresses(t *testing.T, environment map[string]string, variables ...string) {
 	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return listener.Addr().String()
+	for _, variable := range variables {
+		listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+		require.NoError(t, err)
+		defer listener.Close()
+		environment[variable] = listener.Addr().String()
+	}
 }
 
 // getStatus returns 0 if the request fails.
@@ -92,7 +95,7 @@ func TestServeRefusesASchemaThatIsBehind(t *testing.T) {
 
 func TestServeKeepsMetricsOnTheirOwnListener(t *testing.T) {
 	environment := newMigratedEnvironment(t)
-	environment["LISTEN_ADDRESS"], environment["METRICS_ADDRESS"] = findFreeAddress(t), findFreeAddress(t)
+	assignFreeAddresses(t, environment, "LISTEN_ADDRESS", "METRICS_ADDRESS")
 	apiURL, metricsURL := "http://"+environment["LISTEN_ADDRESS"], "http://"+environment["METRICS_ADDRESS"]
 	ctx, shutDown := context.WithCancel(t.Context())
 	result := make(chan error, 1)

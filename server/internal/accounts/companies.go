@@ -2,7 +2,6 @@ package accounts
 
 import (
 	"context"
-	"crypto/rand"
 	"errors"
 
 	"github.com/google/uuid"
@@ -37,7 +36,8 @@ func CreateCompany(ctx context.Context, database *store.Store, name, code string
 		return Company{}, err
 	}
 	if code == "" {
-		code = rand.Text()[:generatedCodeLength]
+		// Hexadecimal digits leave no doubt between O and 0, or I and 1.
+		code = uuid.NewString()[:generatedCodeLength]
 	}
 	code, isValid := parseCompanyCode(code)
 	if !isValid {
