@@ -1,9 +1,7 @@
-import { countQueue } from "@/database/repositories/queue";
-import type { LocalStore } from "@/database/LocalStore";
 import type { Company, User } from "@/domain/records";
 
 import type { Account } from "./accountStorage";
-import { withClosedStore } from "./companyStore";
+import { countUnsent, countUnsentInClosedStore } from "./companyStore";
 import { applyUser, isMemberOf, withCompanies } from "./memberships";
 import { type OpenWorkspace, openWorkspace } from "./openWorkspace";
 import type { ServerSession } from "./serverSession";
@@ -19,11 +17,6 @@ interface UserSessionOptions {
   /** Runs `task` after the current transition, unless the session has ended. */
   schedule: (task: () => Promise<void>) => void;
 }
-
-const countUnsent = async (store: LocalStore): Promise<number> => {
-  const { pendingCount, rejectedCount } = await countQueue(store);
-  return pendingCount + rejectedCount;
-};
 
 const waitForAbort = (signal: AbortSignal): Promise<void> =>
   new Promise((resolve) => signal.addEventListener("abort", () => resolve()));
@@ -99,6 +92,7 @@ export class UserSession {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     // Screens must stop reading from the store before it closes.
     this.options.publishState({ status: "starting" });
+    await workspace.services.media.close();
     await workspace.close();
   }
 
@@ -131,13 +125,11 @@ export class UserSession {
     return isActive ? this.workspace : null;
   }
 
-  private async countUnsentChanges(company: Company): Promise<number> {
+  private countUnsentChanges(company: Company): Promise<number> {
     const workspace = this.findWorkspace(company);
-    if (workspace) return countUnsent(workspace.services.store);
-    const userId = this.account.user.id;
-    return (
-      (await withClosedStore(this.context, userId, company, countUnsent)) ?? 0
-    );
+    return workspace
+      ? countUnsent(workspace.services.store)
+      : countUnsentInClosedStore(this.context, this.account.user.id, company);
   }
 
   private openCompany(company: Company): Promise<OpenWorkspace> {

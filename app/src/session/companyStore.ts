@@ -1,4 +1,5 @@
 import { type LocalStore, openLocalStore } from "@/database/LocalStore";
+import { countQueue } from "@/database/repositories/queue";
 import type { Company } from "@/domain/records";
 
 import type { SessionContext } from "./SessionContext";
@@ -29,18 +30,24 @@ export const openCompanyStore = async (
   }
 };
 
-/** Runs `task` on a database that is not open. Null if there is none. */
-export const withClosedStore = async <Result>(
+/** Rejected changes count: colleagues cannot see them either. */
+export const countUnsent = async (store: LocalStore): Promise<number> => {
+  const { pendingCount, rejectedCount } = await countQueue(store);
+  return pendingCount + rejectedCount;
+};
+
+export const countUnsentInClosedStore = async (
   context: SessionContext,
   userId: string,
   company: Company,
-  task: (store: LocalStore) => Promise<Result>,
-): Promise<Result | null> => {
-  if (!(await context.storage.findKeys(userId, company.id))) return null;
-  const store = await openCompanyStore(context, userId, company);
+): Promise<number> => {
+  if (!(await context.storage.findKeys(userId, company.id))) return 0;
   try {
-    return await task(store);
-  } finally {
-    await store.close();
+    const store = await openCompanyStore(context, userId, company);
+    return await countUnsent(store).finally(() => store.close());
+  } catch (error) {
+    // A damaged database must not prevent a logout, which deletes nothing.
+    context.core.crashReporter.recordError(error, "session");
+    return 0;
   }
 };

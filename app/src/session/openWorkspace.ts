@@ -19,6 +19,10 @@ export interface WorkspaceOptions {
 
 export interface OpenWorkspace {
   services: WorkspaceServices;
+  /**
+   * Stops sync and closes the store. It leaves out `media.close`, which clears
+   * the cache that the active workspace's captures are in.
+   */
   close(): Promise<void>;
 }
 
@@ -77,7 +81,7 @@ export const openWorkspace = async (
       live.disconnect();
       const stopped = sync.stop();
       requests.abort();
-      await Promise.all([stopped, media.close()]);
+      await stopped;
       await store.close();
     },
   };

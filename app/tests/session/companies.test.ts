@@ -1,6 +1,14 @@
+import { createHash } from "node:crypto";
+
 import { listSystems } from "@/database/repositories/systems";
 
 import { errorResponse, okResponse } from "../support/fakeHttpServer";
+import {
+  buildAudit,
+  buildEvidence,
+  buildPhotoFile,
+  buildTemplate,
+} from "../support/recordBuilders";
 import {
   acceptPushes,
   countUnsentChanges,
@@ -119,6 +127,49 @@ describe("a removed member", () => {
 
     const systems = await listSystems(getWorkspace(session).store);
     expect(systems.map(({ name }) => name)).toEqual(["Unsent system"]);
+  });
+
+  test("keeps no downloaded photo", async () => {
+    const template = buildTemplate();
+    const audit = buildAudit({
+      systemId: syncedSystem.id,
+      templateId: template.id,
+    });
+    const content = Buffer.from("photo content");
+    const photo = buildEvidence({
+      auditId: audit.id,
+      kind: "photo",
+      text: null,
+      remoteKey: "photo",
+      file: {
+        ...buildPhotoFile(),
+        byteSize: content.length,
+        sha256: createHash("sha256").update(content).digest("hex"),
+      },
+    });
+    const { session, server, workspace, media } = await createTestSession();
+    media.transfer.downloadFile = async () => ({
+      status: 200,
+      uri: media.files.addCacheFile(content),
+    });
+    server.setRoute(
+      "GET /sync",
+      okResponse(
+        createSyncPage("planner", {
+          templates: [template],
+          audits: [audit],
+          evidence: [photo],
+        }),
+      ),
+    );
+    await workspace.sync.sync();
+    await workspace.media.createDecryptedCopy(photo);
+    expect(media.files.documents.size).toBeGreaterThan(0);
+    server.setRoute("GET /me", okResponse(createTestUser([])));
+
+    await session.reloadUser();
+
+    expect([...media.files.documents.keys()]).toEqual([]);
   });
 
   test("sends the queue after being invited back", async () => {

@@ -118,3 +118,35 @@ test("logout is refused while typed text cannot be saved", async () => {
   await expect(session.signOut()).rejects.toThrow("disk full");
   expect(session.store.getState().status).toBe("signedIn");
 });
+
+test("syncing another company keeps the active company's captures", async () => {
+  const { session, server, media } = await createBusySession();
+  acceptPushes(server);
+  const captureUri = media.files.addCacheFile("photo being saved");
+
+  await session.sendUnsentChanges(signal);
+
+  expect(await media.files.hasCacheFile(captureUri)).toBe(true);
+});
+
+test("logout deletes decrypted copies", async () => {
+  const { session, media } = await createTestSession();
+  const copyUri = media.files.addCacheFile("decrypted photo");
+
+  await session.signOut();
+
+  expect(await media.files.hasCacheFile(copyUri)).toBe(false);
+});
+
+test("a user whose database cannot be opened can log out", async () => {
+  const { session, core } = await createTestSession();
+  jest
+    .spyOn(core.databases, "open")
+    .mockRejectedValue(new Error("file is not a database"));
+  await session.start();
+
+  expect(await session.listUnsentChanges()).toEqual([]);
+  await session.signOut();
+
+  expect(session.store.getState().status).toBe("signedOut");
+});

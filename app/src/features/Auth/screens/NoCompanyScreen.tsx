@@ -9,13 +9,11 @@ import { AddCompanyCard } from "../components/AddCompanyCard";
 import { AuthLayout } from "../components/AuthLayout";
 import { CompanyList } from "../components/CompanyList";
 import { LogoutButton } from "../components/LogoutButton";
-import { useUserReload } from "../hooks/useUserReload";
 
 export function NoCompanyScreen(): ReactNode {
   const { t } = useTranslation("auth");
   const { session } = useServices();
   const state = useSessionState();
-  useUserReload();
   if (state.status !== "noCompany") return null;
 
   const { user, removedFrom } = state;
