@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 
-import { flushAutosaves } from "@/common/feedback/autosave";
+import { clearAutosaves, flushAutosaves } from "@/common/feedback/autosave";
 import {
   createStoreQueryClient,
   invalidateStoreQueries,
@@ -22,7 +22,10 @@ export function WorkspaceProvider({
   const { store, unsavedEdits } = workspace;
   const [queryClient] = useState(createStoreQueryClient);
 
-  useEffect(() => unsavedEdits.register(flushAutosaves), [unsavedEdits]);
+  useEffect(() => {
+    clearAutosaves();
+    return unsavedEdits.register(flushAutosaves);
+  }, [unsavedEdits]);
   useEffect(
     () =>
       store.subscribe((commit) => invalidateStoreQueries(queryClient, commit)),

@@ -7,7 +7,7 @@ const AUTOSAVE_DELAY_MS = 400;
 
 type Save = () => Promise<unknown>;
 
-interface Autosaver {
+export interface Autosaver {
   /** Replaces the scheduled save without extending its delay. */
   schedule: (save: Save) => void;
   flush: () => Promise<void>;
@@ -68,4 +68,9 @@ export async function flushAutosaves(): Promise<void> {
   if (Array.from(activeAutosavers).some(({ hasFailed }) => hasFailed())) {
     throw new Error("Typed text could not be written to the database.");
   }
+}
+
+/** Forgets the saves that failed in a workspace that has since closed. */
+export function clearAutosaves(): void {
+  activeAutosavers.clear();
 }

@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
-import { createAutosaver } from "@/common/feedback/autosave";
+import { useAutosaver } from "./useAutosaver";
 
 interface AutosavedText {
   text: string;
@@ -16,7 +16,7 @@ export function useAutosavedText(
   storedText: string,
   saveText: (text: string) => Promise<unknown>,
 ): AutosavedText {
-  const [autosaver] = useState(() => createAutosaver());
+  const autosaver = useAutosaver();
   const [text, setText] = useState(storedText);
   const [lastStoredText, setLastStoredText] = useState(storedText);
   if (storedText !== lastStoredText) {
@@ -24,8 +24,6 @@ export function useAutosavedText(
     // A repository may trim; the space after the last typed word must stay.
     if (autosaver.isIdle() && storedText !== text.trim()) setText(storedText);
   }
-
-  useEffect(() => () => void autosaver.flush(), [autosaver]);
 
   return {
     text,

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { createAutosaver } from "@/common/feedback/autosave";
+import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createAudit, updateAudit } from "@/database/repositories/audits";
@@ -40,7 +40,7 @@ export function useAuditForm({
   const { t } = useTranslation(["audits", "common", "errors"]);
   const { store } = useWorkspace();
   const navigation = useAppNavigation();
-  const [autosaver] = useState(createAutosaver);
+  const autosaver = useAutosaver();
   const [hasRestoredDraft, setHasRestoredDraft] = useState(
     Object.keys(draft ?? {}).length > 0,
   );
