@@ -70,18 +70,23 @@ func (run *execution) requireOpenAudit(auditID string) (*auditstore.Audit, error
 	return record, err
 }
 
-// requireActionAccess returns the author's access to auditID if it allows
-// editing a corrective action that ownerID owns.
-func (run *execution) requireActionAccess(auditID, ownerID string) (audit.Access, error) {
+// checkActionAccess rejects the change unless its author may edit a corrective
+// action in auditID that ownerID owns.
+func (run *execution) checkActionAccess(auditID, ownerID string) error {
 	access, err := run.getAccess(run.author, auditID)
 	switch {
 	case err != nil:
-		return access, err
+		return err
 	case !access.CanRead():
-		return access, errNotAssigned
+		return errNotAssigned
 	case !access.CanEditAction(run.author.userID, ownerID):
-		return access, errForbidden
+		return errForbidden
 	default:
-		return access, nil
+		return nil
 	}
+}
+
+// checkAccessToAllActions also rejects an author whose only access is as an owner.
+func (run *execution) checkAccessToAllActions(auditID string) error {
+	return run.checkActionAccess(auditID, "")
 }

@@ -20,8 +20,7 @@ func (c saveAction) apply(run *execution) error {
 	if err != nil {
 		return err
 	}
-	access, err := run.requireActionAccess(c.AuditID, getOrZero(stored).OwnerID)
-	if err != nil {
+	if err := run.checkActionAccess(c.AuditID, getOrZero(stored).OwnerID); err != nil {
 		return err
 	}
 	if _, err := run.requireLiveAudit(c.AuditID); err != nil {
@@ -41,7 +40,6 @@ func (c saveAction) apply(run *execution) error {
 	}
 	edited := current
 	patch := audit.PatchAction(&edited, c.Fields, getOrZero(c.Base), run.author.userID, editedAt)
-	changesVerification := (current.Status == api.ActionStatusVerified) != (edited.Status == api.ActionStatusVerified)
 
 	switch {
 	case current.Deleted || (stored == nil && c.Base != nil):
@@ -50,10 +48,13 @@ func (c saveAction) apply(run *execution) error {
 		return errEditedElsewhere
 	case current.FindingID != c.FindingID || !audit.IsValidAction(edited):
 		return errInvalidChange
-	case changesVerification && access == audit.AccessActionOwner:
-		return errForbidden
 	case !patch.HasChanges:
 		return nil
+	}
+	if (current.Status == api.ActionStatusVerified) != (edited.Status == api.ActionStatusVerified) {
+		if err := run.checkAccessToAllActions(c.AuditID); err != nil {
+			return err
+		}
 	}
 	if err := run.assignAction(current, edited); err != nil {
 		return err
@@ -81,14 +82,13 @@ func (run *execution) assignAction(before, after api.CorrectiveAction) error {
 		}
 	}
 	if after.OwnerID != run.author.userID {
-		run.mail = append(run.mail, outbox.Entry{Kind: outbox.KindActionAssigned, CompanyID: run.company.ID, SubjectID: after.ID})
+		run.mail[outbox.Entry{Kind: outbox.KindActionAssigned, CompanyID: run.company.ID, SubjectID: after.ID}] = true
 	}
 	return nil
 }
 
 func (run *execution) deleteAction(actionID, auditID string) error {
-	// The empty owner id refuses a user whose only access is as an owner.
-	if _, err := run.requireActionAccess(auditID, ""); err != nil {
+	if err := run.checkAccessToAllActions(auditID); err != nil {
 		return err
 	}
 	action, err := run.actions.require(actionID, auditID)

@@ -110,3 +110,12 @@ func TestOnlyANewOwnerGetsMail(t *testing.T) {
 
 	require.EqualValues(t, 2, f.countMail("action_assigned", action.getEntityID()))
 }
+
+func TestReassignmentsInOnePushRecordOneMail(t *testing.T) {
+	f := newFixture(t)
+	action := f.addAction(object{"ownerId": f.lead.UserID})
+
+	f.lead.apply(editAction(action, "ownerId", f.lead.UserID, f.outsider.UserID), editAction(action, "ownerId", f.outsider.UserID, f.second.UserID))
+
+	require.EqualValues(t, 1, f.countMail("action_assigned", action.getEntityID()))
+}

@@ -118,8 +118,10 @@ func (c reviewSnapshot) apply(run *execution) error {
 	if _, err := run.requireWritableAudit(c.AuditID); err != nil {
 		return err
 	}
-	snapshot, err := run.snapshots.require(c.ID, c.AuditID)
-	if err != nil || snapshot.ReviewedAt != nil {
+	// A snapshot can be missing after a restore from backup. Its review then has
+	// nothing to do, and a rejection could never be resolved by Retry.
+	snapshot, err := run.snapshots.findInAudit(c.ID, c.AuditID)
+	if err != nil || snapshot == nil || snapshot.ReviewedAt != nil {
 		return err
 	}
 	snapshot.ReviewedBy, snapshot.ReviewedAt = new(run.author.userID), new(run.now)

@@ -91,6 +91,14 @@ func TestASnapshotKeepsItsFirstReviewer(t *testing.T) {
 	require.Equal(t, &f.lead.UserID, records.Snapshots[0].ReviewedBy)
 }
 
+func TestAReviewOfASnapshotThatARestoreRemovedIsApplied(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.lead.push(newRecordUpsert("snapshotReview", object{"id": newID(), "auditId": f.auditID}))
+
+	require.Equal(t, api.ChangeResultStatusApplied, response.Results[0].Status)
+}
+
 func TestSuccessiveOfflineEditsOfOneDeviceDoNotConflict(t *testing.T) {
 	f := newFixture(t)
 

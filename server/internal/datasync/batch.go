@@ -1,6 +1,7 @@
 package datasync
 
 import (
+	"maps"
 	"slices"
 
 	"clausemark/server/api"
@@ -43,12 +44,13 @@ type batch struct {
 	auditsToDeriveStatus keySet
 	templatesToRelink    keySet
 	auditsToRestamp      keySet
-	mail                 []outbox.Entry
+	mail                 map[outbox.Entry]bool
 }
 
 func newBatch(tx *store.CompanyTx, decoder *changeDecoder) *batch {
 	b := &batch{
 		tx: tx, company: auditstore.InTransaction(tx), decoder: decoder, now: api.FormatTimestamp(tx.Now),
+		mail: map[outbox.Entry]bool{},
 
 		systems:     newRecordSet(tx, auditstore.Systems),
 		templates:   newRecordSet(tx, auditstore.Templates),
@@ -111,7 +113,7 @@ func (b *batch) finish() error {
 			return err
 		}
 	}
-	return outbox.Record(b.tx.DB, b.mail...)
+	return outbox.Record(b.tx.DB, slices.Collect(maps.Keys(b.mail))...)
 }
 
 func (b *batch) putAudit(record *auditstore.Audit) {

@@ -89,7 +89,7 @@ func (run *execution) requireEvidenceAccess(auditID string, actionID *string) (*
 	if err != nil {
 		return nil, err
 	}
-	if _, err := run.requireActionAccess(auditID, action.OwnerID); err != nil {
+	if err := run.checkActionAccess(auditID, action.OwnerID); err != nil {
 		return nil, err
 	}
 	return run.requireLiveAudit(auditID)

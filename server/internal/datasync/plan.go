@@ -91,9 +91,7 @@ func (run *execution) savePlan(before, after api.Audit) error {
 			run.auditsToRestamp.add(*after.PreviousAuditID)
 		}
 		if auditorID != run.author.userID {
-			run.mail = append(run.mail, outbox.Entry{
-				Kind: outbox.KindAuditAssigned, CompanyID: run.company.ID, UserID: auditorID, SubjectID: after.ID,
-			})
+			run.mail[outbox.Entry{Kind: outbox.KindAuditAssigned, CompanyID: run.company.ID, UserID: auditorID, SubjectID: after.ID}] = true
 		}
 	}
 	return nil

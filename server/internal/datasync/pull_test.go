@@ -118,3 +118,15 @@ func TestAMalformedPullIsRefused(t *testing.T) {
 		apitest.RequireError(t, f.server.Send(f.lead.Member, http.MethodGet, "/sync?"+query, nil), api.ErrorCodeInvalidRequest)
 	}
 }
+
+func TestHiddenRowsDoNotCountTowardsThePageLimit(t *testing.T) {
+	f := newFixture(t)
+	f.outsider.pullChanges()
+	f.lead.apply(f.start())
+	f.planner.apply(newSystemChange(newID(), "Safety"))
+
+	page := f.outsider.pullNext(1)
+
+	require.Len(t, page.Systems, 1)
+	require.False(t, page.HasMore)
+}

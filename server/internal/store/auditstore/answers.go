@@ -31,7 +31,7 @@ func (t answerTable) Find(company Company, keys []string) ([]*Answer, error) {
 	}
 	// The LIMIT forces one index lookup per key, whatever the statistics say.
 	query := company.DB.Raw(`
-		SELECT answer.* FROM unnest(?::uuid[], ?::uuid[]) AS key (audit_id, question_id), LATERAL (
+		SELECT answer.* FROM unnest(?::text[]::uuid[], ?::text[]::uuid[]) AS key (audit_id, question_id), LATERAL (
 			SELECT `+answerColumns+`, max_score, allow_na, client_id FROM answers
 			WHERE audit_id = key.audit_id AND question_id = key.question_id AND company_id = ? LIMIT 1
 		) AS answer`, toArray(auditIDs), toArray(questionIDs), company.ID)
@@ -49,8 +49,8 @@ func (t answerTable) Save(tx *store.CompanyTx, answers []*Answer) error {
 	err := tx.DB.Exec(`
 		INSERT INTO answers (company_id, `+answerColumns+`, max_score, allow_na, client_id, changed_at)
 		SELECT ?::uuid, * FROM unnest(
-			?::uuid[], ?::uuid[], ?::text[], ?::smallint[], ?::text[], ?::boolean[], ?::integer[], ?::uuid[],
-			?::timestamptz[], ?::smallint[], ?::boolean[], ?::uuid[], ?::timestamptz[])
+			?::text[]::uuid[], ?::text[]::uuid[], ?::text[], ?::smallint[], ?::text[], ?::boolean[], ?::integer[],
+			?::text[]::uuid[], ?::text[]::timestamptz[], ?::smallint[], ?::boolean[], ?::text[]::uuid[], ?::timestamptz[])
 		ON CONFLICT (audit_id, question_id, company_id) DO UPDATE SET
 			result = excluded.result, score = excluded.score, note = excluded.note, flagged = excluded.flagged,
 			rev = excluded.rev, updated_by = excluded.updated_by, updated_at = excluded.updated_at,

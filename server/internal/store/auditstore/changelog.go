@@ -21,7 +21,7 @@ func (c Company) FindLogEntries(changeIDs []string) ([]LogEntry, error) {
 	var entries []LogEntry
 	// The LIMIT forces one index lookup per id, whatever the statistics say.
 	err := c.DB.Raw(`
-		SELECT entry.* FROM unnest(?::uuid[]) AS change (id), LATERAL (
+		SELECT entry.* FROM unnest(?::text[]::uuid[]) AS change (id), LATERAL (
 			SELECT id, author_id, status, reason FROM change_log WHERE id = change.id AND company_id = ? LIMIT 1
 		) AS entry`, toArray(changeIDs), c.ID).Find(&entries).Error
 	return entries, err
@@ -31,7 +31,7 @@ func (c Company) FindLogEntries(changeIDs []string) ([]LogEntry, error) {
 func AppendToLog(tx *store.CompanyTx, clientID string, entries []LogEntry) error {
 	return tx.DB.Exec(`
 		INSERT INTO change_log (company_id, client_id, received_at, id, author_id, status, reason, payload)
-		SELECT ?::uuid, ?::uuid, ?::timestamptz, * FROM unnest(?::uuid[], ?::uuid[], ?::text[], ?::text[], ?::bytea[])`,
+		SELECT ?::uuid, ?::uuid, ?::timestamptz, * FROM unnest(?::text[]::uuid[], ?::text[]::uuid[], ?::text[], ?::text[], ?::bytea[])`,
 		tx.CompanyID, clientID, tx.Now,
 		toColumnArray(entries, func(entry LogEntry) string { return entry.ID }),
 		toColumnArray(entries, func(entry LogEntry) string { return entry.AuthorID }),

@@ -2,6 +2,7 @@ package auditstore
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -11,8 +12,12 @@ import (
 	"clausemark/server/internal/store"
 )
 
-// maxPageBytes ends a page of large rows, such as signatures, before its row limit.
-const maxPageBytes = 4 << 20
+const (
+	// maxPageBytes ends a page of large rows, such as signatures, before its row limit.
+	maxPageBytes = 4 << 20
+	// smallPageRowCount is the most rows that a pull after a live update normally finds.
+	smallPageRowCount = 100
+)
 
 // Clock is the state of a company's clock row.
 type Clock struct {
@@ -73,10 +78,24 @@ type pageRange struct {
 	LastStamp  time.Time
 }
 
-// findPageRanges merges the stamps of all tables in one statement. It tells
-// which tables have rows in the page and up to which stamp, so that no other
-// table is read.
+// findPageRanges tells which tables have rows in the page and up to which stamp,
+// so that no other table is read.
 func (c Company) findPageRanges(request PageRequest) ([]pageRange, error) {
+	if !request.IncludesAllAudits {
+		// Planning the audit filter for every table costs more than a small page.
+		// If all of the company's new rows fit, the filter cannot move the page's end.
+		ranges, err := c.mergeStamps(PageRequest{
+			Since: request.Since, MaxRowCount: min(request.MaxRowCount, smallPageRowCount), IncludesAllAudits: true,
+		})
+		if err != nil || !slices.ContainsFunc(ranges, func(pageRange pageRange) bool { return !pageRange.IsInPage }) {
+			return ranges, err
+		}
+	}
+	return c.mergeStamps(request)
+}
+
+// mergeStamps merges the stamps of all tables in one statement.
+func (c Company) mergeStamps(request PageRequest) ([]pageRange, error) {
 	arguments := []any{request.MaxRowCount, maxPageBytes}
 	branches := make([]string, len(syncedTables))
 	for index, table := range syncedTables {
@@ -100,7 +119,7 @@ func (c Company) findPageRanges(request PageRequest) ([]pageRange, error) {
 func (c Company) selectChangedRows(layout tableLayout, request PageRequest) *gorm.DB {
 	query := c.selectFrom(layout.name).Where("changed_at > ?", request.Since).Order("changed_at")
 	if layout.auditColumn != "" && !request.IncludesAllAudits {
-		query = query.Where(layout.auditColumn+" = ANY(?::uuid[])", toArray(request.AuditIDs))
+		query = query.Where(layout.auditColumn+" = ANY(?::text[]::uuid[])", toArray(request.AuditIDs))
 	}
 	return query
 }
@@ -118,7 +137,7 @@ func RestampAudits(tx *store.CompanyTx, auditIDs []string) error {
 			UPDATE `+layout.name+` AS target SET changed_at = ?::timestamptz + (row_number - 1) * interval '1 microsecond'
 			FROM (
 				SELECT ctid, row_number() OVER (ORDER BY changed_at) FROM `+layout.name+`
-				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(?::uuid[])
+				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(?::text[]::uuid[])
 			) AS numbered
 			WHERE target.ctid = numbered.ctid`, firstStamp, tx.CompanyID, toArray(auditIDs))
 		if update.Error != nil {

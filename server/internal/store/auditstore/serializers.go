@@ -38,6 +38,9 @@ func (timeSerializer) Value(_ context.Context, _ *schema.Field, _ reflect.Value,
 
 // toArray binds elements as one array parameter. GORM would expand a slice into
 // one parameter per element, which is slow and fails past 65,535.
+//
+// Bind strings as ?::text[] and cast from there. For any other element type pgx
+// first formats an error for the binary encoding, and then falls back to text.
 func toArray[Element any](elements []Element) pgtype.Array[Element] {
 	dimensions := []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}
 	return pgtype.Array[Element]{Elements: elements, Dims: dimensions, Valid: true}

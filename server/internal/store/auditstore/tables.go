@@ -85,7 +85,7 @@ type modelTable[Model Record] struct{ tableLayout }
 
 func (t modelTable[Model]) Find(company Company, keys []string) ([]Model, error) {
 	var models []Model
-	err := company.selectFrom(t.name).Where(t.keyColumn+" = ANY(?::uuid[])", toArray(keys)).Find(&models).Error
+	err := company.selectFrom(t.name).Where(t.keyColumn+" = ANY(?::text[]::uuid[])", toArray(keys)).Find(&models).Error
 	return models, t.wrapError("read", err)
 }
 
