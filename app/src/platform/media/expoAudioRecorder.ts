@@ -10,6 +10,10 @@ import type { AudioRecorder, Recording } from "./recorders";
 
 const SILENCE_DB = -160;
 
+function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
+  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+}
+
 /**
  * `useAudioRecorder` releases its recorder when the component unmounts, which
  * would discard a recording in progress. This recorder lives until `stop`.
@@ -31,27 +35,30 @@ export function createExpoAudioRecorder(bitRate: number): AudioRecorder {
   async function finishRecording(): Promise<Recording> {
     // `stop` resets the duration.
     const durationMs = recorder.getStatus().durationMillis;
-    await recorder.stop();
     const { uri } = recorder;
-    recorder.release();
-    await setAudioModeAsync({
-      allowsRecording: false,
-      playsInSilentMode: true,
-    });
-    if (!uri) throw new Error("AudioRecorder.uri is empty after stop");
+    await recorder.stop().finally(() => recorder.release());
+    if (!uri) throw new Error("AudioRecorder.uri is empty");
+    // Restoring playback routing must not put the finished recording at risk.
+    await Promise.allSettled([setRecordingAllowed(false)]);
     return { uri, mimeType: "audio/mp4", durationMs };
   }
 
   return {
     async start() {
-      await setAudioModeAsync({
-        allowsRecording: true,
-        playsInSilentMode: true,
-      });
-      await recorder.prepareToRecordAsync();
-      recorder.record();
+      try {
+        await setRecordingAllowed(true);
+        await recorder.prepareToRecordAsync();
+        recorder.record();
+      } catch (error) {
+        recorder.release();
+        throw error;
+      }
     },
     getStatus() {
+      // A released recorder throws on every call.
+      if (recording) {
+        return { isRecording: false, durationMs: 0, levelDb: SILENCE_DB };
+      }
       const { isRecording, durationMillis, metering } = recorder.getStatus();
       return {
         isRecording,

@@ -20,7 +20,6 @@ export interface AudioRecorderStatus {
 /** Makes one recording. */
 export interface AudioRecorder {
   start(): Promise<void>;
-  /** Valid between `start` and `stop`. */
   getStatus(): AudioRecorderStatus;
   /** Every call resolves to the same recording. */
   stop(): Promise<Recording>;

@@ -139,6 +139,7 @@ export const evidence = {
     saveTranscript: "Save transcript",
     retryUpload: "Send again",
     remove: "Remove",
+    confirmRemove: "Remove evidence",
     removeTitle: "Remove this evidence?",
     removeMessage:
       "It leaves the audit and its report for everyone. This cannot be undone.",

@@ -147,6 +147,7 @@ export const evidence: Translation<typeof english> = {
     saveTranscript: "Guardar transcripción",
     retryUpload: "Enviar de nuevo",
     remove: "Quitar",
+    confirmRemove: "Quitar evidencia",
     removeTitle: "¿Quitar esta evidencia?",
     removeMessage:
       "Desaparece de la auditoría y de su informe para todos. No se puede deshacer.",

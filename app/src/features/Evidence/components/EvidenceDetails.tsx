@@ -48,7 +48,7 @@ export function EvidenceDetails({
     const isConfirmed = await askConfirmation({
       title: t("viewer.removeTitle"),
       message: t("viewer.removeMessage"),
-      confirmLabel: t("viewer.remove"),
+      confirmLabel: t("viewer.confirmRemove"),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -37,6 +37,7 @@ export function ExportCanvas({
       style={[styles.canvas, size]}
     >
       <Image
+        testID="export-photo"
         source={{ uri }}
         cachePolicy="none"
         contentFit="fill"

@@ -2,8 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path, type PathProps, Text } from "react-native-svg";
 
-import { fonts } from "@/common/theme/tokens";
-
 import {
   getLabelFontSize,
   getStrokeWidth,
@@ -14,6 +12,9 @@ import {
   type Tool,
 } from "../services/annotation";
 import { markColors } from "../styles/mediaColors";
+
+/** A system font, which every SVG renderer has. Android substitutes Roboto. */
+const LABEL_FONT = { fontFamily: "Helvetica", fontWeight: "bold" } as const;
 
 export function getShapeProps(
   { tool, color }: { tool: Tool; color: string },
@@ -35,7 +36,7 @@ function Label({ mark, photo }: { mark: LabelMark; photo: Size }): ReactNode {
   const outline =
     mark.color === markColors.black ? markColors.white : markColors.black;
   return layOutLabel(mark, photo).map(({ text, x, y }) => {
-    const textProps = { x, y, fontSize, fontFamily: fonts.semibold };
+    const textProps = { ...LABEL_FONT, x, y, fontSize };
     return (
       <G key={y}>
         <Text

@@ -73,9 +73,7 @@ export function TextEvidenceField({
     <AutosaveTextField
       ref={fieldRef}
       label={t("text.label")}
-      isLabelHidden
       placeholder={t("text.placeholder")}
-      icon="text"
       multiline
       autoFocus={evidence === undefined}
       readOnly={readOnly}

@@ -137,7 +137,8 @@ export function CameraScreen({
           <Column
             role="radiogroup"
             aria-label={t("camera.mode")}
-            style={[styles.modes, direction]}
+            gap={isLandscape ? 0 : 8}
+            style={direction}
           >
             {MODES.map((option) => (
               <Chip
@@ -180,7 +181,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: 16, paddingVertical: 12 },
   viewfinder: { flex: 1, overflow: "hidden" },
   controls: { padding: 16 },
-  modes: { columnGap: 8 },
   row: { flexDirection: "row" },
   column: { flexDirection: "column" },
 });

@@ -1,0 +1,97 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+
+import {
+  createEvidenceDevice,
+  layOutStage,
+  pressButton,
+} from "./evidenceScreens";
+
+async function openEditor() {
+  const device = await createEvidenceDevice();
+  const originalId = await device.savePhoto();
+  await device.openScreen("PhotoEditor", originalId);
+  await layOutStage("editor-stage");
+  await screen.findByLabelText("Photo to annotate");
+  await fireEvent(
+    screen.getByTestId("export-photo", { includeHiddenElements: true }),
+    "display",
+  );
+  return { ...device, originalId };
+}
+
+async function dragOnPhoto() {
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId("drawing"), [
+      { x: 100, y: 100 },
+      { x: 200, y: 150 },
+      { x: 300, y: 200 },
+    ]);
+    await Promise.resolve();
+  });
+}
+
+test("saving stores a copy at the photo's resolution", async () => {
+  const device = await openEditor();
+  await dragOnPhoto();
+
+  await pressButton("Save");
+
+  await screen.findByRole("heading", { name: "Audit Plan" });
+  expect(await device.listStoredEvidence()).toMatchObject([
+    { id: device.originalId, annotatedOf: null },
+    { annotatedOf: device.originalId, file: { width: 2048, height: 1536 } },
+  ]);
+});
+
+test("Undo removes the mark, which leaves nothing to save", async () => {
+  await openEditor();
+  await dragOnPhoto();
+
+  await pressButton("Undo");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("the label tool asks for its text and adds a mark", async () => {
+  await openEditor();
+  await userEvent.press(screen.getByRole("radio", { name: "Label" }));
+  await dragOnPhoto();
+
+  await fireEvent.changeText(
+    await screen.findByLabelText("Label text"),
+    "Leak",
+  );
+  await pressButton("Add label");
+
+  expect(await screen.findByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("leaving with marks asks first", async () => {
+  await openEditor();
+  await dragOnPhoto();
+
+  await pressButton("Cancel");
+  await pressButton("Keep editing");
+
+  expect(await screen.findByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("a full disk keeps the editor open with its marks", async () => {
+  const device = await openEditor();
+  await dragOnPhoto();
+  device.media.files.availableBytes = 0;
+
+  await pressButton("Save");
+
+  await screen.findByText(/not enough free space/);
+  expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+});
