@@ -1,3 +1,5 @@
+import { strToU8 } from "fflate";
+
 import {
   getColumnName,
   type Sheet,
@@ -13,6 +15,7 @@ import { inspectQuestionRows } from "./inspectRows";
 import { getHeaders } from "./proposeMapping";
 import {
   FIELDS,
+  type ImportedSection,
   type ImportPreview,
   type ImportProblem,
   type ImportWarning,
@@ -21,6 +24,8 @@ import {
 } from "./types";
 
 const MAX_LABEL_LENGTH = 40;
+/** With its ids, a template must fit in one 16 MiB push. */
+const MAX_CHECKLIST_BYTES = 12 * 1024 * 1024;
 
 export interface ImportSource {
   workbook: Workbook;
@@ -73,14 +78,15 @@ function listMappingWarnings(
 
 function findProblem(
   mapping: Mapping,
-  sectionCount: number,
+  sections: ImportedSection[],
   questionCount: number,
 ): ImportProblem | null {
   if (mapping.columns.question === null) return "noQuestionColumn";
   if (questionCount === 0) return "noQuestions";
   if (questionCount > TEMPLATE_LIMITS.questionCount) return "tooManyQuestions";
-  if (sectionCount > TEMPLATE_LIMITS.sectionCount) return "tooManySections";
-  return null;
+  if (sections.length > TEMPLATE_LIMITS.sectionCount) return "tooManySections";
+  const byteCount = strToU8(JSON.stringify(sections)).length;
+  return byteCount > MAX_CHECKLIST_BYTES ? "tooMuchText" : null;
 }
 
 /** Builds the checklist, and reports every skipped row and every guess. */
@@ -120,6 +126,6 @@ export function previewImport(
         rowNumbers: [...rowNumbers],
       })),
     ],
-    problem: findProblem(mapping, sections.length, questionRows.length),
+    problem: findProblem(mapping, sections, questionRows.length),
   };
 }

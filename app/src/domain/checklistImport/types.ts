@@ -67,7 +67,11 @@ export type ImportWarning =
 
 /** A cause that prevents saving the checklist. */
 export type ImportProblem =
-  "noQuestionColumn" | "noQuestions" | "tooManyQuestions" | "tooManySections";
+  | "noQuestionColumn"
+  | "noQuestions"
+  | "tooManyQuestions"
+  | "tooManySections"
+  | "tooMuchText";
 
 export interface ImportPreview {
   sections: ImportedSection[];

@@ -386,6 +386,16 @@ describe("rows", () => {
 });
 
 describe("limits", () => {
+  it("refuses more text than one sync request holds", () => {
+    const header = '<row><c t="str"><v>Question</v></c></row>';
+    const row = '<row><c t="s"><v>0</v></c></row>';
+    const bytes = createXlsx(header + row.repeat(1200), {
+      sharedStrings: `<si><t>${"検".repeat(4000)}</t></si>`,
+    });
+
+    expect(previewFile(bytes).problem).toBe("tooMuchText");
+  });
+
   const createQuestions = (length: number) =>
     Array.from({ length }, (_value, index) => `Is rack ${index} marked?`);
 

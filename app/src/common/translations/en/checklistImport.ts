@@ -2,7 +2,7 @@
 export const checklistImport = {
   title: "Import a checklist",
   intro: {
-    title: "Bring the checklist you already have",
+    title: "Start from your spreadsheet",
     message:
       "Choose an Excel (.xlsx), CSV or TSV file of up to 10 MB and 5,000 questions. You check the result before anything is saved.",
   },
@@ -112,6 +112,8 @@ export const checklistImport = {
       "No questions were found. Check the sheet, the header row and the question column.",
     tooManyQuestions:
       "A checklist holds up to 5,000 questions. Split the file.",
+    tooMuchText:
+      "A checklist holds up to 12 MB of text. Split the file, or leave out the guidance.",
     tooManySections:
       "A checklist holds up to 1,000 sections. Check the section column.",
   },

@@ -49,6 +49,9 @@ export const templates = {
     details: "{{date}} · {{author}}\n{{questions}} · {{usage}}",
     readOnly:
       "Published versions never change. A started audit keeps its version.",
+    usage_zero: "No started audits",
+    usage_one: "{{count, number}} started audit",
+    usage_other: "{{count, number}} started audits",
     restore: "Edit from this version",
   },
   editor: {

@@ -115,6 +115,8 @@ export const checklistImport: Translation<typeof english> = {
       "No se encontraron preguntas. Revise la hoja, la fila de encabezado y la columna de preguntas.",
     tooManyQuestions:
       "Una lista admite hasta 5000 preguntas. Divida el archivo.",
+    tooMuchText:
+      "Una lista admite hasta 12 MB de texto. Divida el archivo u omita la guía.",
     tooManySections:
       "Una lista admite hasta 1000 secciones. Revise la columna de sección.",
   },

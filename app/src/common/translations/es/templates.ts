@@ -53,6 +53,9 @@ export const templates: Translation<typeof english> = {
     details: "{{date}} · {{author}}\n{{questions}} · {{usage}}",
     readOnly:
       "Las versiones publicadas no cambian. Una auditoría iniciada conserva su versión.",
+    usage_zero: "Sin auditorías iniciadas",
+    usage_one: "{{count, number}} auditoría iniciada",
+    usage_other: "{{count, number}} auditorías iniciadas",
     restore: "Editar desde esta versión",
   },
   editor: {

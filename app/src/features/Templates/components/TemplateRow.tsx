@@ -9,6 +9,7 @@ import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
+import { useTheme } from "@/common/theme/theme";
 import { radii } from "@/common/theme/tokens";
 
 import { useTemplateMenu } from "../hooks/useTemplateMenu";
@@ -17,13 +18,14 @@ import type { TemplateEntry } from "../services/templateEntries";
 export function TemplateRow({ entry }: { entry: TemplateEntry }): ReactNode {
   const { t } = useTranslation("templates");
   const styles = useStyles();
+  const { isPhone } = useTheme();
   const navigation = useAppNavigation();
   const { published } = entry;
   const name = entry.name || t("untitled");
   const menuItems = useTemplateMenu(entry, name);
   const details = [
     t("questionCount", { count: entry.questionCount }),
-    t("sectionCount", { count: entry.sectionCount }),
+    !isPhone && t("sectionCount", { count: entry.sectionCount }),
     published && t("usage", { count: published.auditCount }),
   ];
 

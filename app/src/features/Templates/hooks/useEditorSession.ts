@@ -67,9 +67,9 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
     }
     haptics.play("warning");
     editor.store.setState({ showsProblems: true });
-    if (problem.itemId !== null) editor.selectItem(problem.itemId);
-    if (problem.code === "noQuestions")
-      showMessage(t("editor.problems.noQuestions"));
+    if (problem.itemId === null)
+      showMessage(t(`editor.problems.${problem.code}`));
+    else editor.selectItem(problem.itemId);
   }
 
   async function discardDraft(): Promise<void> {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
+import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { ListRow } from "@/common/components/ListRow";
@@ -9,7 +10,6 @@ import { QueryView } from "@/common/components/QueryView";
 import { Screen } from "@/common/components/Screen";
 import { SelectField } from "@/common/components/SelectField";
 import { Column, Row } from "@/common/components/Stack";
-import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
@@ -31,6 +31,7 @@ import type { ChecklistTemplate } from "@/domain/records";
 import { createDraftFromVersion } from "@/domain/templateDraft";
 
 import { ChecklistPreview } from "../components/ChecklistPreview";
+import { CompactHeader } from "../components/CompactHeader";
 import { TemplateUnavailable } from "../components/TemplateUnavailable";
 import { useShareChecklist } from "../hooks/useShareChecklist";
 import { confirmDiscard } from "../services/confirmDiscard";
@@ -60,7 +61,7 @@ export function TemplateVersionsScreen({
 }: ScreenProps<"TemplateVersions">): ReactNode {
   const { t } = useTranslation("templates");
   const { t: tCommon } = useTranslation();
-  const { isWide, isPhone } = useTheme();
+  const { isWide } = useTheme();
   const styles = usePaneStyles();
   const { store } = useWorkspace();
   const { formatDateTime } = useFormatter();
@@ -113,7 +114,7 @@ export function TemplateVersionsScreen({
       date: formatDateTime(version.createdAt),
       author: version.author ?? tCommon("formerMember"),
       questions: t("questionCount", { count: version.questionCount }),
-      usage: t("usage", { count: version.auditCount }),
+      usage: t("versions.usage", { count: version.auditCount }),
     }),
   }));
 
@@ -122,7 +123,7 @@ export function TemplateVersionsScreen({
       <Button
         icon="file-excel-outline"
         label={t("export")}
-        isLabelHidden={isPhone}
+        isLabelHidden={!isWide}
         onPress={() =>
           runTask(() =>
             shareChecklist(checklist.template.name, checklist.sections),
@@ -134,7 +135,7 @@ export function TemplateVersionsScreen({
           variant="tonal"
           icon="pencil-outline"
           label={t("versions.restore")}
-          isLabelHidden={isPhone}
+          isLabelHidden={!isWide}
           onPress={() => runTask(() => editFromVersion(checklist.template))}
         />
       )}
@@ -142,13 +143,10 @@ export function TemplateVersionsScreen({
   );
 
   return (
-    <Screen
-      isScrollable={false}
-      title={t("versions.title")}
-      eyebrow={latest.name}
-      actions={actions}
-    >
-      <Text tone="muted">{t("versions.readOnly")}</Text>
+    <Screen isScrollable={false}>
+      <CompactHeader title={t("versions.title")} details={[latest.name]}>
+        {actions}
+      </CompactHeader>
       {!isWide && (
         <SelectField
           label={t("versions.label")}
@@ -160,7 +158,7 @@ export function TemplateVersionsScreen({
       <Row fill gap={16} align="stretch" style={styles.panes}>
         {isWide && (
           <Column style={styles.sidePane}>
-            <ScrollView>
+            <ScrollView contentContainerStyle={styles.stack}>
               <Card isFlush role="radiogroup" aria-label={t("versions.label")}>
                 {options.map(({ value, label, description }, index) => (
                   <ListRow
@@ -174,6 +172,11 @@ export function TemplateVersionsScreen({
                   />
                 ))}
               </Card>
+              <Banner
+                icon="lock-outline"
+                tone="neutral"
+                message={t("versions.readOnly")}
+              />
             </ScrollView>
           </Column>
         )}

@@ -69,7 +69,7 @@ function TemplateList({ entries }: { entries: TemplateEntry[] }): ReactNode {
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation("templates");
   const { company } = useWorkspace();
-  const { isLarge } = useTheme();
+  const { isLarge, isPhone } = useTheme();
   const styles = usePaneStyles();
   const navigation = useAppNavigation();
   const query = useStoreQuery({
@@ -97,6 +97,7 @@ export function TemplatesScreen(): ReactNode {
         variant="primary"
         icon="plus"
         label={t("create")}
+        isLabelHidden={isPhone}
         onPress={() => navigation.navigate("TemplateEditor")}
       />
     </>

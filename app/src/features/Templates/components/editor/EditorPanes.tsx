@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { Banner } from "@/common/components/Banner";
@@ -36,7 +36,21 @@ function NameField({ editor }: { editor: Editor }): ReactNode {
   );
 }
 
-/** The outline beside the selected item's form, or under it on a phone. */
+function FormPane({ editor }: { editor: Editor }): ReactNode {
+  const styles = usePaneStyles();
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <Animated.ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
+      <SelectionForm editor={editor} scrollView={scrollView} />
+    </Animated.ScrollView>
+  );
+}
+
+/** The outline and the selected item's form, which is a sheet on a phone. */
 export function EditorPanes({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation(["templates", "common"]);
   const { isWide } = useTheme();
@@ -48,8 +62,7 @@ export function EditorPanes({ editor }: { editor: Editor }): ReactNode {
   return (
     <Row fill gap={16} align="stretch" style={styles.panes}>
       <Column gap={12} style={isWide ? styles.sidePane : styles.fill}>
-        <NameField editor={editor} />
-        <Outline editor={editor} />
+        <Outline editor={editor} header={<NameField editor={editor} />} />
         {deletion && (
           <Banner
             icon="trash-can-outline"
@@ -60,13 +73,7 @@ export function EditorPanes({ editor }: { editor: Editor }): ReactNode {
       </Column>
       {isWide && (
         <Card isFlush style={styles.fill}>
-          <ScrollView
-            key={selectedId}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.form}
-          >
-            <SelectionForm editor={editor} />
-          </ScrollView>
+          <FormPane key={selectedId} editor={editor} />
         </Card>
       )}
       {!isWide && selectedId !== null && (

@@ -21,7 +21,13 @@ import { AddQuestionRow, QuestionRow, SectionRow } from "./OutlineRow";
 const SEARCH_THRESHOLD = 10;
 
 /** The virtualized list of a draft's sections and questions. */
-export function Outline({ editor }: { editor: Editor }): ReactNode {
+export function Outline({
+  editor,
+  header,
+}: {
+  editor: Editor;
+  header: ReactNode;
+}): ReactNode {
   const { t } = useTranslation("templates");
   const styles = usePaneStyles();
   const sections = useStore(editor.store, ({ draft }) => draft.sections);
@@ -105,6 +111,11 @@ export function Outline({ editor }: { editor: Editor }): ReactNode {
           getItemType={({ type }) => type}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            search === "" ? (
+              <Column style={styles.listHeader}>{header}</Column>
+            ) : null
+          }
           ListFooterComponent={footer}
         />
       </Card>

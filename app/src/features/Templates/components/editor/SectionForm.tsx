@@ -1,13 +1,14 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
-import { Column, Row } from "@/common/components/Stack";
+import { Column } from "@/common/components/Stack";
 import { TextField } from "@/common/components/TextField";
 import {
   moveQuestion,
   moveSection,
   updateSection,
+  type DraftQuestion,
   type DraftSection,
   type TemplateDraft,
 } from "@/domain/templateDraft";
@@ -16,12 +17,60 @@ import { TEXT_LIMITS } from "@/domain/text";
 import type { Editor } from "../../services/editorStore";
 import { ItemToolbar } from "./ItemToolbar";
 import { ReorderDialog } from "./ReorderDialog";
+import { ReorderList, type ScrollViewRef } from "./ReorderList";
+
+interface QuestionOrderProps {
+  editor: Editor;
+  sectionId: string;
+  questions: DraftQuestion[];
+  /** Absent in a dialog, where the list opens in a dialog of its own. */
+  scrollView?: ScrollViewRef;
+}
+
+const QuestionOrder = memo(function QuestionOrder({
+  editor,
+  sectionId,
+  questions,
+  scrollView,
+}: QuestionOrderProps): ReactNode {
+  const { t } = useTranslation("templates");
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const title = t("editor.reorderQuestions");
+  const listProps = {
+    items: questions.map(({ key, text }) => ({
+      id: key,
+      label: text || t("editor.blankQuestion"),
+    })),
+    onMove: (key: string, index: number) =>
+      editor.editDraft((draft) =>
+        moveQuestion(draft, key, { sectionId, index }),
+      ),
+  };
+  if (scrollView) return <ReorderList {...listProps} scrollView={scrollView} />;
+  return (
+    <>
+      <Button
+        icon="swap-vertical"
+        label={title}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <ReorderDialog
+          {...listProps}
+          title={title}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+});
 
 interface SectionFormProps {
   editor: Editor;
   draft: TemplateDraft;
   section: DraftSection;
   error?: string;
+  scrollView?: ScrollViewRef;
 }
 
 export function SectionForm({
@@ -29,9 +78,9 @@ export function SectionForm({
   draft,
   section,
   error,
+  scrollView,
 }: SectionFormProps): ReactNode {
   const { t } = useTranslation("templates");
-  const [isReordering, setIsReordering] = useState(false);
   const { id: sectionId, questions } = section;
   const index = draft.sections.indexOf(section);
   const addQuestion = () => editor.addQuestion(sectionId);
@@ -66,33 +115,18 @@ export function SectionForm({
           )
         }
       />
-      <Row wrap gap={12}>
-        <Button
-          variant="tonal"
-          icon="plus"
-          label={t("editor.addQuestion")}
-          onPress={addQuestion}
-        />
-        <Button
-          icon="swap-vertical"
-          label={t("editor.reorderQuestions")}
-          isDisabled={questions.length < 2}
-          onPress={() => setIsReordering(true)}
-        />
-      </Row>
-      {isReordering && (
-        <ReorderDialog
-          title={t("editor.reorderQuestions")}
-          items={questions.map(({ key, text }) => ({
-            id: key,
-            label: text || t("editor.blankQuestion"),
-          }))}
-          onMove={(key, targetIndex) =>
-            editor.editDraft((current) =>
-              moveQuestion(current, key, { sectionId, index: targetIndex }),
-            )
-          }
-          onDismiss={() => setIsReordering(false)}
+      <Button
+        variant="tonal"
+        icon="plus"
+        label={t("editor.addQuestion")}
+        onPress={addQuestion}
+      />
+      {questions.length > 1 && (
+        <QuestionOrder
+          editor={editor}
+          sectionId={sectionId}
+          questions={questions}
+          scrollView={scrollView}
         />
       )}
     </Column>

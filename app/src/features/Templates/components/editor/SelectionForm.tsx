@@ -7,10 +7,17 @@ import { findDraftProblem, findQuestion } from "@/domain/templateDraft";
 
 import type { Editor } from "../../services/editorStore";
 import { QuestionForm } from "./QuestionForm";
+import type { ScrollViewRef } from "./ReorderList";
 import { SectionForm } from "./SectionForm";
 
 /** The form of the selected section or question. */
-export function SelectionForm({ editor }: { editor: Editor }): ReactNode {
+export function SelectionForm({
+  editor,
+  scrollView,
+}: {
+  editor: Editor;
+  scrollView?: ScrollViewRef;
+}): ReactNode {
   const { t } = useTranslation("templates");
   const { draft, selectedId, showsProblems } = useStore(editor.store);
   const problem = showsProblems ? findDraftProblem(draft) : null;
@@ -22,7 +29,14 @@ export function SelectionForm({ editor }: { editor: Editor }): ReactNode {
 
   const section = draft.sections.find(({ id }) => id === selectedId);
   if (section)
-    return <SectionForm key={selectedId} {...formProps} section={section} />;
+    return (
+      <SectionForm
+        key={selectedId}
+        {...formProps}
+        section={section}
+        scrollView={scrollView}
+      />
+    );
   const position = findQuestion(draft, selectedId ?? "");
   if (position)
     return <QuestionForm key={selectedId} {...formProps} position={position} />;

@@ -67,6 +67,7 @@ export function ImportReview({
           options={options.filter(
             ({ value }) => !isWide || value !== "settings",
           )}
+          isScrollable
           value={view}
           onChange={setChosenView}
         />
