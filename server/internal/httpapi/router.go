@@ -88,7 +88,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 
 	jsonRoutes := authenticated.Group("", limitRequest, validateRequest(operations),
 		gingzip.Gzip(gzip.BestSpeed, gingzip.WithMinLength(1024)))
-	strictHandler := api.NewStrictHandlerWithOptions(h, nil, api.StrictGinServerOptions{
+	strictHandler := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
@@ -97,6 +97,12 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeRequestError(c, err) },
 	})
 	return router, nil
+}
+
+// copyContext gives each operation its own context. Gin reuses the original for
+// the next request, while database/sql may still be reading it.
+func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
 // registerStreamingRoutes adds the operations tagged `streaming`. They set
