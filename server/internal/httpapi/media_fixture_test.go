@@ -37,10 +37,7 @@ type mediaFixture struct {
 }
 
 func newMediaFixture(t *testing.T) *mediaFixture {
-	f := &mediaFixture{
-		t: t, auditID: uuid.NewString(), questionID: uuid.NewString(), versionID: uuid.NewString(),
-		mediaDirectory: t.TempDir(), timestamp: api.FormatTimestamp(time.Now()),
-	}
+	f := &mediaFixture{t: t, mediaDirectory: t.TempDir(), timestamp: api.FormatTimestamp(time.Now())}
 	mediaStore, err := media.NewStore(f.mediaDirectory)
 	require.NoError(t, err)
 	f.Server = apitest.NewServer(t, func(dependencies *httpapi.Dependencies) { dependencies.Media = mediaStore })
@@ -49,17 +46,9 @@ func newMediaFixture(t *testing.T) *mediaFixture {
 	f.auditor = f.CreateMember(companyID, api.RoleAuditor)
 	f.unassigned = f.CreateMember(companyID, api.RoleAuditor)
 
-	systemID, templateID := uuid.NewString(), uuid.NewString()
-	question := api.Question{ID: f.questionID, Key: f.questionID, Text: "Question", MaxScore: 1}
-	section := api.Section{ID: uuid.NewString(), Title: "Section", Questions: []api.Question{question}}
-	f.applyUpsert("system", systemID, gin.H{"id": systemID, "name": "Quality", "category": "quality"})
-	f.applyUpsert("template", templateID, gin.H{
-		"id": templateID, "versionId": f.versionID, "name": "Checklist", "sections": []api.Section{section}, "createdAt": f.timestamp,
-	})
-	f.applyUpsert("audit", f.auditID, gin.H{"id": f.auditID, "fields": gin.H{
-		"systemId": systemID, "templateId": templateID, "title": "Audit", "site": "Plant",
-		"startDate": "2027-01-01", "endDate": "2027-01-01", "auditorIds": []string{f.auditor.UserID},
-	}})
+	f.auditID = f.CreateAudit(f.planner, gin.H{"auditorIds": []string{f.auditor.UserID}})
+	template := f.pullPage("").Templates[0]
+	f.versionID, f.questionID = template.VersionID, template.Sections[0].Questions[0].ID
 	f.applyUpsert("auditStart", f.auditID, gin.H{"auditId": f.auditID, "templateVersionId": f.versionID, "startedAt": f.timestamp})
 	return f
 }
@@ -67,8 +56,7 @@ func newMediaFixture(t *testing.T) *mediaFixture {
 // pushChange pushes one change as the planner.
 func (f *mediaFixture) pushChange(operation, entity, entityID string, payload gin.H) api.ChangeResult {
 	f.t.Helper()
-	change := gin.H{"id": uuid.NewString(), "op": operation, "entity": entity, "entityId": entityID, "payload": payload}
-	response := f.Send(f.planner, http.MethodPost, "/sync/changes", gin.H{"clientId": f.planner.UserID, "changes": []gin.H{change}})
+	response := f.PushChange(f.planner, operation, entity, entityID, payload)
 	return apitest.DecodeOK[api.PushResponse](f.t, response).Results[0]
 }
 
