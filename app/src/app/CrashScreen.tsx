@@ -5,12 +5,17 @@ import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
 
+interface CrashScreenProps {
+  onRestart: () => void;
+  /** Frees a shared device when one user's database cannot be opened. */
+  onLogout?: () => void;
+}
+
 export function CrashScreen({
   onRestart,
-}: {
-  onRestart: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
+  onLogout,
+}: CrashScreenProps): ReactNode {
+  const { t } = useTranslation(["common", "auth"]);
   return (
     <Screen>
       <EmptyState
@@ -25,6 +30,13 @@ export function CrashScreen({
           label={t("crash.restart")}
           onPress={onRestart}
         />
+        {onLogout && (
+          <Button
+            variant="text"
+            label={t("auth:logout.button")}
+            onPress={onLogout}
+          />
+        )}
       </EmptyState>
     </Screen>
   );

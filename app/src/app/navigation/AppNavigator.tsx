@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/common/components/Screen";
 import { Skeleton } from "@/common/components/Skeleton";
+import { runTask } from "@/common/feedback/messages";
 import { useServices, useSessionState } from "@/common/hooks/useServices";
 import { actionsScreens } from "@/features/Actions";
 import { auditPlanningScreens, auditsScreens } from "@/features/Audits";
@@ -60,7 +61,12 @@ export function AppNavigator(
         </Screen>
       );
     case "failed":
-      return <CrashScreen onRestart={() => void session.start()} />;
+      return (
+        <CrashScreen
+          onRestart={() => void session.start()}
+          onLogout={() => runTask(() => session.signOut())}
+        />
+      );
     case "signedOut":
       return (
         <StackNavigator key="signedOut" {...props} screens={signedOutScreens} />

@@ -38,7 +38,7 @@ export function createAuditFormSchema(
     })
     .refine(({ startDate, endDate }) => startDate <= endDate, {
       path: ["endDate"],
-      message: t("errors:invalid_dates"),
+      error: t("errors:invalid_dates"),
     });
 }
 
