@@ -13,8 +13,8 @@ const emptyContent = {
   disagreements: "",
 };
 
-test("the hash does not depend on the order of records", () => {
-  fc.assert(
+test("the hash does not depend on the order of records", async () => {
+  await fc.assert(
     fc.property(fc.array(fc.string()), (texts) => {
       const answers = texts.map((note, index) =>
         buildAnswer({ auditId: "audit", questionId: `q${index}`, note }),
@@ -35,8 +35,8 @@ test("the hash does not depend on the order of records", () => {
   );
 });
 
-test("moving text from one field to the next changes the hash", () => {
-  fc.assert(
+test("moving text from one field to the next changes the hash", async () => {
+  await fc.assert(
     fc.property(fc.string(), fc.string({ minLength: 1 }), (head, tail) => {
       const joined = { ...emptyContent, conclusion: head + tail };
       const split = { ...emptyContent, conclusion: head, disagreements: tail };

@@ -50,8 +50,8 @@ test("344 of 345 questions is 99%", () => {
   expect(calculateProgress(345, counts).percent).toBe(99);
 });
 
-test("progress is 100% exactly when nothing is to do", () => {
-  fc.assert(
+test("progress is 100% exactly when nothing is to do", async () => {
+  await fc.assert(
     fc.property(answeredChecklist, ({ checklist, answers }) => {
       const { percent } = calculateStatistics(checklist, answers).progress;
 
@@ -61,8 +61,8 @@ test("progress is 100% exactly when nothing is to do", () => {
   );
 });
 
-test("the score total is the sum of the scores and within the maximum", () => {
-  fc.assert(
+test("the score total is the sum of the scores and within the maximum", async () => {
+  await fc.assert(
     fc.property(answeredChecklist, ({ checklist, answers }) => {
       const { score } = calculateStatistics(checklist, answers);
 
@@ -73,8 +73,8 @@ test("the score total is the sum of the scores and within the maximum", () => {
   );
 });
 
-test("section statistics add up to the audit's", () => {
-  fc.assert(
+test("section statistics add up to the audit's", async () => {
+  await fc.assert(
     fc.property(answeredChecklist, ({ checklist, answers }) => {
       const { progress, score } = calculateStatistics(checklist, answers);
       const sections = calculateSectionStatistics(checklist, answers);

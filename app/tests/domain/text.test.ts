@@ -9,8 +9,8 @@ const codeUnits = fc.string({
   unit: fc.constantFrom("\0", "\uD83D", "\uDE00", "a", "é"),
 });
 
-test("sanitized text has no U+0000 and survives UTF-8", () => {
-  fc.assert(
+test("sanitized text has no U+0000 and survives UTF-8", async () => {
+  await fc.assert(
     fc.property(codeUnits, (text) => {
       const sanitized = sanitizeText(text);
 
@@ -21,8 +21,8 @@ test("sanitized text has no U+0000 and survives UTF-8", () => {
   );
 });
 
-test("sanitizing leaves well-formed text unchanged", () => {
-  fc.assert(
+test("sanitizing leaves well-formed text unchanged", async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: "grapheme" }), (text) => {
       expect(sanitizeText(text)).toBe(text);
     }),
@@ -46,12 +46,12 @@ test.each(["2027-02-30", "2027-13-01", "1 May 2027", ""])(
   },
 );
 
-test("an edit is later than the version it replaces, on any clock", () => {
+test("an edit is later than the version it replaces, on any clock", async () => {
   const timestamp = fc
     .integer({ min: 0, max: 5 })
     .map((offset) => new Date(1_800_000_000_000 + offset).toISOString());
 
-  fc.assert(
+  await fc.assert(
     fc.property(timestamp, timestamp, (now, previous) => {
       const actual = getEditTimestamp(now, previous);
 

@@ -3,6 +3,7 @@ import { createEvidence } from "@/database/repositories/evidence";
 import {
   listMediaFiles,
   listOrphanedMedia,
+  listPendingMedia,
   listUploadableMedia,
   markMediaFailed,
   markMediaUploaded,
@@ -221,6 +222,7 @@ describe("media", () => {
       await engine.sync();
     }
     expect(uploadPendingFiles).toHaveBeenCalledTimes(5);
+    expect(await listPendingMedia(store)).toMatchObject([{ attempts: 5 }]);
     expect((await countQueue(store)).failedCount).toBe(1);
 
     await retryUpload(store, evidenceId);

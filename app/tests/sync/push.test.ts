@@ -195,6 +195,19 @@ describe("a rejected change", () => {
     expect(ids).not.toContain(changes[0]?.id);
   });
 
+  test("of a question outside the checklist is kept but not retried", async () => {
+    const { store, engine, push, saveAnswerAt } = await openSyncFixture();
+    await saveAnswerAt(0, { result: "positive" });
+    push.mockImplementation(createPushHandler({}, "question_changed"));
+    await engine.sync();
+    const ids = (await listQueue(store)).map((it) => it.id);
+
+    await expect(retryChanges(store, ids)).rejects.toMatchObject({
+      code: "question_changed",
+    });
+    expect(await listQueue(store)).toMatchObject([{ isRetryable: false }]);
+  });
+
   test("can be discarded", async () => {
     const { store, ids } = await rejectScopeEdit();
 

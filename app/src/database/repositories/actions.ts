@@ -158,7 +158,7 @@ export function updateAction(
     if (Object.keys(fields).length === 0) {
       return;
     }
-    if (fields.status === "verified") {
+    if (fields.status && [fields.status, action.status].includes("verified")) {
       await assertManagesActions(tx, auditId);
     }
     await queueChange(tx, action, {

@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import { rebaseChange } from "@/domain/changes/rebaseChange";
-import type { Change, RejectionReason } from "@/domain/records";
+import type { Audit, Change, RejectionReason } from "@/domain/records";
 import { assertRule } from "@/domain/RuleError";
 
 import type { LocalStore } from "../LocalStore";
@@ -33,6 +33,8 @@ export interface QueueItem {
   queuedAt: string;
   attempts: number;
   reason: RejectionReason | null;
+  /** False when the server is certain to reject it again. */
+  isRetryable: boolean;
 }
 
 type ChangeRow = typeof changes.$inferSelect;
@@ -80,30 +82,38 @@ function getItemState(row: ChangeRow): QueueItem["state"] {
   return row.attempts >= MAX_ATTEMPTS ? "failed" : "pending";
 }
 
+/** A frozen template version never changes, but a closed audit may reopen. */
+function isRetryable(
+  reason: RejectionReason | null,
+  audit: Pick<Audit, "closedAt"> | null,
+): boolean {
+  return reason === "audit_closed"
+    ? !audit?.closedAt
+    : reason !== "question_changed";
+}
+
 /** Pending and rejected changes, in queue order. */
 export async function listQueue(store: LocalStore): Promise<QueueItem[]> {
+  const { title, closedAt } = audits;
   const rows = await store.read(({ db }) =>
     db
-      .select({ row: changes, auditTitle: audits.title })
+      .select({ row: changes, audit: { title, closedAt } })
       .from(changes)
       .leftJoin(audits, eq(audits.id, changes.auditId))
       .where(isUnsettled)
       .orderBy(changes.sequence),
   );
-  return rows.map(({ row, auditTitle }) => {
-    const { id, change, auditId, queuedAt, attempts, reason } = row;
-    const state = getItemState(row);
-    return {
-      id,
-      state,
-      change,
-      auditId,
-      auditTitle,
-      queuedAt,
-      attempts,
-      reason,
-    };
-  });
+  return rows.map(({ row, audit }) => ({
+    id: row.id,
+    state: getItemState(row),
+    change: row.change,
+    auditId: row.auditId,
+    auditTitle: audit?.title ?? null,
+    queuedAt: row.queuedAt,
+    attempts: row.attempts,
+    reason: row.reason,
+    isRetryable: isRetryable(row.reason, audit),
+  }));
 }
 
 /** Removes the rejected changes among `ids` and returns them in queue order. */
@@ -120,14 +130,12 @@ async function removeRejectedChanges(
 }
 
 async function requeueChange(tx: Transaction, row: ChangeRow): Promise<void> {
-  if (row.reason === "audit_closed") {
-    const audit = await selectRecord(tx, "audits", row.auditId ?? "");
-    assertRule(
-      !audit?.closedAt,
-      "audit_closed",
-      `audit ${row.auditId} is still closed`,
-    );
-  }
+  const audit = await selectRecord(tx, "audits", row.auditId ?? "");
+  assertRule(
+    isRetryable(row.reason, audit),
+    row.reason ?? "invalid_change",
+    `change ${row.id} would be rejected again as ${row.reason}`,
+  );
   const displayed = await selectRecord(tx, row.collection, row.recordKey);
   const change = rebaseChange(row.change, displayed, tx.timestamp);
   await queueChange(tx, displayed, change, row.templateVersion);
@@ -135,7 +143,8 @@ async function requeueChange(tx: Transaction, row: ChangeRow): Promise<void> {
 
 /**
  * Resets the attempts of the pending changes among `ids`, and queues the
- * rejected ones again, under new ids, on top of what is displayed.
+ * rejected ones again, under new ids, on top of what is displayed. It
+ * changes nothing if one of them is not retryable.
  */
 export function retryChanges(
   store: LocalStore,

@@ -43,7 +43,7 @@ export function getLatestVersionIdSql(templateId: SQLWrapper | string): SQL {
     order by latest.version desc, latest.createdAt desc limit 1)`;
 }
 
-export async function selectLatestTemplate(
+async function selectLatestTemplate(
   tx: Transaction,
   templateId: string,
 ): Promise<ChecklistTemplate | null> {
