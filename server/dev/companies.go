@@ -37,7 +37,7 @@ func handleCreateCompany(database *store.Store, service *accounts.Service) gin.H
 			return
 		}
 		var members []api.Member
-		company, err := accounts.CreateCompany(c, database, request.Name, request.Code, func(tx *store.CompanyTx) (err error) {
+		company, err := accounts.CreateCompany(c.Request.Context(), database, request.Name, request.Code, func(tx *store.CompanyTx) (err error) {
 			members, err = populateCompany(service, tx, request)
 			return err
 		})
