@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import { expect, planAudit, test } from "./support";
+import { getButton } from "./support/auditSteps";
 import {
   dragOnPhoto,
-  getButton,
   getThumbnails,
   openFirstQuestion,
   readPixel,
@@ -83,7 +83,7 @@ test("an imported photo with EXIF orientation 6 is upright at 2048 px", async ({
   expect(await waitForUploads(company.planner, 1)).toMatchObject([
     { file: { width: 1536, height: 2048 } },
   ]);
-  const thumbnail = getButton(page, /^Photo/).locator("img");
+  const thumbnail = page.getByRole("button", { name: /^Photo/ }).locator("img");
   expect((await readPixel(thumbnail, [0.9, 0.1]))[0]).toBeGreaterThan(200);
   expect((await readPixel(thumbnail, [0.1, 0.9]))[0]).toBeLessThan(50);
 });
@@ -130,7 +130,7 @@ test("leaving the camera keeps the video, which a colleague can play", async ({
 
   const { page } = await openDevice(company.planner);
   await openFirstQuestion(page, audit.title);
-  await getButton(page, /^Video, 0:\d\d$/).click();
+  await page.getByRole("button", { name: /^Video, 0:\d\d$/ }).click();
 
   await expect(page.locator("video")).toHaveJSProperty("videoWidth", 640);
 });

@@ -1,7 +1,7 @@
 import { expect, planAudit, test } from "../support";
+import { getButton } from "../support/auditSteps";
 import {
   dragOnPhoto,
-  getButton,
   getThumbnails,
   openFirstQuestion,
   readPixel,
@@ -35,7 +35,7 @@ test("an annotated photo is a second item that references the original", async (
     file: { width: original?.file?.width, height: original?.file?.height },
   });
 
-  await getButton(page, /^Annotated photo/).click();
+  await page.getByRole("button", { name: /^Annotated photo/ }).click();
   const photo = page.getByRole("img", { name: "Annotated photo" });
   const [red = 0, green = 0] = await readPixel(photo, [0.25, 0.5]);
   expect(red - green, "the rectangle's left edge is red").toBeGreaterThan(60);

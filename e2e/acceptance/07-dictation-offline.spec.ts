@@ -1,6 +1,6 @@
 import { expect, planAudit, test } from "../support";
+import { getButton } from "../support/auditSteps";
 import {
-  getButton,
   getThumbnails,
   openFirstQuestion,
   waitForUploads,

@@ -1,24 +1,20 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { ApiClient } from "../../dev/seed/apiClient";
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getButton, openAudit, openChecklist } from "./auditSteps";
 
 /** The thumbnails of the open question. */
 export function getThumbnails(page: Page): Locator {
   return page.getByRole("group", { name: "Evidence" }).getByRole("button");
 }
 
-/** Goes from the Audit Plan to the first question of an audit not yet begun. */
+/** Goes from the Audit Plan to the question where the audit resumes. */
 export async function openFirstQuestion(
   page: Page,
   auditTitle: string,
 ): Promise<void> {
-  await page.getByText(auditTitle).click();
-  await getButton(page, /^(Start|Continue)$/).click();
-  await expect(getButton(page, "Add photo")).toBeVisible();
+  await openAudit(page, auditTitle);
+  await openChecklist(page);
 }
 
 /** Opens the camera, takes `count` photos and leaves the camera open. */

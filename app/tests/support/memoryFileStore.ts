@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { createHash } from "node:crypto";
 
 import type {

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 
 import type { Cipher } from "@/platform/media/cipher";

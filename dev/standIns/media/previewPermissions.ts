@@ -15,7 +15,8 @@ export const previewPermissions: Permissions = {
       return false;
     }
   },
-  async openSettings() {
+  openSettings() {
     window.alert("Allow the camera and microphone in the site settings.");
+    return Promise.resolve();
   },
 };

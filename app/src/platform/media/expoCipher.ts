@@ -8,7 +8,8 @@ import {
 import type { Cipher } from "./cipher";
 
 export async function createExpoCipher(hexKey: string): Promise<Cipher> {
-  const key = await AESEncryptionKey.import(hexKey, "hex");
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- `import` is typed with the native base class.
+  const key: AESEncryptionKey = await AESEncryptionKey.import(hexKey, "hex");
   return {
     async encrypt(plaintext, additionalData) {
       const sealed = await aesEncryptAsync(plaintext, key, { additionalData });

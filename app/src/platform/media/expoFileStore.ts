@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileReader, FileStore, FileWriter } from "./fileStore";

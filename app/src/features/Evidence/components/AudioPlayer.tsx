@@ -32,7 +32,10 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
   const [draggedTime, setDraggedTime] = useState<number | null>(null);
 
   async function togglePlayback(): Promise<void> {
-    if (playing) return player.pause();
+    if (playing) {
+      player.pause();
+      return;
+    }
     await setAudioModeAsync({ playsInSilentMode: true });
     // `durationSec` is rounded, so the end is within half a second of it.
     if (currentTime >= durationSec - 0.5) await player.seekTo(0);

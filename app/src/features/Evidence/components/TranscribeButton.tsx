@@ -41,7 +41,10 @@ export function TranscribeButton({
     const transcript = await fetchTranscript().finally(() =>
       setIsTranscribing(false),
     );
-    if (transcript === "") return showMessage(t("dictation.noSpeech"));
+    if (transcript === "") {
+      showMessage(t("dictation.noSpeech"));
+      return;
+    }
     const isConfirmed = await askConfirmation({
       title: t("viewer.transcript"),
       message: transcript,

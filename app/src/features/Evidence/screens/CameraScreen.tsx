@@ -61,10 +61,9 @@ export function CameraScreen({
   }
 
   function pressShutter(): void {
-    if (isRecording) return video.stopVideo();
-    if (!camera) return;
     const capture = mode === "photo" ? photos.takePhoto : video.startVideo;
-    runTask(() => capture(camera));
+    if (isRecording) video.stopVideo();
+    else if (camera) runTask(() => capture(camera));
   }
 
   function getStatusText(): string {
