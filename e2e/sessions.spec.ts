@@ -26,7 +26,7 @@ test("work kept at an offline logout syncs after an offline sign-in", async ({
   const { page } = device;
   await expect(page.getByText("Workshop audit")).toBeVisible();
   await device.goOffline();
-  await answerQuestions(page, "Workshop audit", 2);
+  await answerQuestions(page, 2);
   await pressLogout(page);
   await page.getByRole("button", { name: "Log out, keep on device" }).click();
   await expectSignedOut(page);
@@ -53,7 +53,7 @@ test("a removed member is told that their unsent work is kept", async ({
   const { page } = device;
   await expect(page.getByText("Workshop audit")).toBeVisible();
   await device.goOffline();
-  await answerQuestions(page, "Workshop audit", 2);
+  await answerQuestions(page, 2);
 
   await company.planner.send(
     "DELETE",

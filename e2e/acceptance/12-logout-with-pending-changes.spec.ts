@@ -2,9 +2,9 @@ import { expect, planAudit, startAudit, test } from "../support";
 import {
   answerQuestions,
   expectSignedOut,
-  openSettings,
   pressLogout,
 } from "../support/accountSteps";
+import { switchAutomaticSyncOff } from "../support/auditSteps";
 
 test("Sync and log out uploads pending changes before signing out", async ({
   company,
@@ -15,10 +15,8 @@ test("Sync and log out uploads pending changes before signing out", async ({
     (await company.planner.pull()).answers.map(({ result }) => result);
   const { page } = await openDevice(company.auditor);
   await expect(page.getByText("Workshop audit")).toBeVisible();
-  await openSettings(page);
-  await page.getByRole("switch", { name: "Sync automatically" }).uncheck();
-  await page.getByRole("tab", { name: "Audit Plan" }).click();
-  await answerQuestions(page, "Workshop audit", 3);
+  await switchAutomaticSyncOff(page);
+  await answerQuestions(page, 3);
 
   await pressLogout(page);
   await expect(page.getByText("3 unsent changes")).toBeVisible();

@@ -1,5 +1,14 @@
 import { expect, type Page } from "@playwright/test";
 
+import {
+  chooseResult,
+  getButton,
+  goToNextQuestion,
+  openAudit,
+  openChecklist,
+} from "./auditSteps";
+import { threeQuestionTemplate } from "./testCompany";
+
 export async function openSettings(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Settings" }).click();
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
@@ -14,22 +23,22 @@ export async function expectSignedOut(page: Page): Promise<void> {
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 }
 
-/** Answers the first questions of a planned audit and returns to the plan. */
+/** Answers the first questions of `planAudit`'s audit, from the Audit Plan. */
 export async function answerQuestions(
   page: Page,
-  auditTitle: string,
   questionCount: number,
 ): Promise<void> {
-  await page.getByRole("button", { name: auditTitle }).click();
-  await page.getByRole("button", { name: /^(Start|Continue)$/ }).click();
-  for (let number = 1; number <= questionCount; number++) {
-    if (number > 1)
-      await page.getByRole("button", { name: "Next", exact: true }).click();
-    await expect(page.getByText(` · ${number} of `)).toBeVisible();
-    const result = page.getByRole("radio", { name: "Positive" });
-    await result.click();
-    await expect(result).toBeChecked();
+  const questions = threeQuestionTemplate.sections.flatMap(
+    (section) => section.questions,
+  );
+  await openAudit(page, "Workshop audit");
+  await openChecklist(page);
+  await chooseResult(page, "Positive");
+  for (const { text } of questions.slice(1, questionCount)) {
+    await goToNextQuestion(page, text);
+    await chooseResult(page, "Positive");
   }
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
+  await getButton(page, "Back").click();
+  await expect(page.getByRole("radiogroup", { name: "Result" })).toBeHidden();
+  await getButton(page, "Back").click();
 }

@@ -13,7 +13,7 @@ export type RequestBody<Id extends keyof operations> = operations[Id] extends {
 export type ResponseBody<Id extends keyof operations> =
   operations[Id]["responses"] extends { 200: JsonContent<infer Body> }
     ? Body
-    : void;
+    : undefined;
 
 export type QueryParameters<Id extends keyof operations> = NonNullable<
   operations[Id]["parameters"]["query"]

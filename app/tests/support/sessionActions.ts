@@ -25,21 +25,20 @@ export function acceptPushes(server: FakeHttpServer) {
 /** Returns the count of unsent changes by company name. */
 export async function countUnsentChanges(session: SessionManager) {
   const entries = await session.listUnsentChanges();
-  return Object.fromEntries(entries.map(({ company, count }) => [company.name, count]));
+  return Object.fromEntries(
+    entries.map(({ company, count }) => [company.name, count]),
+  );
 }
 
-export function waitForState(
+export function waitForStatus(
   { store }: SessionManager,
-  isExpected: (state: SessionState) => boolean,
+  expectedStatus: SessionState["status"],
 ): Promise<SessionState> {
   return new Promise((resolve) => {
     const checkState = (state: SessionState) => {
-      if (isExpected(state)) resolve(state);
+      if (state.status === expectedStatus) resolve(state);
     };
     store.subscribe(checkState);
     checkState(store.getState());
   });
 }
-
-export const waitForStatus = (session: SessionManager, status: SessionState["status"]) =>
-  waitForState(session, (state) => state.status === status);

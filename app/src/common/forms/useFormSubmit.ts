@@ -14,7 +14,7 @@ interface FormSubmitOptions<Values extends FieldValues> {
   describeError?: (error: unknown) => string;
 }
 
-interface FormSubmit {
+export interface FormSubmit {
   submit: () => void;
   isSubmitting: boolean;
   errorMessage: string | undefined;

@@ -9,9 +9,9 @@ export const createCrashlyticsReporter = (
 ): CrashReporter => {
   if (!hasFirebase) return { recordError: () => undefined };
 
-  const { getCrashlytics, recordError }: typeof Crashlytics =
+  const { getCrashlytics, recordError } =
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- A build without Firebase files lacks the native module that this import loads.
-    require("@react-native-firebase/crashlytics");
+    require("@react-native-firebase/crashlytics") as typeof Crashlytics;
   const crashlytics = getCrashlytics();
 
   // `getCrashlytics` installed a global handler that sends `error.message`.

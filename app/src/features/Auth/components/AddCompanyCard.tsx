@@ -4,9 +4,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { Text } from "@/common/components/Text";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useIsOnline, useServices } from "@/common/hooks/useServices";
 
@@ -21,7 +21,7 @@ export function AddCompanyCard(): ReactNode {
     resolver: zodResolver(companyCodeSchema),
     defaultValues: { code: "" },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     ({ code }) => session.addCompany(code),
     { errorFields: { unknown_company: "code" } },
@@ -35,7 +35,7 @@ export function AddCompanyCard(): ReactNode {
         name="code"
         label={t("companies.code")}
         hint={t("companies.codeHint")}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       {!isOnline && (
         <Banner
@@ -44,14 +44,10 @@ export function AddCompanyCard(): ReactNode {
           message={t("companies.offline")}
         />
       )}
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        variant="primary"
-        icon="plus"
+      <SubmitButton
         label={t("companies.add")}
         isDisabled={!isOnline}
-        isLoading={isSubmitting}
-        onPress={submit}
+        submission={submission}
       />
     </Card>
   );

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useServices } from "@/common/hooks/useServices";
 
@@ -20,7 +19,7 @@ export function ResetForm({ email }: { email: string }): ReactNode {
     resolver: zodResolver(resetSchema),
     defaultValues: { code: "", password: "" },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     (values) => session.resetPassword({ ...values, email }),
     {
@@ -42,15 +41,9 @@ export function ResetForm({ email }: { email: string }): ReactNode {
         name="password"
         label={t("form.newPassword")}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        variant="primary"
-        label={t("reset.submit")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton label={t("reset.submit")} submission={submission} />
     </>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useServices } from "@/common/hooks/useServices";
 
@@ -27,13 +27,10 @@ export function ResetRequestForm({
     resolver: zodResolver(resetRequestSchema),
     defaultValues: { email: defaultEmail },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async ({ email }) => {
-      await session.requestPasswordReset(email);
-      onContinue(email);
-    },
-  );
+  const submission = useFormSubmit(form, async ({ email }) => {
+    await session.requestPasswordReset(email);
+    onContinue(email);
+  });
   const skipRequest = form.handleSubmit(({ email }) => onContinue(email));
 
   return (
@@ -41,15 +38,9 @@ export function ResetRequestForm({
       <EmailField
         control={form.control}
         name="email"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        variant="primary"
-        label={t("reset.sendCode")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton label={t("reset.sendCode")} submission={submission} />
       <Button
         variant="text"
         label={t("reset.haveCode")}

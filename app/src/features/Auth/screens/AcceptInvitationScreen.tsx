@@ -4,11 +4,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/api/ApiError";
-import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useLanguage } from "@/common/hooks/useLanguage";
 import { useServices } from "@/common/hooks/useServices";
@@ -31,7 +30,7 @@ export function AcceptInvitationScreen({
     resolver: zodResolver(invitationSchema),
     defaultValues: { email: "", code: "", displayName: "", password: "" },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     (values) => session.acceptInvitation({ ...values, language }),
     {
@@ -77,15 +76,9 @@ export function AcceptInvitationScreen({
         name="password"
         label={t("form.newPassword")}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        variant="primary"
-        label={t("invitation.submit")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton label={t("invitation.submit")} submission={submission} />
       <Text variant="caption" tone="muted" isCentered>
         {t("invitation.existingAccount")}
       </Text>

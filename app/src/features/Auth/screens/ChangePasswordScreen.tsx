@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { hasErrorCode } from "@/api/ApiError";
 import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { Screen } from "@/common/components/Screen";
 import { Text } from "@/common/components/Text";
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
 import { showMessage } from "@/common/feedback/messages";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useIsOnline, useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
@@ -31,7 +31,7 @@ export function ChangePasswordScreen({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: "", password: "" },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async (values) => {
       await session.changePassword(values);
@@ -76,15 +76,12 @@ export function ChangePasswordScreen({
           name="password"
           label={t("form.newPassword")}
           isNew
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
-        {errorMessage && <Banner tone="negative" message={errorMessage} />}
-        <Button
-          variant="primary"
+        <SubmitButton
           label={t("passwordChange.title")}
           isDisabled={!isOnline}
-          isLoading={isSubmitting}
-          onPress={submit}
+          submission={submission}
         />
       </Card>
     </Screen>

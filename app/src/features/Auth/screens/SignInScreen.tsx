@@ -10,6 +10,7 @@ import { Icon } from "@/common/components/Icon";
 import { ListRow } from "@/common/components/ListRow";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import {
   useIsOnline,
@@ -63,7 +64,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
     resolver: zodResolver(signInSchema),
     defaultValues: { email: lastAccount?.email ?? "", password: "" },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     (credentials) => session.signIn(credentials),
     { describeError: describeSignInError },
@@ -79,7 +80,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
       eyebrow={companyName !== null && <ActiveCompany name={companyName} />}
     >
       {notice && <NoticeBanner notice={notice} />}
-      {!isOnline && !errorMessage && (
+      {!isOnline && !submission.errorMessage && (
         <Banner
           tone="warning"
           icon="cloud-off-outline"
@@ -97,15 +98,9 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
         control={form.control}
         name="password"
         label={t("form.password")}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-      <Button
-        variant="primary"
-        label={t("signIn.submit")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
+      <SubmitButton label={t("signIn.submit")} submission={submission} />
       <Button
         variant="text"
         label={t("signIn.forgotPassword")}
