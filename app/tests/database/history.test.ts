@@ -53,7 +53,7 @@ test("each snapshot holds the answers as they were after its save", async () => 
   });
 
   await fc.assert(
-    fc.asyncProperty(
+    fc.property(
       fc.array(step, { minLength: 8, maxLength: 12 }),
       async (steps) => {
         const fixture = await openAuditFixture({}, { now: () => 0 });

@@ -7,7 +7,7 @@ import {
   type NewAuditFields,
   parseAuditFields,
 } from "@/domain/auditFields";
-import type { Checklist } from "@/domain/checklist";
+import { type Checklist, requireQuestion } from "@/domain/checklist";
 import { getChangedFields, pickFields } from "@/domain/fieldPatch";
 import type { AuditFields } from "@/domain/records";
 import { assertRule } from "@/domain/RuleError";
@@ -164,6 +164,18 @@ export async function ensureAuditStarted(
     await insertBlankAnswers(tx, startedAudit);
   }
   return startedAudit;
+}
+
+/** Precedes an edit of a finding or evidence, whose question is optional. */
+export async function prepareContentEdit(
+  tx: Transaction,
+  auditId: string,
+  questionId: string | null,
+): Promise<void> {
+  const { checklist } = await ensureAuditStarted(tx, auditId);
+  if (questionId !== null) {
+    requireQuestion(checklist, questionId);
+  }
 }
 
 /** Freezes the newest template version. A second call changes nothing. */

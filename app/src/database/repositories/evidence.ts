@@ -1,6 +1,5 @@
 import { and, eq, getTableColumns, isNull, not, type SQL } from "drizzle-orm";
 
-import { requireQuestion } from "@/domain/checklist";
 import { getChangedFields } from "@/domain/fieldPatch";
 import type { Evidence } from "@/domain/records";
 import { assertRule } from "@/domain/RuleError";
@@ -14,7 +13,7 @@ import { mediaFiles } from "../schema/local";
 import { evidence, findings } from "../schema/records";
 import { markChanged, type Transaction } from "../Transaction";
 import { requireEditableAction } from "./actions";
-import { ensureAuditStarted } from "./audits";
+import { prepareContentEdit } from "./audits";
 import { requireLiveRecord } from "./guards";
 import type { MediaFile } from "./media";
 
@@ -96,10 +95,7 @@ async function prepareEvidenceEdit(
     await requireEditableAction(tx, actionId);
     return;
   }
-  const { checklist } = await ensureAuditStarted(tx, auditId);
-  if (questionId !== null) {
-    requireQuestion(checklist, questionId);
-  }
+  await prepareContentEdit(tx, auditId, questionId);
 }
 
 function parseRevision(

@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm";
 
-import { requireQuestion } from "@/domain/checklist";
 import { assignReferences, type ReferencedFinding } from "@/domain/findings";
 import type { Finding, Severity } from "@/domain/records";
 import { parseRequiredText, TEXT_LIMITS } from "@/domain/text";
@@ -12,7 +11,7 @@ import { selectRecord } from "../replica/recordTables";
 import { findings } from "../schema/records";
 import type { Transaction } from "../Transaction";
 import { selectAuditChecklist } from "./auditQueries";
-import { ensureAuditStarted } from "./audits";
+import { prepareContentEdit } from "./audits";
 import { requireEditableAudit, requireLiveRecord } from "./guards";
 
 export interface FindingInput {
@@ -62,10 +61,7 @@ export function saveFinding(
       input.description,
       TEXT_LIMITS.longText,
     );
-    const { checklist } = await ensureAuditStarted(tx, auditId);
-    if (questionId !== null) {
-      requireQuestion(checklist, questionId);
-    }
+    await prepareContentEdit(tx, auditId, questionId);
     if (current?.description === description && current.severity === severity) {
       return id;
     }
