@@ -14,9 +14,10 @@ function createFixture() {
   return { authorize, renewSessionToken };
 }
 
-async function sendRequest(token: string) {
-  if (token === "expired") throw new ApiError("unauthenticated", 401);
-  return token;
+function sendRequest(token: string) {
+  return token === "expired"
+    ? Promise.reject(new ApiError("unauthenticated", 401))
+    : Promise.resolve(token);
 }
 
 test("concurrent requests share one renewal", async () => {

@@ -148,10 +148,11 @@ describe("a removed member", () => {
       },
     });
     const { session, server, workspace, media } = await createTestSession();
-    media.transfer.downloadFile = async () => ({
-      status: 200,
-      uri: media.files.addCacheFile(content),
-    });
+    media.transfer.downloadFile = () =>
+      Promise.resolve({
+        status: 200,
+        uri: media.files.addCacheFile(content),
+      });
     server.setRoute(
       "GET /sync",
       okResponse(

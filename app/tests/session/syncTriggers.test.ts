@@ -35,7 +35,7 @@ test("reconnecting starts a sync", async () => {
 
 test("leaving the foreground saves text being typed", async () => {
   const { core, workspace } = await createTestSession();
-  const flush = jest.fn(async () => undefined);
+  const flush = jest.fn(() => Promise.resolve());
   workspace.unsavedEdits.register(flush);
 
   core.setForeground(false);

@@ -16,9 +16,10 @@ function createMemoryStore() {
   const items = new Map<string, string>();
   return {
     items,
-    getItem: async (key: string) => items.get(key) ?? null,
-    setItem: async (key: string, value: string) => void items.set(key, value),
-    removeItem: async (key: string) => void items.delete(key),
+    getItem: (key: string) => Promise.resolve(items.get(key) ?? null),
+    setItem: (key: string, value: string) =>
+      Promise.resolve(void items.set(key, value)),
+    removeItem: (key: string) => Promise.resolve(void items.delete(key)),
   };
 }
 
@@ -26,7 +27,7 @@ function createMemoryStore() {
 function createMemoryDatabases(): DatabaseFiles {
   const files = new Map<string, { keyHex: string; sql: SqlConnection }>();
   return {
-    async open(name, keyHex) {
+    open(name, keyHex) {
       const file = files.get(name) ?? { keyHex, sql: openNodeSqlConnection() };
       files.set(name, file);
       if (file.keyHex !== keyHex) throw new Error(`Wrong key for ${name}`);
@@ -35,12 +36,12 @@ function createMemoryDatabases(): DatabaseFiles {
         if (!isOpen) throw new Error(`Database ${name} is closed`);
         return file.sql;
       };
-      return {
+      return Promise.resolve<SqlConnection>({
         execute: async (script) => getConnection().execute(script),
         query: async (sql, parameters) =>
           getConnection().query(sql, parameters),
-        close: async () => void (isOpen = false),
-      };
+        close: () => Promise.resolve(void (isOpen = false)),
+      });
     },
   };
 }

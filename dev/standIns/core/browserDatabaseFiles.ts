@@ -61,7 +61,10 @@ function createConnection(
       await saveIfCommitted(sql);
       return rows;
     },
-    close: async () => database.close(),
+    close() {
+      database.close();
+      return Promise.resolve();
+    },
   };
 }
 

@@ -9,17 +9,18 @@ const KEY_HEX = "ab".repeat(32);
 /** Logs each statement and answers every query with `rows`. */
 function mockDatabase(rows: string[][]) {
   const statements: string[] = [];
+  const result = { getAllAsync: () => Promise.resolve(rows) };
+  const statement = {
+    executeForRawResultAsync: () => Promise.resolve(result),
+    finalizeAsync: jest.fn(),
+  };
+  const runStatement = (sql: string) => {
+    statements.push(sql);
+    return Promise.resolve(statement);
+  };
   const database = {
-    execAsync: async (sql: string) => void statements.push(sql),
-    prepareAsync: async (sql: string) => {
-      statements.push(sql);
-      return {
-        executeForRawResultAsync: async () => ({
-          getAllAsync: async () => rows,
-        }),
-        finalizeAsync: async () => undefined,
-      };
-    },
+    execAsync: runStatement,
+    prepareAsync: runStatement,
     closeAsync: jest.fn(),
   };
   jest
