@@ -1,6 +1,7 @@
 import type {
   DocumentFile,
   DocumentPlatform,
+  PickFileResult,
   SharedFile,
 } from "@/platform/documents/documentPlatform";
 
@@ -13,17 +14,21 @@ export interface TestDocumentPlatform extends DocumentPlatform {
 export function createTestDocumentPlatform(): TestDocumentPlatform {
   const filesToPick: DocumentFile[] = [];
   const sharedFiles: SharedFile[] = [];
+
+  function takeNextFile(maxBytes: number): PickFileResult {
+    const file = filesToPick.shift();
+    if (!file) return { status: "cancelled" };
+    if (file.bytes.length > maxBytes) return { status: "tooLarge" };
+    return { status: "picked", file };
+  }
+
   return {
     filesToPick,
     sharedFiles,
-    async pickFile({ maxBytes }) {
-      const file = filesToPick.shift();
-      if (!file) return { status: "cancelled" };
-      if (file.bytes.length > maxBytes) return { status: "tooLarge" };
-      return { status: "picked", file };
-    },
-    async shareFile(file) {
+    pickFile: ({ maxBytes }) => Promise.resolve(takeNextFile(maxBytes)),
+    shareFile(file) {
       sharedFiles.push(file);
+      return Promise.resolve();
     },
   };
 }

@@ -19,13 +19,14 @@ async function pickFile(options: PickFileOptions): Promise<PickFileResult> {
   return { status: "picked", file: { name: file.name, bytes } };
 }
 
-async function downloadFile(file: SharedFile): Promise<void> {
+function downloadFile(file: SharedFile): Promise<void> {
   const blob = new Blob([new Uint8Array(file.bytes)], { type: file.mimeType });
   const link = document.createElement("a");
   link.href = URL.createObjectURL(blob);
   link.download = file.name;
   link.click();
   URL.revokeObjectURL(link.href);
+  return Promise.resolve();
 }
 
 /** Picks with the browser's file input and shares by downloading. */

@@ -16,7 +16,7 @@ interface BuildOptions {
   mapping: Mapping;
   /** The title for questions that precede every section. */
   defaultSectionTitle: string;
-  reportRow(code: RowWarningCode, rowNumber: number): void;
+  reportRow: (code: RowWarningCode, rowNumber: number) => void;
 }
 
 function truncateText(text: string, maxLength: number): string {
@@ -88,7 +88,10 @@ export function buildSections(
 
   function appendGuidance(text: string, row: ClassifiedRow): void {
     const question = currentSection?.questions.at(-1);
-    if (!question) return skipRow(row, "noQuestion");
+    if (!question) {
+      skipRow(row, "noQuestion");
+      return;
+    }
     const guidance = [question.guidance, text].filter(Boolean).join("\n");
     question.guidance = limitText(guidance, TEXT_LIMITS.longText, row);
     reportRow("guidanceRows", row.rowNumber);

@@ -40,8 +40,8 @@ function isKnownHeader(header: string): boolean {
   const text = normalizeHeader(header);
   return (
     RESULT_TERMS.has(text) ||
-    FIELDS.some((field) =>
-      Object.values(HEADER_TERMS[field]).some((terms) => terms.has(text)),
+    Object.values(HEADER_TERMS).some(({ certain, probable, possible }) =>
+      [certain, probable, possible].some((terms) => terms.has(text)),
     )
   );
 }

@@ -89,18 +89,18 @@ function getRelationshipId(sheet: XmlAttributes): string | undefined {
 }
 
 export function readXlsx(bytes: Uint8Array): Workbook {
-  const parts = unpackXmlParts(bytes);
-  if (!parts["xl/workbook.xml"]) {
-    const isOpenDocument = parts["content.xml"] !== undefined;
+  const parts = new Map(Object.entries(unpackXmlParts(bytes)));
+  if (!parts.has("xl/workbook.xml")) {
+    const isOpenDocument = parts.has("content.xml");
     throw new SpreadsheetError(isOpenDocument ? "openDocument" : "unsupported");
   }
 
   /** Releases the part, so that no part is parsed for several sheets. */
   function takePart(target = ""): string {
     const path = target.startsWith("/") ? target.slice(1) : `xl/${target}`;
-    const part = parts[path];
+    const part = parts.get(path);
     if (!part) throw new SpreadsheetError("damaged");
-    delete parts[path];
+    parts.delete(path);
     return legacyHookDecode(part, "utf-8");
   }
 

@@ -5,6 +5,7 @@ import { checklistImport as spanish } from "@/common/translations/es/checklistIm
 import { exportChecklist } from "@/domain/checklistImport/exportChecklist";
 import { normalizeCellText } from "@/domain/spreadsheet/workbook";
 
+import { SEEDED } from "../../support/property";
 import { previewFile } from "../../support/spreadsheetFiles";
 
 const text = fc.oneof(
@@ -45,8 +46,8 @@ it.each([
   ["Spanish", spanish],
 ])(
   "imports an export in %s back unchanged",
-  (_language, { fields, yes, no }) => {
-    fc.assert(
+  async (_language, { fields, yes, no }) => {
+    await fc.assert(
       fc.property(sections, (expected) => {
         const bytes = exportChecklist("Audit: 1/2", expected, {
           ...fields,
@@ -56,7 +57,7 @@ it.each([
 
         expect(previewFile(bytes).sections).toEqual(expected);
       }),
-      { seed: 7, numRuns: 300 },
+      SEEDED,
     );
   },
 );

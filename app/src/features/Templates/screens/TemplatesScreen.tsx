@@ -26,41 +26,43 @@ import { usePaneStyles } from "../styles/usePaneStyles";
 function TemplateList({ entries }: { entries: TemplateEntry[] }): ReactNode {
   const { t } = useTranslation("templates");
   const navigation = useAppNavigation();
+  const styles = usePaneStyles();
   const [search, setSearch] = useState("");
-  const emptyState =
-    entries.length > 0 ? (
-      <EmptyState icon="magnify" tone="neutral" title={t("noMatches")} />
-    ) : (
-      <EmptyState
-        icon="format-list-checks"
-        title={t("empty.title")}
-        message={t("empty.message")}
-      >
-        <Button
-          variant="tonal"
-          icon="file-import-outline"
-          label={t("import.title")}
-          onPress={() => navigation.navigate("TemplateImport")}
-        />
-      </EmptyState>
-    );
 
+  if (entries.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <EmptyState
+          icon="format-list-checks"
+          title={t("empty.title")}
+          message={t("empty.message")}
+        >
+          <Button
+            variant="tonal"
+            icon="file-import-outline"
+            label={t("import.title")}
+            onPress={() => navigation.navigate("TemplateImport")}
+          />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
   return (
     <>
-      {entries.length > 0 && (
-        <SearchField
-          label={t("search")}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+      <SearchField
+        label={t("search")}
+        value={search}
+        onChangeText={setSearch}
+      />
       <FlashList
         data={entries.filter(({ name }) => matchesSearch(name, search))}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TemplateRow entry={item} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" tone="neutral" title={t("noMatches")} />
+        }
       />
     </>
   );

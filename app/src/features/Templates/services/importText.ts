@@ -45,7 +45,13 @@ export function describeSpreadsheetError(
 
 export function getExportLabels(t: TemplatesT): ExportLabels {
   return {
-    ...t("import.fields", { returnObjects: true }),
+    section: t("import.fields.section"),
+    clause: t("import.fields.clause"),
+    question: t("import.fields.question"),
+    guidance: t("import.fields.guidance"),
+    maxScore: t("import.fields.maxScore"),
+    allowNA: t("import.fields.allowNA"),
+
     yes: t("import.yes"),
     no: t("import.no"),
   };

@@ -6,7 +6,7 @@ export const usePaneStyles = createStyleHook(({ isLarge }) => ({
   sidePane: { width: isLarge ? 400 : 320 },
   fill: { flex: 1 },
   paneContent: { gap: 16, padding: 16 },
-  form: { flexGrow: 1, padding: 20, paddingTop: 8 },
+  scrollContent: { flexGrow: 1, padding: 20, paddingTop: 8 },
   listHeader: { padding: 12, paddingBottom: 4 },
   stack: { gap: 12 },
   inset: { paddingBottom: 8, paddingHorizontal: 16 },

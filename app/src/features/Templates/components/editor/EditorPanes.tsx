@@ -43,7 +43,7 @@ function FormPane({ editor }: { editor: Editor }): ReactNode {
     <Animated.ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.form}
+      contentContainerStyle={styles.scrollContent}
     >
       <SelectionForm editor={editor} scrollView={scrollView} />
     </Animated.ScrollView>

@@ -12,7 +12,10 @@ function ScrollingReorderList(props: ReorderListProps): ReactNode {
   const styles = usePaneStyles();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   return (
-    <Animated.ScrollView ref={scrollView} contentContainerStyle={styles.form}>
+    <Animated.ScrollView
+      ref={scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
       <ReorderList {...props} scrollView={scrollView} />
     </Animated.ScrollView>
   );

@@ -27,13 +27,16 @@ export function ImportStart({
   const shareChecklist = useShareChecklist();
 
   function shareExample(): Promise<void> {
-    const { name, section, question, guidance } = t("import.example", {
-      returnObjects: true,
-    });
-    const questions = [
-      { clause: "8.4.2", text: question, guidance, maxScore: 5, allowNA: true },
-    ];
-    return shareChecklist(name, [{ title: section, questions }]);
+    const question = {
+      clause: "8.4.2",
+      text: t("import.example.question"),
+      guidance: t("import.example.guidance"),
+      maxScore: 5,
+      allowNA: true,
+    };
+    return shareChecklist(t("import.example.name"), [
+      { title: t("import.example.section"), questions: [question] },
+    ]);
   }
 
   const buttons = (
