@@ -7,3 +7,5 @@ declare namespace NodeJS {
     METRO_PORT?: string;
   }
 }
+
+declare module "*.css";
