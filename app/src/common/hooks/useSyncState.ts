@@ -6,7 +6,7 @@ import { useWorkspace } from "./useWorkspace";
 
 type SyncState = ReturnType<SyncEngine["getState"]>;
 
-/** Re-renders only when the selected value changes. Select a primitive. */
+/** Re-renders only when the selected value changes. Do not select a new object. */
 export function useSyncState<Value>(
   select: (state: SyncState) => Value,
 ): Value {

@@ -11,6 +11,7 @@ export const radii = { card: 16, button: 14, field: 12, full: 999 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
 export const FORM_MAX_WIDTH = 720;
+export const READING_MAX_WIDTH = 900;
 export const TRANSITION_DURATION_MS = 200;
 
 export const textVariants = {

@@ -1,3 +1,8 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const historyScreens: StackScreens = {};
+import { HistoryScreen } from "./screens/HistoryScreen";
+
+export { ConflictBanner } from "./components/ConflictBanner";
+export { ConflictNotice } from "./components/ConflictNotice";
+
+export const historyScreens: StackScreens = { History: HistoryScreen };

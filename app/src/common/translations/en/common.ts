@@ -25,6 +25,8 @@ export const common = {
   outOf: " / {{max}}",
   findings: "Findings",
   score: "Score",
+  scoreValue: "Score {{score}}",
+  flagged: "Flagged",
   questionNumber: "Question {{number}}",
   clause: "Clause {{clause}}",
   tabs: {

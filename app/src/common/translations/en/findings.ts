@@ -27,7 +27,6 @@ export const findings = {
     "It leaves the report for good. Its evidence stays on the question.",
   revisions: "Earlier wordings",
   currentRevision: "Current",
-  author: "{{name}} · {{time}}",
   filter: "Filter by severity",
   all: "All",
   emptyTitle: "No findings so far",

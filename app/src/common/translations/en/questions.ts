@@ -41,7 +41,6 @@ export const questions = {
     flaggedCount: "Flagged {{count}}",
     search: "Search questions",
     closeSearch: "Close search",
-    flagged: "Flagged",
     conflict: "Answered by two auditors",
     noMatch: "No questions match.",
   },

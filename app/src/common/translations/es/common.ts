@@ -28,6 +28,8 @@ export const common: Translation<typeof english> = {
   outOf: " / {{max}}",
   findings: "Hallazgos",
   score: "Puntuación",
+  scoreValue: "Puntuación {{score}}",
+  flagged: "Marcada",
   questionNumber: "Pregunta {{number}}",
   clause: "Apartado {{clause}}",
   tabs: {

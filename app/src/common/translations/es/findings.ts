@@ -29,7 +29,6 @@ export const findings: Translation<typeof english> = {
     "Desaparecerá del informe de forma definitiva. Sus evidencias se conservan en la pregunta.",
   revisions: "Redacciones anteriores",
   currentRevision: "Actual",
-  author: "{{name}} · {{time}}",
   filter: "Filtrar por gravedad",
   all: "Todos",
   emptyTitle: "Todavía no hay hallazgos",

@@ -44,7 +44,6 @@ export const questions: Translation<typeof english> = {
     flaggedCount: "Marcadas {{count}}",
     search: "Buscar preguntas",
     closeSearch: "Cerrar búsqueda",
-    flagged: "Marcada",
     conflict: "Respondida por dos auditores",
     noMatch: "Ninguna pregunta coincide.",
   },

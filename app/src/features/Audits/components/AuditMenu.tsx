@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { OverflowMenu } from "@/common/components/OverflowMenu";
@@ -8,12 +8,14 @@ import { useIsPlanner, useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import type { AuditSummary } from "@/database/repositories/auditQueries";
 import { cancelAudit } from "@/database/repositories/audits";
+import { ReopenDialog } from "@/features/Sync";
 
 export function AuditMenu({ audit }: { audit: AuditSummary }): ReactNode {
-  const { t } = useTranslation("audits");
+  const { t } = useTranslation(["audits", "sync"]);
   const { store } = useWorkspace();
   const navigation = useAppNavigation();
   const isPlanner = useIsPlanner();
+  const [isReopening, setIsReopening] = useState(false);
   const { id: auditId, title, progress, isEditable } = audit;
   const hasResults = progress.toDo < progress.total;
 
@@ -32,37 +34,50 @@ export function AuditMenu({ audit }: { audit: AuditSummary }): ReactNode {
   }
 
   return (
-    <OverflowMenu
-      title={title}
-      isOutlined
-      items={[
-        isEditable &&
-          audit.status !== "planned" && {
-            title: t("detail.collectSignature"),
-            icon: "draw",
-            onPress: () => navigation.navigate("Signature", { auditId }),
-          },
-        isPlanner &&
-          isEditable && {
-            title: t("detail.edit"),
-            icon: "pencil-outline",
-            onPress: () => navigation.navigate("AuditForm", { auditId }),
-          },
-        isPlanner && {
-          title: t("detail.scheduleAgain"),
-          icon: "calendar-refresh-outline",
-          onPress: () =>
-            navigation.navigate("AuditForm", { sourceAuditId: auditId }),
-        },
-        isPlanner &&
+    <>
+      <OverflowMenu
+        title={title}
+        isOutlined
+        items={[
           isEditable &&
-          !hasResults && {
-            title: t("detail.cancel"),
-            icon: "calendar-remove-outline",
-            tone: "negative",
-            onPress: () => runTask(confirmCancellation),
+            audit.status !== "planned" && {
+              title: t("detail.collectSignature"),
+              icon: "draw",
+              onPress: () => navigation.navigate("Signature", { auditId }),
+            },
+          isPlanner &&
+            isEditable && {
+              title: t("detail.edit"),
+              icon: "pencil-outline",
+              onPress: () => navigation.navigate("AuditForm", { auditId }),
+            },
+          isPlanner && {
+            title: t("detail.scheduleAgain"),
+            icon: "calendar-refresh-outline",
+            onPress: () =>
+              navigation.navigate("AuditForm", { sourceAuditId: auditId }),
           },
-      ]}
-    />
+          isPlanner &&
+            isEditable &&
+            !hasResults && {
+              title: t("detail.cancel"),
+              icon: "calendar-remove-outline",
+              tone: "negative",
+              onPress: () => runTask(confirmCancellation),
+            },
+          isPlanner &&
+            audit.status === "closed" && {
+              title: t("sync:reopen.button"),
+              icon: "lock-open-variant-outline",
+              onPress: () => setIsReopening(true),
+            },
+        ]}
+      />
+      <ReopenDialog
+        auditId={auditId}
+        isOpen={isReopening}
+        onDismiss={() => setIsReopening(false)}
+      />
+    </>
   );
 }

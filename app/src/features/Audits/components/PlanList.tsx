@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,6 +7,7 @@ import { ChipGroup } from "@/common/components/ChipGroup";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Icon } from "@/common/components/Icon";
 import { QueryView } from "@/common/components/QueryView";
+import { ScreenList } from "@/common/components/ScreenList";
 import { SearchField } from "@/common/components/SearchField";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
@@ -128,20 +128,14 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
   return (
     <QueryView query={systemsQuery}>
       {(systems) => (
-        <FlashList
+        <ScreenList
           data={buildPlanItems(
             filterByStatus(matchingAudits, filter),
             systems,
             isOverview ? OVERVIEW_CLOSED_COUNT : Infinity,
           )}
           renderItem={renderItem}
-          keyExtractor={({ id }) => id}
           getItemType={({ kind }) => kind}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          showsVerticalScrollIndicator={false}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
           ListHeaderComponent={controls}
           ListEmptyComponent={noMatch}
         />
@@ -157,5 +151,4 @@ const useStyles = createStyleHook(({ isLarge }) => ({
   },
   search: isLarge ? { width: 290 } : {},
   systemHeader: { minHeight: 52, paddingTop: 4 },
-  list: { paddingBottom: 24 },
 }));

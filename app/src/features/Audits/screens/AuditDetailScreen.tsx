@@ -18,6 +18,8 @@ import type { ScreenProps } from "@/common/navigation/routes";
 import { useTheme } from "@/common/theme/theme";
 import { startAudit } from "@/database/repositories/audits";
 import { isAuditOverdue } from "@/domain/auditStatus";
+import { ConflictNotice } from "@/features/History";
+import { LateChangesNotice } from "@/features/Sync";
 
 import { AuditFacts } from "../components/AuditFacts";
 import { AuditMenu } from "../components/AuditMenu";
@@ -119,6 +121,8 @@ export function AuditDetailScreen({
         </Row>
       )}
       <AuditNotices audit={audit} />
+      {audit.isEditable && <ConflictNotice auditId={auditId} />}
+      <LateChangesNotice auditId={auditId} />
       <Panes
         main={
           <>

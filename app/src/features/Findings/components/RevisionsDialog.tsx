@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, SeverityBadge } from "@/common/components/Badge";
+import { Byline } from "@/common/components/Byline";
 import { Dialog } from "@/common/components/Dialog";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
-import { useMemberName } from "@/common/hooks/companyQueries";
-import { useFormatter } from "@/common/hooks/useFormatter";
 import type { Finding } from "@/domain/records";
 
 interface RevisionsDialogProps {
@@ -19,8 +18,6 @@ export function RevisionsDialog({
   onDismiss,
 }: RevisionsDialogProps): ReactNode {
   const { t } = useTranslation("findings");
-  const { formatRecentTime } = useFormatter();
-  const getMemberName = useMemberName();
   return (
     <Dialog title={t("revisions")} onDismiss={onDismiss}>
       {[...finding.revisions].reverse().map((revision, index) => (
@@ -30,12 +27,10 @@ export function RevisionsDialog({
               <Badge label={t("currentRevision")} tone="primary" />
             )}
             <SeverityBadge severity={revision.severity} />
-            <Text variant="caption" tone="muted">
-              {t("author", {
-                name: getMemberName(revision.createdBy),
-                time: formatRecentTime(revision.createdAt),
-              })}
-            </Text>
+            <Byline
+              userId={revision.createdBy}
+              timestamp={revision.createdAt}
+            />
           </Row>
           <Text selectable>{revision.description}</Text>
         </Column>

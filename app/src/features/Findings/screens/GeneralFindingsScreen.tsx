@@ -8,7 +8,7 @@ import { Screen } from "@/common/components/Screen";
 import { Text } from "@/common/components/Text";
 import { useAudit, useFindings } from "@/common/hooks/auditQueries";
 import type { ScreenProps } from "@/common/navigation/routes";
-import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
+import { READING_MAX_WIDTH } from "@/common/theme/tokens";
 import { EvidencePanel } from "@/features/Evidence";
 
 import { FindingEditors } from "../components/FindingEditors";
@@ -27,7 +27,7 @@ export function GeneralFindingsScreen({
     <Screen
       title={t("generalTitle")}
       eyebrow={audit.title}
-      maxWidth={FORM_MAX_WIDTH + 120}
+      maxWidth={READING_MAX_WIDTH}
       footer={
         <Button
           variant="primary"

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import {
   AutosaveTextField,
@@ -15,6 +16,7 @@ import type { Answer } from "@/domain/records";
 import { TEXT_LIMITS } from "@/domain/text";
 import { EvidencePanel } from "@/features/Evidence";
 import { FindingEditors } from "@/features/Findings";
+import { ConflictBanner } from "@/features/History";
 
 import { useAnswerActions } from "../hooks/useAnswerActions";
 import { QuestionHeading } from "./QuestionHeading";
@@ -44,9 +46,20 @@ export function AnswerEditor({
   const noteRef = useRef<AutosaveTextFieldHandle>(null);
   const { save, changeResult } = useAnswerActions(answer);
   const answerKey = { auditId: audit.id, questionId: question.id };
+  const [conflict] = conflicts;
   const isReadOnly = !audit.isEditable;
   return (
     <>
+      {conflict && (
+        <View style={styles.conflict}>
+          <ConflictBanner
+            question={question}
+            answer={answer}
+            conflict={conflict}
+            isReadOnly={isReadOnly}
+          />
+        </View>
+      )}
       <QuestionHeading
         audit={audit}
         question={question}
@@ -99,3 +112,7 @@ export function AnswerEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  conflict: { marginBottom: -12, marginTop: 8 },
+});

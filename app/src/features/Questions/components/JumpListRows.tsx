@@ -73,7 +73,7 @@ export const QuestionRow = memo(function QuestionRow({
   const label = [
     `${question.number}. ${question.text}`,
     t(`common:result.${result}`),
-    isFlagged && t("jumpList.flagged"),
+    isFlagged && t("common:flagged"),
     hasConflict && t("jumpList.conflict"),
   ];
   return (

@@ -82,7 +82,7 @@ export function QuestionHeading({
             <View
               accessible
               role="img"
-              aria-label={t("jumpList.flagged")}
+              aria-label={t("common:flagged")}
               style={styles.fixedFlag}
             >
               <Icon name="flag" color={colors.tones.negative.text} />

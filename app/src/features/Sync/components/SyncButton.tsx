@@ -8,14 +8,14 @@ import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import { runTask, showError, showMessage } from "@/common/feedback/messages";
-import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import { useSyncState } from "@/common/hooks/useSyncState";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
-import { countQueue } from "@/database/repositories/queue";
+
+import { useQueueCounts } from "../hooks/syncQueries";
 
 /** Starts a sync. Its count is a second target, which opens the Sync screen. */
 export function SyncButton(): ReactNode {
@@ -27,13 +27,9 @@ export function SyncButton(): ReactNode {
   const isSyncing = useSyncState(
     ({ phase, isUploading }) => phase !== "idle" || isUploading,
   );
-  const counts = useStoreQuery({
-    key: ["queueCounts"],
-    entities: ["queue", "media"],
-    read: countQueue,
-  }).data;
-  const problemCount = counts ? counts.failedCount + counts.rejectedCount : 0;
-  const count = counts ? counts.pendingCount + counts.rejectedCount : 0;
+  const { pendingCount, failedCount, rejectedCount } = useQueueCounts();
+  const problemCount = failedCount + rejectedCount;
+  const count = pendingCount + rejectedCount;
 
   async function syncNow(): Promise<void> {
     await sync.sync();

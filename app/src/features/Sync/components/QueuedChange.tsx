@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/common/components/Button";
+import { Text } from "@/common/components/Text";
+import { getErrorMessage } from "@/common/feedback/getErrorMessage";
+import { runTask } from "@/common/feedback/messages";
+import { askConfirmation } from "@/common/feedback/prompts";
+import { useFormatter } from "@/common/hooks/useFormatter";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { discardChanges, type QueueItem } from "@/database/repositories/queue";
+
+import { ChangeCard } from "./ChangeCard";
+
+interface QueuedChangeProps {
+  item: QueueItem;
+  onRetry: () => void;
+}
+
+export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
+  const { t } = useTranslation(["sync", "common"]);
+  const { formatRecentTime } = useFormatter();
+  const { store } = useWorkspace();
+  const { state, reason } = item;
+
+  function describeProblem(): string | undefined {
+    if (state === "pending") return undefined;
+    if (state === "failed") return t("queue.failed");
+    if (reason === "audit_closed") return t("queue.late");
+    return t("queue.rejected", { reason: getErrorMessage({ code: reason }) });
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t("queue.discardTitle"),
+      message: t("queue.discardMessage"),
+      confirmLabel: t("queue.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardChanges(store, [item.id]);
+  }
+
+  return (
+    <ChangeCard
+      change={item.change}
+      caption={
+        <Text variant="caption" tone="muted">
+          {[item.auditTitle, formatRecentTime(item.queuedAt)]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
+      }
+      problem={describeProblem()}
+      actions={
+        state !== "pending" && (
+          <>
+            {state === "rejected" && (
+              <Button
+                variant="text"
+                label={t("queue.discard")}
+                onPress={() => runTask(confirmDiscard)}
+              />
+            )}
+            <Button
+              variant="tonal"
+              icon="refresh"
+              label={t("common:retry")}
+              onPress={onRetry}
+            />
+          </>
+        )
+      }
+    />
+  );
+}

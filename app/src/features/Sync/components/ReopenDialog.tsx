@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { Button } from "@/common/components/Button";
+import { Dialog } from "@/common/components/Dialog";
+import { FormTextField } from "@/common/components/FormTextField";
+import { Text } from "@/common/components/Text";
+import { runTask } from "@/common/feedback/messages";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { reopenAudit } from "@/database/repositories/auditClosing";
+import { TEXT_LIMITS } from "@/domain/text";
+
+interface ReopenDialogProps {
+  auditId: string;
+  /** The dialog stays mounted while closed, so that it keeps a typed reason. */
+  isOpen: boolean;
+  onDismiss: () => void;
+}
+
+export function ReopenDialog({
+  auditId,
+  isOpen,
+  onDismiss,
+}: ReopenDialogProps): ReactNode {
+  const { t } = useTranslation(["sync", "common"]);
+  const { store } = useWorkspace();
+  const { control, handleSubmit, reset } = useForm({
+    defaultValues: { reason: "" },
+    resolver: zodResolver(
+      z.object({ reason: z.string().trim().min(1, t("common:required")) }),
+    ),
+  });
+
+  async function reopen({ reason }: { reason: string }): Promise<void> {
+    await reopenAudit(store, { auditId, reason });
+    reset();
+    onDismiss();
+  }
+
+  if (!isOpen) return null;
+  return (
+    <Dialog
+      title={t("reopen.button")}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button
+            variant="text"
+            label={t("common:cancel")}
+            onPress={onDismiss}
+          />
+          <Button
+            variant="primary"
+            label={t("reopen.confirm")}
+            onPress={() => runTask(handleSubmit(reopen))}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">{t("reopen.message")}</Text>
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t("reopen.reason")}
+        multiline
+        autoFocus
+        maxLength={TEXT_LIMITS.reason}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LocalStore } from "@/database/LocalStore";
+import {
+  listPendingMedia,
+  MAX_ATTEMPTS,
+  retryUpload,
+  type MediaFile,
+} from "@/database/repositories/media";
+import {
+  listQueue,
+  retryChanges,
+  type QueueItem,
+} from "@/database/repositories/queue";
+
+export type QueueEntry = { id: string; hasProblem: boolean } & (
+  { kind: "change"; item: QueueItem } | { kind: "file"; mediaFile: MediaFile }
+);
+
+/** Every unsent change in queue order, then every unsent file. */
+export async function listQueueEntries(
+  store: LocalStore,
+): Promise<QueueEntry[]> {
+  const changes = (await listQueue(store)).map((item): QueueEntry => ({
+    kind: "change",
+    id: item.id,
+    hasProblem: item.state !== "pending",
+    item,
+  }));
+  const files = (await listPendingMedia(store)).map(
+    (mediaFile): QueueEntry => ({
+      kind: "file",
+      id: mediaFile.evidenceId,
+      hasProblem: mediaFile.attempts >= MAX_ATTEMPTS,
+      mediaFile,
+    }),
+  );
+  return [...changes, ...files];
+}
+
+/** A change that the rules still refuse does not hold back the others. */
+export async function retryEntries(
+  store: LocalStore,
+  entries: QueueEntry[],
+): Promise<void> {
+  const outcomes = await Promise.allSettled(
+    entries.map(({ kind, id }) =>
+      kind === "file" ? retryUpload(store, id) : retryChanges(store, [id]),
+    ),
+  );
+  const failure = outcomes.find((outcome) => outcome.status === "rejected");
+  if (failure) throw failure.reason;
+}
