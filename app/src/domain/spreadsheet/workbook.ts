@@ -1,7 +1,7 @@
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
-export const MAX_ROW_COUNT = 20_000;
-export const MAX_COLUMN_COUNT = 256;
+const MAX_ROW_COUNT = 20_000;
+const MAX_COLUMN_COUNT = 256;
 
 /** The code pages that Excel uses for CSV files in Europe. */
 export const LEGACY_ENCODINGS = [

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -9,6 +17,7 @@ import { SearchField } from "@/common/components/SearchField";
 import { Column } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { countQuestions } from "@/domain/checklist";
+import type { DraftSection } from "@/domain/templateDraft";
 
 import type { Editor } from "../../services/editorStore";
 import {
@@ -20,17 +29,19 @@ import { AddQuestionRow, QuestionRow, SectionRow } from "./OutlineRow";
 
 const SEARCH_THRESHOLD = 10;
 
-/** The virtualized list of a draft's sections and questions. */
-export function Outline({
+interface OutlineProps {
+  editor: Editor;
+  /** Scrolls with the list, above its first section. */
+  header: ReactNode;
+}
+
+const OutlineList = memo(function OutlineList({
   editor,
   header,
-}: {
-  editor: Editor;
-  header: ReactNode;
-}): ReactNode {
+  sections,
+}: OutlineProps & { sections: DraftSection[] }): ReactNode {
   const { t } = useTranslation("templates");
   const styles = usePaneStyles();
-  const sections = useStore(editor.store, ({ draft }) => draft.sections);
   const selectedId = useStore(editor.store, (state) => state.selectedId);
   const [search, setSearch] = useState("");
   const items = useMemo(
@@ -121,4 +132,11 @@ export function Outline({
       </Card>
     </Column>
   );
+});
+
+/** The virtualized list of a draft's sections and questions. */
+export function Outline(props: OutlineProps): ReactNode {
+  const sections = useStore(props.editor.store, ({ draft }) => draft.sections);
+  // Deferred, so that a keystroke in the form does not wait for the list.
+  return <OutlineList {...props} sections={useDeferredValue(sections)} />;
 }
