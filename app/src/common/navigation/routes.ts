@@ -23,6 +23,7 @@ interface AuditRoutes {
   GeneralFindings: { auditId: string; isAdding?: boolean };
   Signature: { auditId: string };
   Report: { auditId: string };
+  ReportDetails: { auditId: string };
   History: { auditId: string };
   LateChanges: { auditId: string };
   Sync: undefined;

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ChipGroup } from "@/common/components/ChipGroup";
 import { EmptyState } from "@/common/components/EmptyState";
+import { ScreenList } from "@/common/components/ScreenList";
 import {
   useAnswers,
   useUnreviewedConflicts,
@@ -65,13 +65,9 @@ export function FindingList({ audit, findings }: FindingListProps): ReactNode {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={filterFindings(filter)}
       renderItem={renderItem}
-      keyExtractor={({ id }) => id}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.filters}>
           <ChipGroup
@@ -95,5 +91,4 @@ export function FindingList({ audit, findings }: FindingListProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: 12 },
-  list: { paddingBottom: 24 },
 });

@@ -16,7 +16,7 @@ export function PhotoPreview({ payload }: PhotoPreviewProps): ReactNode {
     key: ["mediaFile", payload.id],
     auditId: payload.auditId,
     entities: ["media"],
-    read: async (store) => (await getMediaFile(store, payload.id)) ?? null,
+    read: (store) => getMediaFile(store, payload.id),
   }).data;
   if (!media) return null;
   const serverFields = {

@@ -61,12 +61,14 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
                 onPress={() => runTask(confirmDiscard)}
               />
             )}
-            <Button
-              variant="tonal"
-              icon="refresh"
-              label={t("common:retry")}
-              onPress={onRetry}
-            />
+            {item.isRetryable && (
+              <Button
+                variant="tonal"
+                icon="refresh"
+                label={t("common:retry")}
+                onPress={onRetry}
+              />
+            )}
           </>
         )
       }

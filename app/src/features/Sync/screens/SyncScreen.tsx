@@ -18,6 +18,7 @@ import { QueuedChange } from "../components/QueuedChange";
 import { QueuedFile } from "../components/QueuedFile";
 import { SyncStatusCard } from "../components/SyncStatusCard";
 import {
+  isRetryable,
   listQueueEntries,
   retryEntries,
   type QueueEntry,
@@ -42,9 +43,10 @@ export function SyncScreen(): ReactNode {
   });
   const problems =
     entriesQuery.data?.filter(({ hasProblem }) => hasProblem) ?? [];
+  const retryable = problems.filter(isRetryable);
 
   function retry(entries: QueueEntry[]): void {
-    runTask(() => retryEntries(store, entries).finally(sync.sync));
+    runTask(() => retryEntries(store, entries).then(sync.sync));
   }
 
   function renderItem({ item }: { item: ListItem }) {
@@ -55,11 +57,11 @@ export function SyncScreen(): ReactNode {
             <Text role="heading" variant="heading">
               {t(`queue.${item.id}`)}
             </Text>
-            {item.id === "problems" && problems.length > 1 && (
+            {item.id === "problems" && retryable.length > 1 && (
               <Button
                 variant="text"
                 label={t("queue.retryAll")}
-                onPress={() => retry(problems)}
+                onPress={() => retry(retryable)}
               />
             )}
           </Row>

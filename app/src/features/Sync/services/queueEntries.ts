@@ -36,16 +36,16 @@ export async function listQueueEntries(
   return [...changes, ...files];
 }
 
-/** A change that the rules still refuse does not hold back the others. */
+export function isRetryable(entry: QueueEntry): boolean {
+  return entry.hasProblem && (entry.kind === "file" || entry.item.isRetryable);
+}
+
 export async function retryEntries(
   store: LocalStore,
   entries: QueueEntry[],
 ): Promise<void> {
-  const outcomes = await Promise.allSettled(
-    entries.map(({ kind, id }) =>
-      kind === "file" ? retryUpload(store, id) : retryChanges(store, [id]),
-    ),
-  );
-  const failure = outcomes.find((outcome) => outcome.status === "rejected");
-  if (failure) throw failure.reason;
+  const listIds = (kind: QueueEntry["kind"]) =>
+    entries.filter((entry) => entry.kind === kind).map(({ id }) => id);
+  await retryChanges(store, listIds("change"));
+  for (const id of listIds("file")) await retryUpload(store, id);
 }
