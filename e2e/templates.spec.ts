@@ -35,6 +35,31 @@ async function importFile(
   ).setFiles({ name, mimeType: "application/octet-stream", buffer });
 }
 
+async function dragFirstRowToEnd(page: Page): Promise<void> {
+  const handles = page.getByTestId("dragHandle");
+  // The list accepts a drag once it has measured and positioned its rows.
+  await expect
+    .poll(() =>
+      handles.last().evaluate((handle) => {
+        let row: Element | null = handle;
+        while (row && getComputedStyle(row).position !== "absolute")
+          row = row.parentElement;
+        return row?.querySelectorAll("[data-testid=dragHandle]").length;
+      }),
+    )
+    .toBe(1);
+  await handles.first().hover();
+  const target = await handles.last().boundingBox();
+  if (!target) throw new Error("The last drag handle is not visible.");
+
+  await page.mouse.down();
+  await page.mouse.move(target.x + 24, target.y + 40, { steps: 30 });
+  await expect
+    .poll(async () => (await handles.last().boundingBox())?.y)
+    .toBeLessThan(target.y - 20);
+  await page.mouse.up();
+}
+
 async function listServerTemplates(planner: SeededUser) {
   const { templates } = await planner.pull();
   return templates.map(({ name, version, sections }) => ({
@@ -95,15 +120,7 @@ test("dragging a question publishes the new order as a new version", async ({
   await getButton(page, /^Workshop checklist/).click();
   await getButton(page, /^Workshop ?3 questions$/).click();
 
-  const handles = page.getByTestId("dragHandle");
-  await handles.first().hover();
-  const lastHandleBox = await handles.last().boundingBox();
-  if (!lastHandleBox) throw new Error("The last drag handle is not visible.");
-  await page.mouse.down();
-  await page.mouse.move(lastHandleBox.x + 24, lastHandleBox.y + 40, {
-    steps: 30,
-  });
-  await page.mouse.up();
+  await dragFirstRowToEnd(page);
   await expect(
     getButton(page, "Move down: Are gauges calibrated?"),
   ).toBeDisabled();

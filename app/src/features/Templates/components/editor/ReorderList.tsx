@@ -105,6 +105,8 @@ export function ReorderList({
         rowGap={8}
         customHandle
         dragActivationDelay={0}
+        // The default cancels a drag that moves 5 points in its first frame.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         overDrag="vertical"
         onDragEnd={({ key, fromIndex, toIndex }) => {
