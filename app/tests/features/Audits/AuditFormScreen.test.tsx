@@ -1,15 +1,10 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { flushAutosaves } from "@/common/feedback/autosave";
 import { getToday } from "@/common/format/calendarDate";
 import { getAudit, listAudits } from "@/database/repositories/auditQueries";
 
+import { fillField, pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
 import { createTestSession } from "../../support/testSession";
 import { seedAudit, seedRecords } from "../../support/testStore";
@@ -25,14 +20,11 @@ async function prepareAudit() {
   return { device, store, ...seeded };
 }
 
-const press = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
-
 test("an incomplete form names each missing field", async () => {
   const { device } = await prepareAudit();
   await renderApp(device, { route: { name: "AuditForm" } });
 
-  await press("Schedule audit");
+  await pressButton("Schedule audit");
 
   expect(await screen.findAllByText("Fill in this field.")).toHaveLength(2);
   expect(screen.getAllByText("Choose one.")).toHaveLength(2);
@@ -42,7 +34,7 @@ test("a site of an earlier audit is suggested", async () => {
   const { device } = await prepareAudit();
   await renderApp(device, { route: { name: "AuditForm" } });
 
-  await press("North plant");
+  await pressButton("North plant");
 
   expect(screen.getByLabelText("Site")).toHaveDisplayValue("North plant");
 });
@@ -50,14 +42,11 @@ test("a site of an earlier audit is suggested", async () => {
 test("typed text is restored after leaving the form", async () => {
   const { device } = await prepareAudit();
   await renderApp(device, { route: { name: "AuditForm" } });
-  await fireEvent.changeText(
-    await screen.findByLabelText("Title"),
-    "Half a title",
-  );
-  await press("Back");
+  await fillField("Title", "Half a title");
+  await pressButton("Back");
   await act(flushAutosaves);
 
-  await press("Create audit");
+  await pressButton("Create audit");
 
   expect(await screen.findByLabelText("Title")).toHaveDisplayValue(
     "Half a title",
@@ -69,12 +58,12 @@ test("saving an edit keeps a colleague's change to another field", async () => {
   await renderApp(device, {
     route: { name: "AuditForm", params: { auditId } },
   });
-  await fireEvent.changeText(await screen.findByLabelText("Title"), "Gauges");
+  await fillField("Title", "Gauges");
   await act(() =>
     seedRecords(store, { audits: [{ ...audit, site: "South depot" }] }),
   );
 
-  await press("Save changes");
+  await pressButton("Save changes");
 
   await waitFor(async () =>
     expect(await getAudit(store, auditId)).toMatchObject({
@@ -90,7 +79,7 @@ test("Schedule again copies the plan to today", async () => {
     route: { name: "AuditForm", params: { sourceAuditId: auditId } },
   });
 
-  await press("Schedule audit");
+  await pressButton("Schedule audit");
 
   await screen.findByRole("button", { name: "Start" });
   const copies = (await listAudits(store)).filter(({ id }) => id !== auditId);

@@ -1,15 +1,10 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { getAnswer, saveAnswer } from "@/database/repositories/answers";
 import { setLastQuestionId } from "@/database/repositories/auditQueries";
 import { listFindings, saveFinding } from "@/database/repositories/findings";
 
+import { fillField } from "../../support/interactions";
 import {
   buildAnswer,
   buildQuestions,
@@ -75,8 +70,6 @@ async function prepareNegativeWithFinding() {
 
 const press = async (role: "button" | "radio", name: string | RegExp) =>
   userEvent.press(await screen.findByRole(role, { name }));
-const typeText = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const findQuestion = (name: string) => screen.findByRole("heading", { name });
 
 test("a result is stored and announced as checked", async () => {
@@ -158,7 +151,7 @@ test("a finding typed just before Next is stored and lets the user leave", async
   await openStep();
   await press("radio", "Negative");
 
-  await typeText("Finding description", "Overdue gauge");
+  await fillField("Finding description", "Overdue gauge");
   await press("button", "Next");
 
   await findQuestion("Labels?");
@@ -214,7 +207,7 @@ test("a note typed just before a jump stays on its question", async () => {
     await prepareAudit();
   await openStep();
 
-  await typeText("Note", "Three gauges seen");
+  await fillField("Note", "Three gauges seen");
   await press("button", /^3\. Exits/);
 
   await findQuestion("Exits?");
@@ -228,7 +221,7 @@ test("a note being typed is stored when the app goes to the background", async (
   const { device, openStep, readAnswer } = await prepareAudit();
   await openStep();
 
-  await typeText("Note", "Half a sentence");
+  await fillField("Note", "Half a sentence");
   await act(() => device.core.setForeground(false));
 
   await waitFor(async () =>
@@ -239,7 +232,7 @@ test("a note being typed is stored when the app goes to the background", async (
 test("rotation to one column keeps the note being typed", async () => {
   const { openStep } = await prepareAudit();
   await openStep();
-  await typeText("Note", "Half a sentence");
+  await fillField("Note", "Half a sentence");
 
   await act(() => setWindowSize("phone"));
 
