@@ -5,7 +5,10 @@ import type {
   SharedFile,
 } from "@/platform/documents/documentPlatform";
 
-export interface TestDocumentPlatform extends DocumentPlatform {
+import { createTestPdfPlatform, type TestPdfPlatform } from "./testPdfPlatform";
+
+export interface TestDocumentPlatform
+  extends DocumentPlatform, TestPdfPlatform {
   /** The files that the picker returns, in order. Empty cancels the picker. */
   filesToPick: DocumentFile[];
   sharedFiles: SharedFile[];
@@ -23,6 +26,7 @@ export function createTestDocumentPlatform(): TestDocumentPlatform {
   }
 
   return {
+    ...createTestPdfPlatform(),
     filesToPick,
     sharedFiles,
     pickFile: ({ maxBytes }) => Promise.resolve(takeNextFile(maxBytes)),

@@ -49,6 +49,7 @@ function createImageProcessor(files: MemoryFileStore): ImageProcessor {
       width: maxSize,
       height: Math.round(maxSize * 0.75),
     }),
+    capturePngBase64: async () => Buffer.from("drawing").toString("base64"),
     encodeJpegBase64: async (uri, options) => ({
       ...(await encodeJpeg(uri, options)),
       base64: files.readCacheFile(uri).toString("base64"),

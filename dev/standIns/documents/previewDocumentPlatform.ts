@@ -7,6 +7,8 @@ import type {
   SharedFile,
 } from "@/platform/documents/documentPlatform";
 
+import { createPreviewPdfPlatform } from "./previewPdfPlatform";
+
 async function pickFile(options: PickFileOptions): Promise<PickFileResult> {
   const { assets } = await getDocumentAsync({
     type: options.mimeTypes,
@@ -31,5 +33,9 @@ function downloadFile(file: SharedFile): Promise<void> {
 
 /** Picks with the browser's file input and shares by downloading. */
 export function createPreviewDocumentPlatform(): DocumentPlatform {
-  return { pickFile, shareFile: downloadFile };
+  return {
+    pickFile,
+    shareFile: downloadFile,
+    ...createPreviewPdfPlatform(downloadFile),
+  };
 }

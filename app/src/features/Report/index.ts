@@ -1,3 +1,11 @@
 import type { StackScreens } from "@/common/navigation/routes";
 
-export const reportScreens: StackScreens = {};
+import { ReportDetailsScreen } from "./screens/ReportDetailsScreen";
+import { ReportScreen } from "./screens/ReportScreen";
+import { SignatureScreen } from "./screens/SignatureScreen";
+
+export const reportScreens: StackScreens = {
+  Report: ReportScreen,
+  ReportDetails: ReportDetailsScreen,
+  Signature: SignatureScreen,
+};

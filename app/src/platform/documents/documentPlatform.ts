@@ -1,3 +1,5 @@
+import type { PdfPlatform } from "./pdfPlatform";
+
 export interface DocumentFile {
   /** The file name with its extension. */
   name: string;
@@ -19,7 +21,7 @@ export type PickFileResult =
   | { status: "tooLarge" };
 
 /** Exchanges files with other apps. */
-export interface DocumentPlatform {
+export interface DocumentPlatform extends PdfPlatform {
   /** Opens the system picker. A file over `maxBytes` is not read. */
   pickFile(options: PickFileOptions): Promise<PickFileResult>;
   /** Opens the share sheet. Build `file.name` with `createFileName`. */

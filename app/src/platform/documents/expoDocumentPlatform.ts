@@ -8,6 +8,7 @@ import type {
   PickFileResult,
   SharedFile,
 } from "./documentPlatform";
+import { createExpoPdfPlatform } from "./expoPdfPlatform";
 
 async function pickFile(options: PickFileOptions): Promise<PickFileResult> {
   const { assets } = await getDocumentAsync({ type: options.mimeTypes });
@@ -45,5 +46,5 @@ export function createExpoDocumentPlatform(): DocumentPlatform {
     });
   }
 
-  return { pickFile, shareFile };
+  return { pickFile, shareFile, ...createExpoPdfPlatform(shareFile) };
 }

@@ -13,6 +13,7 @@ const UNENCRYPTED_DIRECTORIES = [
   "ExpoAudio",
   "ImageManipulator",
   "ImagePicker",
+  "Print",
   "uploads",
 ];
 

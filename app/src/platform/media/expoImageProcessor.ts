@@ -45,4 +45,10 @@ export const expoImageProcessor: ImageProcessor = {
     });
     return saveJpeg(dataUri, options, false);
   },
+  capturePngBase64: (view) =>
+    captureRef(view, {
+      format: "png",
+      result: "base64",
+      useRenderInContext: true,
+    }),
 };

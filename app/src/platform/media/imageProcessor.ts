@@ -24,4 +24,6 @@ export interface ImageProcessor {
   ): Promise<ImageFile & { base64: string }>;
   /** Writes what `view` shows, at its size in pixels, to a new cache file. */
   captureView(view: ViewInstance, options: JpegOptions): Promise<ImageFile>;
+  /** Returns what `view` shows as a PNG, without writing a file. */
+  capturePngBase64(view: ViewInstance): Promise<string>;
 }

@@ -1,8 +1,7 @@
+import { fitSize, toCanvasPoint } from "@/common/drawing/geometry";
 import {
   buildArrowPath,
-  fitSize,
   layOutLabel,
-  toPhotoPoint,
 } from "@/features/Evidence/services/annotation";
 
 const photo = { width: 1600, height: 1200 };
@@ -17,14 +16,14 @@ test("a portrait photo fits the height of a landscape stage", () => {
 });
 
 test("a touch maps to the photo's pixels", () => {
-  expect(toPhotoPoint({ x: 100, y: 50 }, 0.5, photo)).toEqual({
+  expect(toCanvasPoint({ x: 100, y: 50 }, 0.5, photo)).toEqual({
     x: 200,
     y: 100,
   });
 });
 
 test("a touch outside the photo stays on its edge", () => {
-  expect(toPhotoPoint({ x: -20, y: 900 }, 0.5, photo)).toEqual({
+  expect(toCanvasPoint({ x: -20, y: 900 }, 0.5, photo)).toEqual({
     x: 0,
     y: 1200,
   });

@@ -12,11 +12,10 @@ import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import { runTask } from "@/common/feedback/messages";
+import { formatDuration } from "@/common/format/formatDuration";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
-
-import { formatDuration } from "../services/formatDuration";
 
 interface AudioPlayerProps {
   uri: string;

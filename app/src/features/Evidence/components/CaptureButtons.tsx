@@ -5,13 +5,13 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
+import { useMeasuredSize } from "@/common/hooks/useMeasuredSize";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { useTheme } from "@/common/theme/theme";
 import type { EvidenceKind } from "@/domain/records";
 import type { EvidenceTarget } from "@/media/MediaService";
 
 import { useDictation } from "../hooks/useDictation";
-import { useMeasuredSize } from "../hooks/useMeasuredSize";
 import { useMicrophone } from "../hooks/useMicrophone";
 import { usePermission } from "../hooks/usePermission";
 import { usePhotoCapture } from "../hooks/usePhotoCapture";

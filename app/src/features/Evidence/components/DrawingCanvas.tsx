@@ -6,8 +6,10 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
+import type { Point, Size } from "@/common/drawing/geometry";
+
 import { useDrawingGesture } from "../hooks/useDrawingGesture";
-import type { Mark, Point, Size, Tool } from "../services/annotation";
+import type { Mark, Tool } from "../services/annotation";
 import { getShapeProps, MarkLayer } from "./MarkLayer";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

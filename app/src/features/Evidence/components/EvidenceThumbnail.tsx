@@ -7,6 +7,7 @@ import { Icon } from "@/common/components/Icon";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
+import { formatDuration } from "@/common/format/formatDuration";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useTheme } from "@/common/theme/theme";
@@ -15,7 +16,6 @@ import type { EvidenceItem } from "@/database/repositories/evidence";
 
 import { useTransferPercent } from "../hooks/useTransferPercent";
 import { getKindKey } from "../services/evidenceKinds";
-import { formatDuration } from "../services/formatDuration";
 import { getUploadStatus, UPLOAD_APPEARANCES } from "../services/uploadStatus";
 import { mediaColors } from "../styles/mediaColors";
 

@@ -2,7 +2,9 @@ import { Image } from "expo-image";
 import type { ReactNode, Ref } from "react";
 import { PixelRatio, StyleSheet, View, type ViewInstance } from "react-native";
 
-import type { Mark, Size } from "../services/annotation";
+import type { Size } from "@/common/drawing/geometry";
+
+import type { Mark } from "../services/annotation";
 import { MarkLayer } from "./MarkLayer";
 
 interface ExportCanvasProps {

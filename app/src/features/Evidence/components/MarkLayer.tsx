@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Path, type PathProps, Text } from "react-native-svg";
 
+import type { Size } from "@/common/drawing/geometry";
+
 import {
   getLabelFontSize,
   getStrokeWidth,
   type LabelMark,
   layOutLabel,
   type Mark,
-  type Size,
   type Tool,
 } from "../services/annotation";
 import { markColors } from "../styles/mediaColors";

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Size } from "@/common/drawing/geometry";
+import { useMeasuredSize } from "@/common/hooks/useMeasuredSize";
 import type { Evidence } from "@/domain/records";
 
 import { useDecryptedFile } from "../hooks/useDecryptedFile";
-import { useMeasuredSize } from "../hooks/useMeasuredSize";
-import { getPhotoSize, type Size } from "../services/annotation";
+import { getPhotoSize } from "../services/annotation";
 import { getKindKey } from "../services/evidenceKinds";
 import { mediaColors } from "../styles/mediaColors";
 import { AudioPlayer } from "./AudioPlayer";

@@ -7,22 +7,17 @@ import { Button } from "@/common/components/Button";
 import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { fitSize, type Point } from "@/common/drawing/geometry";
 import { showError, showMessage } from "@/common/feedback/messages";
 import { askConfirmation } from "@/common/feedback/prompts";
+import { useMeasuredSize } from "@/common/hooks/useMeasuredSize";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import type { Evidence } from "@/domain/records";
 
 import { useDecryptedFile } from "../hooks/useDecryptedFile";
-import { useMeasuredSize } from "../hooks/useMeasuredSize";
 import { useQualityPreset } from "../hooks/useQualityPreset";
-import {
-  fitSize,
-  getPhotoSize,
-  type Mark,
-  type Point,
-  type Tool,
-} from "../services/annotation";
+import { getPhotoSize, type Mark, type Tool } from "../services/annotation";
 import {
   type MarkColorName,
   markColors,

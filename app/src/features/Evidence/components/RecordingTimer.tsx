@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { formatDuration } from "@/common/format/formatDuration";
 
-import { formatDuration } from "../services/formatDuration";
 import { mediaColors } from "../styles/mediaColors";
 
 interface RecordingTimerProps {

@@ -1,7 +1,7 @@
 import { useVideoPlayer, VideoView } from "expo-video";
 import type { ReactNode } from "react";
 
-import type { Size } from "../services/annotation";
+import type { Size } from "@/common/drawing/geometry";
 
 interface VideoPlayerProps {
   uri: string;

@@ -6,9 +6,9 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { IconButton } from "@/common/components/IconButton";
+import { fitSize, type Size } from "@/common/drawing/geometry";
 
 import { useZoomGesture } from "../hooks/useZoomGesture";
-import { fitSize, type Size } from "../services/annotation";
 
 interface ZoomablePhotoProps {
   uri: string;

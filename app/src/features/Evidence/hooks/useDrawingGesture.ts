@@ -1,18 +1,19 @@
-import { useCallback } from "react";
-import { type PanGesture, usePanGesture } from "react-native-gesture-handler";
-import { type SharedValue, useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import {
+  extendPenPath,
+  type Point,
+  type Size,
+  type StrokePoints,
+} from "@/common/drawing/geometry";
+import {
+  type StrokeGesture,
+  useStrokeGesture,
+} from "@/common/drawing/useStrokeGesture";
 
 import {
   buildArrowPath,
   buildRectanglePath,
-  extendPenPath,
   getStrokeWidth,
-  type Point,
-  type Size,
-  startPenPath,
   type Tool,
-  toPhotoPoint,
 } from "../services/annotation";
 
 const MIN_STROKE_DISTANCE = 3;
@@ -26,58 +27,33 @@ interface DrawingOptions {
   onPlaceLabel: (position: Point) => void;
 }
 
-interface Drawing {
-  gesture: PanGesture;
-  /** The stroke in progress. It changes on the UI thread only. */
-  livePath: SharedValue<string>;
-  /** Erases `livePath`, unless the next stroke has begun. */
-  clearFinishedStroke: () => void;
-}
-
-export function useDrawingGesture(options: DrawingOptions): Drawing {
+export function useDrawingGesture(options: DrawingOptions): StrokeGesture {
   const { tool, photo, scale, onStrokeEnd, onPlaceLabel } = options;
   const strokeWidth = getStrokeWidth(photo);
-  const livePath = useSharedValue("");
-  const isDrawing = useSharedValue(false);
-  const start = useSharedValue<Point>({ x: 0, y: 0 });
-  const previous = useSharedValue<Point>({ x: 0, y: 0 });
 
-  function extendStroke(touch: Point): void {
+  function extendPath(path: string, points: StrokePoints): string {
     "worklet";
-    const point = toPhotoPoint(touch, scale, photo);
-    if (tool === "pen") {
-      const path = livePath.get() || startPenPath(start.get());
-      livePath.set(extendPenPath(path, previous.get(), point));
-    } else if (tool === "arrow") {
-      livePath.set(buildArrowPath(start.get(), point, strokeWidth));
-    } else if (tool === "rectangle") {
-      livePath.set(buildRectanglePath(start.get(), point));
+    const { start, current } = points;
+    switch (tool) {
+      case "pen":
+        return extendPenPath(path, points);
+      case "arrow":
+        return buildArrowPath(start, current, strokeWidth);
+      case "rectangle":
+        return buildRectanglePath(start, current);
+      case "label":
+        return "";
     }
-    previous.set(point);
   }
 
-  const gesture = usePanGesture({
-    testID: "drawing",
+  return useStrokeGesture({
+    canvas: photo,
+    scale,
     minDistance: MIN_STROKE_DISTANCE,
-    maxPointers: 1,
-    onBegin: (event) => {
-      isDrawing.set(true);
-      livePath.set("");
-      start.set(toPhotoPoint(event, scale, photo));
-      previous.set(start.get());
-    },
-    onActivate: extendStroke,
-    onUpdate: extendStroke,
-    onFinalize: () => {
-      isDrawing.set(false);
-      if (tool === "label") scheduleOnRN(onPlaceLabel, start.get());
-      else if (livePath.get()) scheduleOnRN(onStrokeEnd, livePath.get());
+    extendPath,
+    onStrokeEnd(path, start) {
+      if (tool === "label") onPlaceLabel(start);
+      else if (path !== "") onStrokeEnd(path);
     },
   });
-
-  const clearFinishedStroke = useCallback(() => {
-    if (!isDrawing.get()) livePath.set("");
-  }, [isDrawing, livePath]);
-
-  return { gesture, livePath, clearFinishedStroke };
 }

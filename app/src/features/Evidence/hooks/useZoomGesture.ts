@@ -12,7 +12,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
-import type { Size } from "../services/annotation";
+import type { Size } from "@/common/drawing/geometry";
 
 const MAX_SCALE = 6;
 const TOGGLED_SCALE = 2.5;

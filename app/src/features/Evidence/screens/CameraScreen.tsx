@@ -10,6 +10,7 @@ import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
+import { formatDuration } from "@/common/format/formatDuration";
 import type { CameraMode } from "@/common/navigation/evidenceRoutes";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { MAX_VIDEO_DURATION_SEC } from "@/media/quality";
@@ -22,7 +23,6 @@ import { Viewfinder } from "../components/Viewfinder";
 import { usePermission } from "../hooks/usePermission";
 import { usePhotoCapture } from "../hooks/usePhotoCapture";
 import { useVideoCapture } from "../hooks/useVideoCapture";
-import { formatDuration } from "../services/formatDuration";
 
 const MODES = ["photo", "video"] as const;
 const FLASH_MODES = {

@@ -1,15 +1,5 @@
+import type { Point, Size } from "@/common/drawing/geometry";
 import type { Evidence } from "@/domain/records";
-
-/** Every coordinate and length is in pixels of the photo. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export type ShapeTool = "pen" | "arrow" | "rectangle";
 export type Tool = ShapeTool | "label";
@@ -27,6 +17,7 @@ export interface LabelMark {
   text: string;
 }
 
+/** Every coordinate and length is in pixels of the photo. */
 export type Mark = ShapeMark | LabelMark;
 
 export const MAX_LABEL_LENGTH = 60;
@@ -41,35 +32,6 @@ export function getStrokeWidth({ width, height }: Size): number {
 
 export function getLabelFontSize({ width, height }: Size): number {
   return Math.max(width, height) / 32;
-}
-
-/** The largest size with the proportions of `content` inside `bounds`. */
-export function fitSize(content: Size, bounds: Size): Size {
-  const scale = Math.min(
-    bounds.width / content.width,
-    bounds.height / content.height,
-  );
-  return { width: content.width * scale, height: content.height * scale };
-}
-
-/** Converts a touch on the photo, displayed at `scale`, to a point in it. */
-export function toPhotoPoint(touch: Point, scale: number, photo: Size): Point {
-  "worklet";
-  return {
-    x: Math.round(Math.min(Math.max(touch.x / scale, 0), photo.width)),
-    y: Math.round(Math.min(Math.max(touch.y / scale, 0), photo.height)),
-  };
-}
-
-export function startPenPath({ x, y }: Point): string {
-  "worklet";
-  return `M${x} ${y}`;
-}
-
-/** Curves to the midpoint, which smooths the corners between touch samples. */
-export function extendPenPath(path: string, from: Point, to: Point): string {
-  "worklet";
-  return `${path}Q${from.x} ${from.y} ${(from.x + to.x) / 2} ${(from.y + to.y) / 2}`;
 }
 
 export function buildRectanglePath(start: Point, end: Point): string {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
-import type { Size } from "../services/annotation";
+import type { Size } from "@/common/drawing/geometry";
 
 /** Pass the handler to `onLayout`. The size is null before the first layout. */
 export function useMeasuredSize(): [

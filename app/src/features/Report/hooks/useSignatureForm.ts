@@ -1,0 +1,92 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { usePreventRemove } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import { type RefObject, useEffect, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ViewInstance } from "react-native";
+import { z } from "zod";
+
+import { showMessage } from "@/common/feedback/messages";
+import { askConfirmation } from "@/common/feedback/prompts";
+import { useServices } from "@/common/hooks/useServices";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { addSignature } from "@/database/repositories/signatures";
+
+import type { Report } from "../services/reportModel";
+
+function createSignatureSchema(t: TFunction<["report", "common"]>) {
+  const requiredText = z.string().trim().min(1, t("common:required"));
+  return z.object({
+    operatorName: requiredText,
+    operatorRole: requiredText,
+    strokes: z.array(z.string()).min(1, t("signing.padEmpty")),
+  });
+}
+
+type SignatureValues = z.infer<ReturnType<typeof createSignatureSchema>>;
+
+interface SignatureFormController {
+  form: UseFormReturn<SignatureValues>;
+  submit: () => Promise<void>;
+}
+
+/** The signature attests `report`, which must be the one on screen. */
+export function useSignatureForm(
+  report: Report,
+  inkRef: RefObject<ViewInstance | null>,
+): SignatureFormController {
+  const { t } = useTranslation(["report", "common"]);
+  const { store, media } = useWorkspace();
+  const { haptics } = useServices().core;
+  const navigation = useAppNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm<SignatureValues>({
+    defaultValues: { operatorName: "", operatorRole: "", strokes: [] },
+    resolver: zodResolver(createSignatureSchema(t)),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    if (isSubmitting) return;
+    void askConfirmation({
+      title: t("signing.discardTitle"),
+      message: t("signing.discardMessage"),
+      confirmLabel: t("signing.discard"),
+      cancelLabel: t("signing.keep"),
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+  useEffect(() => {
+    // On iOS, a stroke to the right would otherwise compete with swipe-back.
+    navigation.setOptions({ gestureEnabled: false });
+  }, [navigation]);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  async function saveSignature(values: SignatureValues): Promise<void> {
+    if (!inkRef.current) return;
+    await addSignature(store, {
+      auditId: report.audit.id,
+      contentHash: report.contentHash,
+      operatorName: values.operatorName,
+      operatorRole: values.operatorRole,
+      imagePngBase64: await media.platform.images.capturePngBase64(
+        inkRef.current,
+      ),
+    });
+    haptics.play("success");
+    showMessage(t("signing.saved"));
+    setIsSaved(true);
+  }
+
+  return {
+    form,
+    submit: () =>
+      form.handleSubmit(saveSignature, () => haptics.play("warning"))(),
+  };
+}

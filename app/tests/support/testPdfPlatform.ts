@@ -1,0 +1,24 @@
+import type {
+  PdfDocument,
+  PdfPlatform,
+} from "@/platform/documents/pdfPlatform";
+
+export interface TestPdfPlatform extends PdfPlatform {
+  sharedPdfs: PdfDocument[];
+  printedPdfs: PdfDocument[];
+}
+
+export function createTestPdfPlatform(): TestPdfPlatform {
+  const sharedPdfs: PdfDocument[] = [];
+  const printedPdfs: PdfDocument[] = [];
+  return {
+    sharedPdfs,
+    printedPdfs,
+    async sharePdf(document) {
+      sharedPdfs.push(document);
+    },
+    async printPdf(document) {
+      printedPdfs.push(document);
+    },
+  };
+}
