@@ -477,9 +477,12 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [dictation]
+                required: [dictationLanguages]
                 properties:
-                  dictation: { type: boolean }
+                  dictationLanguages:
+                    type: array
+                    items: { $ref: "#/components/schemas/Language" }
+                    description: Empty if dictation is not set up.
         default: { $ref: "#/components/responses/Error" }
   /healthz:
     get:

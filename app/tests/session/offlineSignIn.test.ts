@@ -118,7 +118,7 @@ describe("once the connection returns", () => {
     core.setOnline(true);
 
     await expect(getWorkspace(session).api.getCapabilities()).resolves.toEqual({
-      dictation: true,
+      dictationLanguages: ["en", "es"],
     });
   });
 

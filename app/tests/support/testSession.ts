@@ -110,7 +110,10 @@ export async function createTestDevice({
   server.setRoute("POST /auth/sign-in", okResponse({ ...tokens, user }));
   server.setRoute("POST /auth/sign-out", noContentResponse);
   server.setRoute("GET /me", okResponse(user));
-  server.setRoute("GET /capabilities", okResponse({ dictation: true }));
+  server.setRoute(
+    "GET /capabilities",
+    okResponse({ dictationLanguages: ["en", "es"] }),
+  );
   server.setRoute("GET /sync", ({ headers }) => {
     const company = companies.find((it) => it.id === headers["X-Company-Id"]);
     const member = { id, email, displayName, role: company?.role ?? role };

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"io"
+	"slices"
 
 	"github.com/gin-gonic/gin"
 
@@ -14,7 +15,11 @@ import (
 )
 
 func (h *handlers) GetCapabilities(context.Context, api.GetCapabilitiesRequestObject) (api.GetCapabilitiesResponseObject, error) {
-	return api.GetCapabilities200JSONResponse{Dictation: h.Transcriber != nil}, nil
+	languages := []api.Language{}
+	if h.Transcriber != nil {
+		languages = h.Transcriber.ListLanguages()
+	}
+	return api.GetCapabilities200JSONResponse{DictationLanguages: languages}, nil
 }
 
 func (h *handlers) requireTranscriber(c *gin.Context) {
@@ -28,7 +33,10 @@ func (h *handlers) transcribeAudio(c *gin.Context, audio io.Reader) (gin.H, erro
 	if !language.Valid() {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "language is not a value of the Language schema", "language")
 	}
-	text, err := h.Transcriber.Transcribe(c.Request.Context(), audio, string(language))
+	if !slices.Contains(h.Transcriber.ListLanguages(), language) {
+		return nil, apierror.New(api.ErrorCodeSpeechNotConfigured, "the speech engine has no model for language", "language")
+	}
+	text, err := h.Transcriber.Transcribe(c.Request.Context(), audio, language)
 	switch {
 	case err == nil:
 		return gin.H{"text": text}, nil
@@ -36,8 +44,6 @@ func (h *handlers) transcribeAudio(c *gin.Context, audio io.Reader) (gin.H, erro
 		return nil, apierror.New(api.ErrorCodeUnsupportedMedia, err.Error(), "file")
 	case errors.Is(err, speech.ErrTooLong):
 		return nil, apierror.New(api.ErrorCodeBodyTooLarge, err.Error(), "file")
-	case errors.Is(err, speech.ErrUnsupportedLanguage):
-		return nil, apierror.New(api.ErrorCodeSpeechNotConfigured, err.Error(), "language")
 	case errors.Is(err, speech.ErrBusy):
 		return nil, apierror.New(api.ErrorCodeRateLimited, err.Error())
 	default:

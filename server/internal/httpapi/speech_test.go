@@ -19,9 +19,13 @@ import (
 // echoTranscriber returns its inputs as the transcript, with err.
 type echoTranscriber struct{ err error }
 
-func (e *echoTranscriber) Transcribe(_ context.Context, audio io.Reader, language string) (string, error) {
+func (*echoTranscriber) ListLanguages() []api.Language {
+	return []api.Language{api.LanguageEn, api.LanguageEs}
+}
+
+func (e *echoTranscriber) Transcribe(_ context.Context, audio io.Reader, language api.Language) (string, error) {
 	content, _ := io.ReadAll(audio)
-	return language + ":" + string(content), e.err
+	return string(language) + ":" + string(content), e.err
 }
 
 type speechFixture struct {
@@ -38,14 +42,26 @@ func (f speechFixture) transcribeAudio(language, audio string) *httptest.Respons
 	return f.Serve(f.NewFormRequest(f.auditor, "/transcribe", map[string]string{"language": language}, strings.NewReader(audio)))
 }
 
-func TestCapabilitiesReportDictation(t *testing.T) {
-	for expected, transcriber := range map[bool]speech.Transcriber{true: &echoTranscriber{}, false: nil} {
-		fixture := newSpeechFixture(t, transcriber)
+func TestCapabilitiesListNoLanguageWithoutEngine(t *testing.T) {
+	fixture := newSpeechFixture(t, nil)
 
-		response := fixture.Send(fixture.auditor, http.MethodGet, "/capabilities", nil)
+	response := fixture.Send(fixture.auditor, http.MethodGet, "/capabilities", nil)
 
-		assert.Equal(t, expected, apitest.DecodeOK[api.GetCapabilities200JSONResponse](t, response).Dictation)
-	}
+	assert.JSONEq(t, `{"dictationLanguages":[]}`, response.Body.String())
+}
+
+func TestCapabilitiesListOnlyTheLanguagesOfTheEngine(t *testing.T) {
+	fixture := newSpeechFixture(t, speech.NewService(speech.PocketSphinx{}, speech.DefaultLimits()))
+
+	response := fixture.Send(fixture.auditor, http.MethodGet, "/capabilities", nil)
+
+	assert.JSONEq(t, `{"dictationLanguages":["en"]}`, response.Body.String())
+}
+
+func TestTranscribeRejectsLanguageThatTheEngineLacks(t *testing.T) {
+	fixture := newSpeechFixture(t, speech.NewService(speech.PocketSphinx{}, speech.DefaultLimits()))
+
+	apitest.RequireError(t, fixture.transcribeAudio("es", "audio"), api.ErrorCodeSpeechNotConfigured)
 }
 
 func TestTranscribePassesAudioAndLanguage(t *testing.T) {
@@ -91,11 +107,10 @@ func TestTranscribeMapsFailureToErrorCode(t *testing.T) {
 	transcriber := &echoTranscriber{}
 	fixture := newSpeechFixture(t, transcriber)
 	for cause, expectedCode := range map[error]api.ErrorCode{
-		speech.ErrInvalidAudio:        api.ErrorCodeUnsupportedMedia,
-		speech.ErrTooLong:             api.ErrorCodeBodyTooLarge,
-		speech.ErrUnsupportedLanguage: api.ErrorCodeSpeechNotConfigured,
-		speech.ErrBusy:                api.ErrorCodeRateLimited,
-		assert.AnError:                api.ErrorCodeSpeechFailed,
+		speech.ErrInvalidAudio: api.ErrorCodeUnsupportedMedia,
+		speech.ErrTooLong:      api.ErrorCodeBodyTooLarge,
+		speech.ErrBusy:         api.ErrorCodeRateLimited,
+		assert.AnError:         api.ErrorCodeSpeechFailed,
 	} {
 		transcriber.err = cause
 

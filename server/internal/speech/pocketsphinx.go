@@ -9,6 +9,8 @@ import (
 	"path/filepath"
 	"strconv"
 	"strings"
+
+	"clausemark/server/api"
 )
 
 const pocketSphinxProgram = "pocketsphinx_batch"
@@ -16,11 +18,11 @@ const pocketSphinxProgram = "pocketsphinx_batch"
 // PocketSphinx is the Engine that runs pocketsphinx_batch with its default, US English model.
 type PocketSphinx struct{}
 
+// ListLanguages implements Engine.
+func (PocketSphinx) ListLanguages() []api.Language { return []api.Language{api.LanguageEn} }
+
 // Recognize implements Engine.
-func (PocketSphinx) Recognize(ctx context.Context, wavPath, language string) (string, error) {
-	if language != "en" {
-		return "", fmt.Errorf("%w %q", ErrUnsupportedLanguage, language)
-	}
+func (PocketSphinx) Recognize(ctx context.Context, wavPath string, _ api.Language) (string, error) {
 	workDirectory := filepath.Dir(wavPath)
 	// The control file lists the inputs, without their extension.
 	control := strings.TrimSuffix(filepath.Base(wavPath), ".wav") + "\n"

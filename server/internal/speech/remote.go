@@ -10,6 +10,8 @@ import (
 	"mime/multipart"
 	"net/http"
 	"os"
+
+	"clausemark/server/api"
 )
 
 const maxResponseBytes = 1 << 20
@@ -23,8 +25,13 @@ type RemoteEngine struct {
 	Token string
 }
 
+// ListLanguages implements Engine.
+func (RemoteEngine) ListLanguages() []api.Language {
+	return []api.Language{api.LanguageEn, api.LanguageEs}
+}
+
 // Recognize implements Engine. Its errors omit the response body, which may hold a transcript.
-func (e RemoteEngine) Recognize(ctx context.Context, wavPath, language string) (string, error) {
+func (e RemoteEngine) Recognize(ctx context.Context, wavPath string, language api.Language) (string, error) {
 	body, contentType, err := e.encodeForm(wavPath, language)
 	if err != nil {
 		return "", fmt.Errorf("encode speech request: %w", err)
@@ -61,14 +68,14 @@ func (e RemoteEngine) Recognize(ctx context.Context, wavPath, language string) (
 }
 
 // encodeForm buffers the form, at most 20 MB, so that the request has a Content-Length.
-func (e RemoteEngine) encodeForm(wavPath, language string) (body *bytes.Buffer, contentType string, err error) {
+func (e RemoteEngine) encodeForm(wavPath string, language api.Language) (body *bytes.Buffer, contentType string, err error) {
 	wav, err := os.ReadFile(wavPath)
 	if err != nil {
 		return nil, "", err
 	}
 	body = &bytes.Buffer{}
 	form := multipart.NewWriter(body)
-	for name, value := range map[string]string{"model": e.Model, "language": language, "response_format": "json"} {
+	for name, value := range map[string]string{"model": e.Model, "language": string(language), "response_format": "json"} {
 		if err := form.WriteField(name, value); err != nil {
 			return nil, "", err
 		}

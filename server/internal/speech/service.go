@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"golang.org/x/sync/semaphore"
+
+	"clausemark/server/api"
 )
 
 // MaxFileBytes exceeds the size of a 10-minute recording at 320 kbit/s.
@@ -23,19 +25,19 @@ var (
 	ErrTooLong = errors.New("audio exceeds the maximum duration")
 	// ErrBusy means that Limits.MaxConcurrency transcriptions ran for all of Limits.QueueTimeout.
 	ErrBusy = errors.New("concurrent transcription limit reached")
-	// ErrUnsupportedLanguage means that the engine has no model for the language.
-	ErrUnsupportedLanguage = errors.New("speech engine does not support the language")
 )
 
-// Transcriber turns a recording into text. language is an ISO 639-1 code.
+// Transcriber turns a recording into text. language is one of ListLanguages.
 type Transcriber interface {
-	Transcribe(ctx context.Context, audio io.Reader, language string) (string, error)
+	ListLanguages() []api.Language
+	Transcribe(ctx context.Context, audio io.Reader, language api.Language) (string, error)
 }
 
 // Engine recognizes speech in a 16 kHz, mono, 16-bit WAV file. It may write other files in the
 // directory of wavPath, which the caller removes.
 type Engine interface {
-	Recognize(ctx context.Context, wavPath, language string) (string, error)
+	ListLanguages() []api.Language
+	Recognize(ctx context.Context, wavPath string, language api.Language) (string, error)
 }
 
 // Limits bounds the resources that transcription uses on one instance.
@@ -71,8 +73,11 @@ func NewService(engine Engine, limits Limits) *Service {
 	return &Service{engine: engine, limits: limits, semaphore: semaphore.NewWeighted(int64(limits.MaxConcurrency))}
 }
 
+// ListLanguages returns the languages of the engine.
+func (s *Service) ListLanguages() []api.Language { return s.engine.ListLanguages() }
+
 // Transcribe returns the text with single spaces between words. Silence gives an empty string.
-func (s *Service) Transcribe(ctx context.Context, audio io.Reader, language string) (string, error) {
+func (s *Service) Transcribe(ctx context.Context, audio io.Reader, language api.Language) (string, error) {
 	queueContext, cancelQueue := context.WithTimeout(ctx, s.limits.QueueTimeout)
 	defer cancelQueue()
 	if s.semaphore.Acquire(queueContext, 1) != nil {

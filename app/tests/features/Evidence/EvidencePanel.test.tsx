@@ -195,11 +195,25 @@ describe("dictation", () => {
     expect(device.media.microphone.isRecording).toBe(false);
   });
 
+  test("says when the speech engine lacks the app's language", async () => {
+    const device = await createEvidenceDevice();
+    device.server.setRoute("GET /capabilities", {
+      status: 200,
+      body: { dictationLanguages: ["es"] },
+    });
+
+    await device.openQuestion();
+
+    expect(
+      await screen.findByText(/Dictation in English is not set up/),
+    ).toBeOnTheScreen();
+  });
+
   test("says when the server has no speech engine", async () => {
     const device = await createEvidenceDevice();
     device.server.setRoute("GET /capabilities", {
       status: 200,
-      body: { dictation: false },
+      body: { dictationLanguages: [] },
     });
 
     await device.openQuestion();

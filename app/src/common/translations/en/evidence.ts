@@ -71,6 +71,7 @@ export const evidence = {
     dictateField: "Dictate into this field",
     offline: "Voice recognition needs a connection",
     notSetUp: "Dictation is not set up on this server",
+    languageNotSetUp: "Dictation in English is not set up on this server",
     listening: "Listening…",
     stop: "Stop",
     transcribing: "Turning speech into text…",

@@ -79,6 +79,8 @@ export const evidence: Translation<typeof english> = {
     dictateField: "Dictar en este campo",
     offline: "El reconocimiento de voz necesita conexión",
     notSetUp: "El dictado no está configurado en este servidor",
+    languageNotSetUp:
+      "El dictado en español no está configurado en este servidor",
     listening: "Escuchando…",
     stop: "Detener",
     transcribing: "Convirtiendo la voz en texto…",

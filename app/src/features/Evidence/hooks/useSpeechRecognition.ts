@@ -30,7 +30,11 @@ export function useSpeechRecognition(): SpeechRecognition {
 
   function getUnavailableReason(): string | null {
     if (!isOnline) return t("dictation.offline");
-    return capabilities?.dictation === false ? t("dictation.notSetUp") : null;
+    const languages = capabilities?.dictationLanguages;
+    if (!languages || languages.includes(language)) return null;
+    return languages.length === 0
+      ? t("dictation.notSetUp")
+      : t("dictation.languageNotSetUp");
   }
 
   return {
