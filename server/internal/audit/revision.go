@@ -7,8 +7,12 @@ import (
 	"clausemark/server/api"
 )
 
+// maxRevisionCount bounds the size of one record, which a pull cannot split.
+const maxRevisionCount = 200
+
 // ReviseFinding stores revision in finding and shows the newest revision. It
-// returns false, and changes nothing, if another author used revision.ID.
+// returns false, and changes nothing, if another author used revision.ID or the
+// record would exceed maxRevisionCount.
 func ReviseFinding(finding *api.Finding, revision api.FindingRevision) bool {
 	revisions, ok := putRevision(finding.Revisions, revision, func(revision *api.FindingRevision) revisionHeader {
 		return revisionHeader{revision.ID, revision.CreatedBy, &revision.CreatedAt}
@@ -51,6 +55,9 @@ func putRevision[Revision any](revisions []Revision, next Revision, getHeader fu
 		default:
 			*nextHeader.createdAt = max(*nextHeader.createdAt, *header.createdAt)
 		}
+	}
+	if len(updated) >= maxRevisionCount {
+		return nil, false
 	}
 	updated = append(updated, next)
 	slices.SortFunc(updated, func(a, b Revision) int {

@@ -44,6 +44,35 @@ func TestARevisionOfADeletedFindingIsStoredAndLeavesItDeleted(t *testing.T) {
 	require.Len(t, stored.Revisions, 2)
 }
 
+// addRevisions pushes record and further revisions of it, revisionCount in all.
+func (f *fixture) addRevisions(record object, revisionCount int) {
+	f.t.Helper()
+	changes := []any{record}
+	for len(changes) < revisionCount {
+		changes = append(changes, revise(record, object{"revisionId": newID()}))
+	}
+	f.lead.apply(changes...)
+}
+
+func TestARevisionPastTheLimitIsRejected(t *testing.T) {
+	f := newFixture(t)
+
+	for _, record := range []object{f.finding(nil), f.textEvidence(nil)} {
+		f.addRevisions(record, 200)
+		f.lead.requireRejected(api.RejectionReasonInvalidChange, revise(record, object{"revisionId": newID()}))
+	}
+}
+
+func TestTheLastAllowedRevisionCanStillBeAutosaved(t *testing.T) {
+	f := newFixture(t)
+	finding := f.finding(nil)
+	f.addRevisions(finding, 200)
+
+	stored := f.lead.apply(revise(finding, object{"severity": "major", "updatedAt": minutesAgo(1)})).Findings[0]
+
+	require.Equal(t, api.SeverityMajor, stored.Severity)
+}
+
 func TestTheEvidenceOfADeletedFindingStays(t *testing.T) {
 	f := newFixture(t)
 	finding := f.finding(nil)

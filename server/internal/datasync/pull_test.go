@@ -56,6 +56,40 @@ func TestLargeRowsEndAPageEarly(t *testing.T) {
 	require.Len(t, append(first.Answers, second.Answers...), 500)
 }
 
+func TestAPageIsBoundedByTheUncompressedSizeOfItsRows(t *testing.T) {
+	// PostgreSQL stores these 40,000 bytes in under 1,000.
+	text := strings.Repeat("😀", 10000)
+	for name, addLargeRows := range map[string]func(f *fixture){
+		"template": func(f *fixture) {
+			template := newTemplate(110)
+			for index := range template.Sections[0].Questions {
+				template.Sections[0].Questions[index].Guidance = text
+			}
+			f.planner.apply(newTemplateChange(template))
+		},
+		"finding":  func(f *fixture) { f.addRevisions(f.finding(object{"description": text}), 110) },
+		"evidence": func(f *fixture) { f.addRevisions(f.textEvidence(object{"text": text}), 110) },
+		"audit": func(f *fixture) {
+			for range 28 {
+				f.scheduleAnother(object{"objectives": text, "criteria": text, "participants": text, "disagreements": text})
+			}
+		},
+		"action": func(f *fixture) {
+			for range 55 {
+				f.addAction(object{"correction": text, "rootCause": text})
+			}
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			addLargeRows(f)
+			f.planner.apply(newSystemChange(newID(), "Safety"))
+
+			require.True(t, f.planner.pullChanges().HasMore)
+		})
+	}
+}
+
 func TestAPullReturnsOnlyWhatChangedSinceTheCursor(t *testing.T) {
 	f := newFixture(t)
 	f.lead.apply(f.start())

@@ -37,15 +37,14 @@ type Table[Model Record] interface {
 
 // The synced tables.
 var (
-	Systems = modelTable[*System]{tableLayout{name: "management_systems", keyColumn: "id", byteCount: "0"}}
-	// The compressed size of a checklist is about a quarter of its JSON.
-	Templates = modelTable[*Template]{tableLayout{name: "template_versions", keyColumn: "version_id", byteCount: "4 * pg_column_size(sections)"}}
-	Audits    = modelTable[*Audit]{tableLayout{name: "audits", keyColumn: "id", auditColumn: "id", byteCount: "octet_length(scope) + octet_length(conclusion)"}}
+	Systems   = modelTable[*System]{tableLayout{name: "management_systems", keyColumn: "id", byteCount: "0"}}
+	Templates = modelTable[*Template]{tableLayout{name: "template_versions", keyColumn: "version_id", byteCount: "byte_count"}}
+	Audits    = modelTable[*Audit]{tableLayout{name: "audits", keyColumn: "id", auditColumn: "id", byteCount: "byte_count"}}
 
 	Answers     = answerTable{newContentLayout("answers", "octet_length(note)")}
-	Findings    = modelTable[*Finding]{newContentLayout("findings", "pg_column_size(revisions)")}
-	Actions     = modelTable[*Action]{newContentLayout("corrective_actions", "octet_length(action)")}
-	Evidences   = modelTable[*Evidence]{newContentLayout("evidence", "pg_column_size(revisions)")}
+	Findings    = modelTable[*Finding]{newContentLayout("findings", "byte_count")}
+	Actions     = modelTable[*Action]{newContentLayout("corrective_actions", "byte_count")}
+	Evidences   = modelTable[*Evidence]{newContentLayout("evidence", "byte_count")}
 	Signatures  = modelTable[*Signature]{newContentLayout("signatures", "octet_length(image_png_base64)")}
 	Snapshots   = modelTable[*Snapshot]{newContentLayout("snapshots", "octet_length(answers_json)")}
 	LateChanges = modelTable[*LateChange]{newContentLayout("late_changes", "octet_length(change_json)")}
@@ -64,7 +63,7 @@ type tableLayout struct {
 	// auditColumn holds the id of the row's audit. It is empty for a table that
 	// every member reads.
 	auditColumn string
-	// byteCount is an SQL expression that estimates the size of a row's long fields.
+	// byteCount is an SQL expression for the uncompressed size of a row's long fields.
 	byteCount string
 }
 
