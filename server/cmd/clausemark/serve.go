@@ -34,7 +34,7 @@ func runServe(ctx context.Context, call invocation) error {
 	if err != nil {
 		return fmt.Errorf("open MEDIA_DIRECTORY: %w", err)
 	}
-	// Multipart uploads and ffmpeg write to TMPDIR. There, RunCleanup removes what a killed process left.
+	// Multipart uploads and ffmpeg write to TMPDIR. There, RunMediaCleanup removes what a killed process left.
 	if err := os.Setenv("TMPDIR", mediaStore.TemporaryDirectory()); err != nil {
 		return err
 	}
@@ -72,7 +72,7 @@ func serveAPI(ctx context.Context, settings config.Serve, dependencies httpapi.D
 			return serve.ListenAndServe(ctx, "METRICS_ADDRESS", settings.MetricsAddress, dependencies.Metrics.NewHandler())
 		})
 	}
-	dependencies.Media.RunCleanup(ctx, dependencies.Logger)
+	jobs.RunMediaCleanup(ctx, dependencies.Store, dependencies.Media)
 	return group.Wait()
 }
 

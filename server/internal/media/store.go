@@ -106,6 +106,18 @@ func (s *Store) Open(descriptor Descriptor) (*os.File, error) {
 	return file, nil
 }
 
+// Remove deletes the stored file. It succeeds if there is none.
+func (s *Store) Remove(descriptor Descriptor) error {
+	path, err := s.buildPath(descriptor)
+	if err != nil {
+		return err
+	}
+	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("remove stored file: %w", err)
+	}
+	return nil
+}
+
 // buildPath includes the hash, so that a path never refers to two different contents, even if a
 // database restore lets an evidence id be declared again.
 func (s *Store) buildPath(descriptor Descriptor) (string, error) {

@@ -1,11 +1,9 @@
 package media_test
 
 import (
-	"context"
 	"crypto/sha256"
 	"fmt"
 	"io"
-	"log/slog"
 	"os"
 	"path/filepath"
 	"strings"
@@ -166,10 +164,8 @@ func TestCleanupRemovesOnlyAbandonedFiles(t *testing.T) {
 	require.NoError(t, os.WriteFile(activePath, nil, 0o600))
 	require.NoError(t, os.WriteFile(abandonedPath, nil, 0o600))
 	require.NoError(t, os.Chtimes(abandonedPath, time.Time{}, time.Now().Add(-2*time.Hour)))
-	cancelledContext, cancel := context.WithCancel(t.Context())
-	cancel()
 
-	store.RunCleanup(cancelledContext, slog.New(slog.DiscardHandler))
+	require.NoError(t, store.RemoveAbandonedFiles())
 
 	assert.FileExists(t, activePath)
 	assert.NoFileExists(t, abandonedPath)
