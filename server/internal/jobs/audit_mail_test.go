@@ -146,6 +146,54 @@ func TestMemberOwnerGetsTheActionAtTheAccountAddress(t *testing.T) {
 	require.Equal(t, owner.Email, f.deliverOne().To)
 }
 
+func TestReassignmentBeforeDeliveryMailsTheNewOwnerOnce(t *testing.T) {
+	f := newFixture(t)
+	payload := f.createExternalAction()
+	payload["base"], payload["fields"] = jsonObject{"ownerEmail": ownerEmail}, jsonObject{"ownerEmail": "deputy@example.com"}
+
+	f.Upsert(f.planner, "action", payload)
+
+	require.Equal(t, "deputy@example.com", f.deliverOne().To)
+}
+
+func TestEachAuditorOfAnAuditGetsMail(t *testing.T) {
+	f := newFixture(t)
+	first, second := f.CreateMember(f.planner.CompanyID, api.RoleAuditor), f.CreateMember(f.planner.CompanyID, api.RoleAuditor)
+
+	f.CreateAudit(f.planner, jsonObject{"auditorIds": []string{first.UserID, second.UserID}})
+
+	require.Len(t, f.deliverPending(), 2)
+}
+
+// exhaustExternalMailLimit leaves the company with 200 counted mails.
+func (f *fixture) exhaustExternalMailLimit() {
+	f.t.Helper()
+	f.createExternalAction()
+	f.deliverOne()
+	require.NoError(f.t, f.Store.DB.Exec("UPDATE rate_limits SET attempts = 200").Error)
+}
+
+func TestMailToExternalOwnersPastTheLimitWaitsForTheNextHour(t *testing.T) {
+	f := newFixture(t)
+	f.exhaustExternalMailLimit()
+	f.createExternalAction()
+	require.ErrorContains(t, f.mailer.Deliver(t.Context(), f.listPendingIDs()[0]), "too many attempts")
+
+	f.AdvanceClock(time.Hour)
+
+	require.Equal(t, ownerEmail, f.deliverOne().To)
+}
+
+func TestMailToMemberOwnersIsNotLimited(t *testing.T) {
+	f := newFixture(t)
+	f.exhaustExternalMailLimit()
+	owner := f.CreateMember(f.planner.CompanyID, api.RoleAuditor)
+
+	f.createAction(jsonObject{"ownerId": owner.UserID})
+
+	require.Equal(t, owner.Email, f.deliverOne().To)
+}
+
 func TestRemovedOwnerGetsNoMail(t *testing.T) {
 	f := newFixture(t)
 	owner := f.CreateMember(f.planner.CompanyID, api.RoleAuditor)

@@ -53,6 +53,30 @@ func TestLineBreaksInATitleStayOutOfTheSubject(t *testing.T) {
 	require.Equal(t, "Audit assigned: Audit Bcc: other@example.com Body", message.Subject)
 }
 
+func TestUserTextCannotStartALineOfTheBody(t *testing.T) {
+	text := "Text\n\nReset code: AAAA-BBBB-CCCC"
+	values := mail.Values{Language: api.LanguageEn, RecipientName: text, Site: text, Finding: text, Action: text}
+
+	message, err := mail.Compose(outbox.KindActionAssigned, values)
+
+	require.NoError(t, err)
+	require.NotContains(t, message.Body, "\nReset code")
+}
+
+func TestDisconnectionAfterAcceptanceIsNoFailure(t *testing.T) {
+	server := mailtest.StartServer(t)
+	server.DisconnectsAfterMessage.Store(true)
+
+	require.NoError(t, mail.SMTPSender{Config: server.Config}.Send(t.Context(), sampleMessage))
+}
+
+func TestPermanentRefusalOfTheContentIsARefusal(t *testing.T) {
+	server := mailtest.StartServer(t)
+	server.ContentRefusalStatus.Store(554)
+
+	require.ErrorIs(t, mail.SMTPSender{Config: server.Config}.Send(t.Context(), sampleMessage), mail.ErrRefused)
+}
+
 func TestMessageArrivesUnchanged(t *testing.T) {
 	server := mailtest.StartServer(t)
 
@@ -77,7 +101,7 @@ func TestPermanentRefusalIsReportedWithoutTheAddress(t *testing.T) {
 
 	err := mail.SMTPSender{Config: server.Config}.Send(t.Context(), sampleMessage)
 
-	require.ErrorIs(t, err, mail.ErrRecipientRefused)
+	require.ErrorIs(t, err, mail.ErrRefused)
 	require.NotContains(t, err.Error(), sampleMessage.To)
 }
 
@@ -88,5 +112,5 @@ func TestTemporaryRefusalIsAnOrdinaryFailure(t *testing.T) {
 	err := mail.SMTPSender{Config: server.Config}.Send(t.Context(), sampleMessage)
 
 	require.ErrorContains(t, err, "451")
-	require.NotErrorIs(t, err, mail.ErrRecipientRefused)
+	require.NotErrorIs(t, err, mail.ErrRefused)
 }

@@ -55,9 +55,11 @@ type Values struct {
 
 // Compose renders the mail of kind in values.Language.
 func Compose(kind outbox.Kind, values Values) (Message, error) {
-	// These values appear in subjects, which have one line.
-	values.CompanyName = collapseWhitespace(values.CompanyName)
-	values.AuditTitle = collapseWhitespace(values.AuditTitle)
+	// A line break in a user's text would end the subject, or start a line that
+	// looks like the server's own.
+	for _, text := range []*string{&values.RecipientName, &values.CompanyName, &values.AuditTitle, &values.Site, &values.Finding, &values.Action} {
+		*text = strings.Join(strings.Fields(*text), " ")
+	}
 
 	var text strings.Builder
 	if err := templatesByLanguage[values.Language].ExecuteTemplate(&text, string(kind), values); err != nil {
@@ -65,8 +67,4 @@ func Compose(kind outbox.Kind, values Values) (Message, error) {
 	}
 	subject, body, _ := strings.Cut(text.String(), "\n\n")
 	return Message{To: values.Email, Subject: subject, Body: body}, nil
-}
-
-func collapseWhitespace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

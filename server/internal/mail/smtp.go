@@ -9,7 +9,10 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-const smtpTimeout = 30 * time.Second
+const (
+	smtpTimeout               = 30 * time.Second
+	minPermanentFailureStatus = 500
+)
 
 // The values of SMTPConfig.Security.
 const (
@@ -18,8 +21,8 @@ const (
 	SecurityNone     = "none"
 )
 
-// ErrRecipientRefused reports a permanent refusal of the recipient's address.
-var ErrRecipientRefused = errors.New("the recipient address was refused")
+// ErrRefused reports a permanent refusal of one message, for its recipient or its content.
+var ErrRefused = errors.New("the message was refused")
 
 // SMTPConfig describes the mail server. Its tags name the environment variables.
 type SMTPConfig struct {
@@ -41,7 +44,7 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
 	if err := outgoing.To(message.To); err != nil {
-		return ErrRecipientRefused
+		return ErrRefused
 	}
 	outgoing.Subject(message.Subject)
 	outgoing.SetGenHeader("Auto-Submitted", "auto-generated")
@@ -52,10 +55,15 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 		return err
 	}
 	err = client.DialAndSendWithContext(ctx, outgoing)
+	// A retry after a failed RSET or QUIT would deliver the message twice.
+	if outgoing.IsDelivered() {
+		return nil
+	}
 	// The text of a refusal quotes the address, which does not belong in a log.
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
-		if sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
-			return fmt.Errorf("%w with SMTP status %d", ErrRecipientRefused, sendError.ErrorCode())
+		concernsMessage := sendError.Reason == gomail.ErrSMTPRcptTo || sendError.Reason == gomail.ErrSMTPDataClose
+		if concernsMessage && sendError.ErrorCode() >= minPermanentFailureStatus {
+			return fmt.Errorf("%w with SMTP status %d", ErrRefused, sendError.ErrorCode())
 		}
 		return fmt.Errorf("%s failed with SMTP status %d", sendError.Reason, sendError.ErrorCode())
 	}

@@ -26,6 +26,10 @@ type Server struct {
 	RefusalStatus atomic.Int32
 	// RefusalCount is the number of refused recipients.
 	RefusalCount atomic.Int32
+	// ContentRefusalStatus, unless zero, is the reply to every message's content.
+	ContentRefusalStatus atomic.Int32
+	// DisconnectsAfterMessage closes the connection once a message is accepted.
+	DisconnectsAfterMessage atomic.Bool
 
 	mutex    sync.Mutex
 	messages []mail.Message
@@ -39,7 +43,9 @@ func StartServer(t *testing.T) *Server {
 	server := &Server{Config: mail.SMTPConfig{
 		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: mail.SecurityNone, From: "audits@example.com",
 	}}
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &session{server: server, connection: connection.Conn()}, nil
+	}))
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = smtpServer.Close() })
 	return server
@@ -54,10 +60,18 @@ func (s *Server) GetMessages() []mail.Message {
 
 type session struct {
 	server     *Server
+	connection net.Conn
 	recipients []string
 }
 
-func (s *session) Reset()                               { s.recipients = nil }
+// Reset runs after the reply to a message's content.
+func (s *session) Reset() {
+	if len(s.recipients) > 0 && s.server.DisconnectsAfterMessage.Load() {
+		_ = s.connection.Close()
+	}
+	s.recipients = nil
+}
+
 func (s *session) Logout() error                        { return nil }
 func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
 
@@ -71,6 +85,9 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 }
 
 func (s *session) Data(reader io.Reader) error {
+	if status := s.server.ContentRefusalStatus.Load(); status != 0 {
+		return &smtp.SMTPError{Code: int(status), Message: "content refused"}
+	}
 	parsed, err := netmail.ReadMessage(reader)
 	if err != nil {
 		return err
