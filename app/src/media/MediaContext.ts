@@ -4,6 +4,7 @@ import type { MediaPlatform } from "@/platform/media/mediaPlatform";
 import type { MediaApi } from "./mediaApi";
 import type { TransferProgress } from "./MediaService";
 import type { MediaStorage } from "./mediaStorage";
+import type { PendingCaptures } from "./pendingCaptures";
 import type { MediaQuality } from "./quality";
 
 /** What the parts of the media service share. */
@@ -11,6 +12,7 @@ export interface MediaContext {
   platform: MediaPlatform;
   store: LocalStore;
   storage: MediaStorage;
+  pendingCaptures: PendingCaptures;
   mediaApi: MediaApi;
   progress: TransferProgress;
   getQuality: () => MediaQuality;

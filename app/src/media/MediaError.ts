@@ -1,4 +1,8 @@
-type MediaErrorCode = "storage_full" | "file_not_uploaded" | "unreadable_image";
+type MediaErrorCode =
+  | "storage_full"
+  | "file_not_uploaded"
+  | "unreadable_image"
+  | "unplayable_recording";
 
 export class MediaError extends Error {
   override readonly name = "MediaError";

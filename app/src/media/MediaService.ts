@@ -15,8 +15,8 @@ export interface EvidenceTarget {
 
 /**
  * Each save encrypts a cache file, commits its record, deletes the cache file
- * and resolves to the evidence id. A failed save leaves no record, and leaves
- * a photo or a recording in the cache so that it can be repeated.
+ * and resolves to the evidence id. A failed save leaves no record. Its photo or
+ * recording is kept as an unsaved capture, unless the file is unreadable.
  */
 export interface MediaCaptures {
   /** Rejects with `storage_full` unless a capture of this size can be saved. */
@@ -24,6 +24,14 @@ export interface MediaCaptures {
   savePhoto(target: EvidenceTarget, uri: string): Promise<string>;
   saveAnnotatedPhoto(original: Evidence, image: ImageFile): Promise<string>;
   saveRecording(target: EvidenceTarget, recording: Recording): Promise<string>;
+  /** Call it before a recording starts, so that a kill does not lose it. */
+  prepareRecording(target: EvidenceTarget, byteSize: number): Promise<void>;
+  /** Keeps what a killed process was recording, then clears the cache. */
+  recoverCache(): Promise<void>;
+  listUnsavedCaptureIds(): Promise<string[]>;
+  /** Tries all of them. Resolves to their count, or rejects if one failed. */
+  saveUnsavedCaptures(): Promise<number>;
+  discardCaptures(ids: string[]): Promise<void>;
 }
 
 export interface MediaReader {

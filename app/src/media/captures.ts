@@ -2,12 +2,13 @@ import {
   createEvidence,
   type NewEvidence,
 } from "@/database/repositories/evidence";
+import { getMediaFile } from "@/database/repositories/media";
 import type { Evidence, EvidenceFile } from "@/domain/records";
 import type { ImageFile } from "@/platform/media/imageProcessor";
-import type { Recording } from "@/platform/media/recorders";
 
 import type { MediaContext } from "./MediaContext";
-import type { EvidenceTarget } from "./MediaService";
+import { MediaError } from "./MediaError";
+import type { PendingCapture } from "./pendingCaptures";
 import {
   MAX_AUDIO_DURATION_SEC,
   MAX_VIDEO_DURATION_SEC,
@@ -22,9 +23,9 @@ type Capture = Pick<EvidenceFile, "mimeType" | "width" | "height"> & {
 async function saveCapture(
   { platform: { files }, storage, store }: MediaContext,
   { uri, mimeType, width, height }: Capture,
-  fields: NewEvidence,
+  fields: NewEvidence & { id: string },
 ): Promise<string> {
-  const id = store.createId();
+  const { id } = fields;
   const file = {
     mimeType,
     width,
@@ -34,7 +35,7 @@ async function saveCapture(
   };
   await storage.storeFile(id, uri, file);
   try {
-    return await createEvidence(store, { ...fields, id, file });
+    return await createEvidence(store, { ...fields, file });
   } catch (error) {
     await storage.deleteFiles(id);
     throw error;
@@ -44,7 +45,7 @@ async function saveCapture(
 function saveImage(
   context: MediaContext,
   image: ImageFile,
-  fields: Omit<NewEvidence, "kind">,
+  fields: Omit<NewEvidence, "kind"> & { id: string },
 ): Promise<string> {
   return saveCapture(
     context,
@@ -53,16 +54,13 @@ function saveImage(
   ).finally(() => context.platform.files.deleteCacheFile(image.uri));
 }
 
-export async function savePhoto(
+async function savePhoto(
   context: MediaContext,
-  target: EvidenceTarget,
-  uri: string,
-): Promise<string> {
+  { id, target, uri }: PendingCapture,
+): Promise<void> {
   const { photo } = QUALITY_PRESETS[context.getQuality()];
   const image = await context.storage.encodeJpeg(uri, photo);
-  const id = await saveImage(context, image, target);
-  await context.platform.files.deleteCacheFile(uri).catch(context.reportError);
-  return id;
+  await saveImage(context, image, { ...target, id });
 }
 
 export function saveAnnotatedPhoto(
@@ -71,24 +69,82 @@ export function saveAnnotatedPhoto(
   image: ImageFile,
 ): Promise<string> {
   const fields = { auditId, questionId, actionId, findingId, caption };
-  return saveImage(context, image, { ...fields, annotatedOf: id });
+  return saveImage(context, image, {
+    ...fields,
+    id: context.store.createId(),
+    annotatedOf: id,
+  });
 }
 
-export async function saveRecording(
+async function saveRecording(
   context: MediaContext,
-  target: EvidenceTarget,
-  { uri, mimeType, durationMs }: Recording,
-): Promise<string> {
+  capture: PendingCapture,
+): Promise<void> {
+  const { id, target, uri, mimeType } = capture;
+  const durationMs =
+    capture.durationMs ?? (await context.platform.readDurationMs(uri));
+  if (durationMs === null) {
+    throw new MediaError("unplayable_recording", `Capture ${id} is incomplete`);
+  }
   const kind = mimeType.startsWith("video/") ? "video" : "audio";
   const durationSec = Math.min(
     Math.round(durationMs / 1000),
     kind === "video" ? MAX_VIDEO_DURATION_SEC : MAX_AUDIO_DURATION_SEC,
   );
-  const id = await saveCapture(
+  await saveCapture(
     context,
     { uri, mimeType, width: null, height: null },
-    { ...target, kind, durationSec },
+    { ...target, id, kind, durationSec },
   );
-  await context.platform.files.deleteCacheFile(uri).catch(context.reportError);
-  return id;
+}
+
+function isFileUnusable(error: unknown): boolean {
+  return (
+    error instanceof MediaError &&
+    (error.code === "unreadable_image" || error.code === "unplayable_recording")
+  );
+}
+
+/** Deletes the capture's file once it is evidence, or if it never can be. */
+export async function savePendingCapture(
+  context: MediaContext,
+  capture: PendingCapture,
+): Promise<string> {
+  const { platform, store, reportError } = context;
+  const save = capture.mimeType === "image/jpeg" ? savePhoto : saveRecording;
+  const deleteFile = () =>
+    platform.files.deleteCacheFile(capture.uri).catch(reportError);
+  try {
+    // A kill can come between the commit and the deletion.
+    if (!(await getMediaFile(store, capture.id))) await save(context, capture);
+  } catch (error) {
+    if (isFileUnusable(error)) await deleteFile();
+    throw error;
+  }
+  await deleteFile();
+  return capture.id;
+}
+
+/** A capture that fails does not stop the later ones. */
+export async function saveAllPendingCaptures(
+  context: MediaContext,
+): Promise<number> {
+  const captures = await context.pendingCaptures.list();
+  const errors: unknown[] = [];
+  for (const capture of captures) {
+    await savePendingCapture(context, capture).catch((error: unknown) =>
+      errors.push(error),
+    );
+  }
+  if (errors.length > 0) throw errors[0];
+  return captures.length;
+}
+
+export async function discardPendingCaptures(
+  { platform, pendingCaptures }: MediaContext,
+  ids: string[],
+): Promise<void> {
+  for (const { id, uri } of await pendingCaptures.list()) {
+    if (ids.includes(id)) await platform.files.deleteCacheFile(uri);
+  }
 }

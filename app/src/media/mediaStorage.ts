@@ -12,7 +12,7 @@ const THUMBNAIL_SUFFIX = ".thumbnail";
 const RESERVED_BYTES = 32 * 1024 * 1024;
 
 /** Players choose a decoder by the file's extension. */
-const EXTENSIONS: Record<MediaType, string> = {
+export const EXTENSIONS: Record<MediaType, string> = {
   "image/jpeg": "jpg",
   "video/mp4": "mp4",
   "video/quicktime": "mov",

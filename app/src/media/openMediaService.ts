@@ -2,14 +2,24 @@ import { createStore } from "zustand/vanilla";
 
 import type { CompanyApi } from "@/api/companyApi";
 
-import { saveAnnotatedPhoto, savePhoto, saveRecording } from "./captures";
+import {
+  discardPendingCaptures,
+  saveAllPendingCaptures,
+  saveAnnotatedPhoto,
+  savePendingCapture,
+} from "./captures";
 import { deleteOrphanedMedia, repairMediaDirectory } from "./cleanup";
 import { createDownloader } from "./downloads";
 import { createEncryptedFiles } from "./encryptedFiles";
+import {
+  retainInterruptedRecordings,
+  saveRecordingTarget,
+} from "./interruptedRecordings";
 import { createMediaApi } from "./mediaApi";
 import type { MediaContext } from "./MediaContext";
 import type { MediaService } from "./MediaService";
 import { createMediaStorage } from "./mediaStorage";
+import { createPendingCaptures, type PendingCapture } from "./pendingCaptures";
 import { createPhotoReader } from "./photoReader";
 import { createSerialQueue } from "./serialQueue";
 import { uploadPendingFiles } from "./uploads";
@@ -30,17 +40,22 @@ export async function openMediaService({
   keyHex,
   ...dependencies
 }: MediaServiceOptions): Promise<MediaService> {
-  const { platform } = dependencies;
+  const { platform, store } = dependencies;
   const cipher = await platform.createCipher(keyHex);
   const storage = createMediaStorage(
     platform,
     createEncryptedFiles(platform.files, cipher, `media/${directoryName}`),
+  );
+  const pendingCaptures = createPendingCaptures(
+    platform.files,
+    `captures/${directoryName}`,
   );
   const mediaApi = createMediaApi(api, platform.transfer);
   const progress = createStore<ReadonlyMap<string, number>>(() => new Map());
   const context: MediaContext = {
     ...dependencies,
     storage,
+    pendingCaptures,
     mediaApi,
     progress,
   };
@@ -48,8 +63,8 @@ export async function openMediaService({
 
   const downloader = createDownloader(context);
   const photoReader = createPhotoReader(context);
-  // Photos keep their capture order, and one photo is in progress at a time.
-  const enqueuePhoto = createSerialQueue();
+  // Captures keep their order, and one is in progress at a time.
+  const enqueue = createSerialQueue();
   const closing = new AbortController();
   const withClosing = (signal: AbortSignal): AbortSignal =>
     AbortSignal.any([signal, closing.signal]);
@@ -61,16 +76,51 @@ export async function openMediaService({
     return operation.finally(() => operations.delete(operation));
   }
 
+  const runInOrder = <Result>(task: () => Promise<Result>): Promise<Result> =>
+    trackOperation(enqueue(task));
+
+  /** The file leaves the cache at once, not when its turn comes. */
+  async function saveNewCapture(
+    fields: Omit<PendingCapture, "id">,
+  ): Promise<string> {
+    const added = pendingCaptures.add({ ...fields, id: store.createId() });
+    const [, id] = await Promise.all([
+      added,
+      runInOrder(async () => savePendingCapture(context, await added)),
+    ]);
+    return id;
+  }
+
+  // A capture and its encrypted copy exist together for a moment.
+  const assertFreeSpace = (byteSize: number): Promise<void> =>
+    storage.assertFreeSpace(2 * byteSize);
+
   return {
     platform,
     progress,
-    assertFreeSpace: (byteSize) => storage.assertFreeSpace(2 * byteSize),
+    assertFreeSpace,
     savePhoto: (target, uri) =>
-      trackOperation(enqueuePhoto(() => savePhoto(context, target, uri))),
+      saveNewCapture({ target, uri, mimeType: "image/jpeg", durationMs: null }),
     saveAnnotatedPhoto: (original, image) =>
       trackOperation(saveAnnotatedPhoto(context, original, image)),
     saveRecording: (target, recording) =>
-      trackOperation(saveRecording(context, target, recording)),
+      saveNewCapture({ ...recording, target }),
+    async prepareRecording(target, byteSize) {
+      await assertFreeSpace(byteSize);
+      await saveRecordingTarget(context, target);
+    },
+    async recoverCache() {
+      await retainInterruptedRecordings(context);
+      await platform.files.clearCache();
+    },
+    listUnsavedCaptureIds: () =>
+      runInOrder(async () =>
+        (await pendingCaptures.list()).map(({ id }) => id),
+      ),
+    saveUnsavedCaptures: () =>
+      runInOrder(() => saveAllPendingCaptures(context)),
+    discardCaptures: (ids) =>
+      runInOrder(() => discardPendingCaptures(context, ids)),
     getThumbnailUri: (evidence) =>
       trackOperation(photoReader.getThumbnailUri(evidence)),
     readPhotoBase64: (evidence, maxSize) =>

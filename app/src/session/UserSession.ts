@@ -46,6 +46,7 @@ export class UserSession {
     const company =
       user.companies.find(({ id }) => id === companyId) ?? user.companies[0];
     if (formerCompany || !company) {
+      await this.context.media.files.clearCache();
       await this.publishNoCompany(formerCompany);
       return;
     }
@@ -53,6 +54,9 @@ export class UserSession {
     this.workspace = await this.openCompany(company);
     await this.updateAccount({ activeCompanyId: company.id });
     const { services } = this.workspace;
+    await services.media.recoverCache().catch((error: unknown) => {
+      this.context.core.crashReporter.recordError(error, "media");
+    });
     this.subscriptions = [
       services.store.subscribe(({ entities }) => {
         if (entities.has("role")) this.publishSignedIn();

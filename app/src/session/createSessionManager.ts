@@ -79,6 +79,8 @@ export const createSessionManager = ({
   const endSession = async (notice: SignOutNotice | null): Promise<void> => {
     const session = getSession();
     await session.closeWorkspace();
+    // A workspace that failed to open has not cleared the cache.
+    await media.files.clearCache();
     await storage.saveLastUse(session.account, false);
     await session.server.end();
     current = null;
@@ -131,9 +133,9 @@ export const createSessionManager = ({
   const restoreSession = async (): Promise<void> => {
     await closeSession();
     await preferences.load();
-    await media.files.clearCache();
     const lastUse = await storage.findLastUse();
     if (!lastUse?.isSignedIn) {
+      await media.files.clearCache();
       publishState(toSignedOutState(lastUse?.account, null));
       return;
     }

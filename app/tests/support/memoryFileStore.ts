@@ -7,6 +7,9 @@ import type {
   FileWriter,
 } from "@/platform/media/fileStore";
 
+const RECORDER_PREFIX = "file:///cache/recorder/";
+const RETAINED_PREFIX = "file:///retained/";
+
 export class MemoryFileStore implements FileStore {
   readonly documents = new Map<string, Buffer>();
   readonly cacheFiles = new Map<string, Buffer>();
@@ -19,6 +22,11 @@ export class MemoryFileStore implements FileStore {
     const uri = `file:///cache/capture-${++this.captureCount}`;
     this.cacheFiles.set(uri, Buffer.from(content));
     return uri;
+  }
+
+  /** Adds a file as a recorder that was never stopped leaves it. */
+  addRecorderFile(name: string, content: string) {
+    this.cacheFiles.set(RECORDER_PREFIX + name, Buffer.from(content));
   }
 
   readCacheFile(uri: string): Buffer {
@@ -68,11 +76,33 @@ export class MemoryFileStore implements FileStore {
   }
 
   async clearCache() {
-    this.cacheFiles.clear();
+    for (const uri of this.cacheFiles.keys()) {
+      if (!uri.startsWith(RETAINED_PREFIX)) this.cacheFiles.delete(uri);
+    }
+  }
+
+  async listRecorderFiles() {
+    return this.listEntries(RECORDER_PREFIX);
+  }
+
+  async retainFile(uri: string, path: string) {
+    this.cacheFiles.set(RETAINED_PREFIX + path, this.readCacheFile(uri));
+    this.cacheFiles.delete(uri);
+    return RETAINED_PREFIX + path;
+  }
+
+  async listRetainedFiles(directory: string) {
+    return this.listEntries(`${RETAINED_PREFIX}${directory}/`);
   }
 
   async getAvailableBytes() {
     return this.availableBytes;
+  }
+
+  private listEntries(prefix: string) {
+    return [...this.cacheFiles.keys()]
+      .filter((uri) => uri.startsWith(prefix))
+      .map((uri) => ({ uri, name: uri.slice(prefix.length) }));
   }
 
   private createWriter(files: Map<string, Buffer>, key: string): FileWriter {

@@ -126,6 +126,8 @@ export function createTestMediaPlatform() {
       return { result: promise, stop };
     },
     createDictation: createServerDictation,
+    readDurationMs: async (uri) =>
+      files.readCacheFile(uri).toString() === "truncated" ? null : 31_000,
   } satisfies MediaPlatform;
   return { ...platform, deniedPermissions, microphone };
 }

@@ -13,6 +13,8 @@ import type {
  */
 const getRootDirectory = () => navigator.storage.getDirectory();
 const cacheUris = new Set<string>();
+/** The path of each retained file, by its URI. A reload loses them. */
+const retainedPaths = new Map<string, string>();
 
 export function addCacheFile(blob: Blob): string {
   const uri = URL.createObjectURL(blob);
@@ -51,6 +53,7 @@ function createWriter(saveBlob: (blob: Blob) => Promise<string>): FileWriter {
 
 async function deleteCacheFile(uri: string): Promise<void> {
   cacheUris.delete(uri);
+  retainedPaths.delete(uri);
   URL.revokeObjectURL(uri);
 }
 
@@ -97,6 +100,17 @@ export const previewFileStore: FileStore = {
   async clearCache() {
     await Promise.all([...cacheUris].map(deleteCacheFile));
   },
+  listRecorderFiles: async () => [],
+
+  async retainFile(uri, path) {
+    cacheUris.delete(uri);
+    retainedPaths.set(uri, path);
+    return uri;
+  },
+  listRetainedFiles: async (directory) =>
+    [...retainedPaths]
+      .filter(([, path]) => path.startsWith(`${directory}/`))
+      .map(([uri, path]) => ({ uri, name: path.slice(directory.length + 1) })),
 
   async getAvailableBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();

@@ -1,4 +1,5 @@
 import { createExpoCipher } from "@/platform/media/expoCipher";
+import { readExpoDurationMs } from "@/platform/media/expoDurationReader";
 import { expoImageProcessor } from "@/platform/media/expoImageProcessor";
 import { expoPhotoLibrary } from "@/platform/media/expoPhotoLibrary";
 import type { MediaPlatform } from "@/platform/media/mediaPlatform";
@@ -23,5 +24,6 @@ export function createPreviewMediaPlatform(): MediaPlatform {
     createAudioRecorder: createPreviewAudioRecorder,
     startVideoRecording: startPreviewVideoRecording,
     createDictation: createFixedTextDictation,
+    readDurationMs: readExpoDurationMs,
   };
 }

@@ -7,6 +7,7 @@ import {
   invalidateStoreQueries,
 } from "@/common/hooks/useStoreQuery";
 import { WorkspaceContext } from "@/common/hooks/useWorkspace";
+import { useCaptureRecovery } from "@/features/Evidence";
 import type { Workspace } from "@/session/Workspace";
 
 interface WorkspaceProviderProps {
@@ -32,6 +33,7 @@ export function WorkspaceProvider({
     [store, queryClient],
   );
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  useCaptureRecovery(workspace.media);
 
   return (
     <WorkspaceContext value={workspace}>

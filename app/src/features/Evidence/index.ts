@@ -7,6 +7,7 @@ import { PhotoEditorScreen } from "./screens/PhotoEditorScreen";
 export { DictateButton } from "./components/DictateButton";
 export { EvidencePanel } from "./components/EvidencePanel";
 export { EvidenceThumbnail } from "./components/EvidenceThumbnail";
+export { useCaptureRecovery } from "./hooks/useCaptureRecovery";
 
 export const evidenceScreens: StackScreens = {
   Camera: CameraScreen,

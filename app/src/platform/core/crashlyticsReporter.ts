@@ -3,6 +3,14 @@ import type * as Crashlytics from "@react-native-firebase/crashlytics";
 import type { CrashReporter } from "./CrashReporter";
 import { redactError } from "./redactError";
 
+/** The part of `HermesInternal` that React Native uses in development. */
+interface HermesRuntime {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }): void;
+}
+
 /** Reports nothing if the build has no Firebase configuration. */
 export const createCrashlyticsReporter = (
   hasFirebase: boolean,
@@ -19,6 +27,16 @@ export const createCrashlyticsReporter = (
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     crashlyticsHandler(redactError(error, "unhandled"), isFatal);
   });
+
+  // Crashlytics tracks the `promise` package, which Hermes does not use. Hermes
+  // takes one tracker, and in development LogBox has it.
+  if (!__DEV__) {
+    (HermesInternal as HermesRuntime).enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, reason) =>
+        recordError(crashlytics, redactError(reason, "unhandled")),
+    });
+  }
 
   return {
     recordError: (error, source) =>

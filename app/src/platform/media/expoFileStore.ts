@@ -1,24 +1,32 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-import type { FileReader, FileStore, FileWriter } from "./fileStore";
+import type { FileEntry, FileReader, FileStore, FileWriter } from "./fileStore";
 
 const DECRYPTED_DIRECTORY = "decrypted";
 
-/** The other names are where Expo's modules write captures and upload bodies. */
+/** Android's and iOS's directories for audio, and the camera's. */
+const RECORDER_DIRECTORIES = ["Audio", "ExpoAudio", "Camera"];
+
+/** The other names are where Expo's modules and sharing write their files. */
 const UNENCRYPTED_DIRECTORIES = [
   DECRYPTED_DIRECTORY,
-  "Audio",
-  "Camera",
-  "ExpoAudio",
+  ...RECORDER_DIRECTORIES,
+  "DocumentPicker",
   "ImageManipulator",
   "ImagePicker",
   "Print",
+  "shared",
   "uploads",
 ];
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+function listEntries(directory: Directory): FileEntry[] {
+  if (!directory.exists) return [];
+  return directory.list().map(({ name, uri }) => ({ name, uri }));
 }
 
 function openReader(file: File): FileReader {
@@ -55,10 +63,8 @@ export function getCacheFile(fileName: string): File {
 export const expoFileStore: FileStore = {
   createDocument: async (path) => openWriter(new File(Paths.document, path)),
   openDocument: async (path) => openReader(new File(Paths.document, path)),
-  async listDocuments(path) {
-    const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
-  },
+  listDocuments: async (path) =>
+    listEntries(new Directory(Paths.document, path)).map(({ name }) => name),
   deleteDocument: async (path) =>
     deleteIfPresent(new File(Paths.document, path)),
 
@@ -73,6 +79,22 @@ export const expoFileStore: FileStore = {
       deleteIfPresent(new Directory(Paths.cache, name));
     }
   },
+  listRecorderFiles: async () =>
+    RECORDER_DIRECTORIES.flatMap((name) =>
+      listEntries(new Directory(Paths.cache, name)),
+    ),
+
+  async retainFile(uri, path) {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({
+      intermediates: true,
+      idempotent: true,
+    });
+    await new File(uri).move(destination);
+    return destination.uri;
+  },
+  listRetainedFiles: async (path) =>
+    listEntries(new Directory(Paths.document, path)),
 
   getAvailableBytes: async () => Paths.availableDiskSpace,
 };

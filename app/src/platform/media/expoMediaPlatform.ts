@@ -1,5 +1,6 @@
 import { createExpoAudioRecorder } from "./expoAudioRecorder";
 import { createExpoCipher } from "./expoCipher";
+import { readExpoDurationMs } from "./expoDurationReader";
 import { expoFileStore } from "./expoFileStore";
 import { expoFileTransfer } from "./expoFileTransfer";
 import { expoImageProcessor } from "./expoImageProcessor";
@@ -20,5 +21,6 @@ export function createExpoMediaPlatform(): MediaPlatform {
     createAudioRecorder: createExpoAudioRecorder,
     startVideoRecording: startExpoVideoRecording,
     createDictation: createServerDictation,
+    readDurationMs: readExpoDurationMs,
   };
 }

@@ -13,6 +13,11 @@ export interface FileWriter {
   abort(): Promise<void>;
 }
 
+export interface FileEntry {
+  name: string;
+  uri: string;
+}
+
 /**
  * A document is permanent and is named by a relative path, because the
  * absolute location changes when iOS updates the app. A cache file is named by
@@ -33,8 +38,17 @@ export interface FileStore {
   /** Returns the SHA-256 of the file as lower-case hexadecimal. */
   hashCacheFile(uri: string): Promise<string>;
   deleteCacheFile(uri: string): Promise<void>;
-  /** Deletes every unencrypted copy and capture. */
+  /** Deletes every unencrypted copy and capture, except retained files. */
   clearCache(): Promise<void>;
+  /** Returns the files that the camera and the audio recorder have written. */
+  listRecorderFiles(): Promise<FileEntry[]>;
+
+  /**
+   * Moves a cache file to `path`, where neither `clearCache` nor the system
+   * deletes it. The cache file methods accept the returned URI.
+   */
+  retainFile(uri: string, path: string): Promise<string>;
+  listRetainedFiles(directory: string): Promise<FileEntry[]>;
 
   getAvailableBytes(): Promise<number>;
 }

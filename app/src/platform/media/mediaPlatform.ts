@@ -18,4 +18,6 @@ export interface MediaPlatform {
   createAudioRecorder: CreateAudioRecorder;
   startVideoRecording: StartVideoRecording;
   createDictation: CreateDictation;
+  /** Resolves to null if the audio or video at `uri` is not playable. */
+  readDurationMs: (uri: string) => Promise<number | null>;
 }

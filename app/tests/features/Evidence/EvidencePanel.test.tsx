@@ -132,13 +132,38 @@ describe("an audio recording", () => {
     await waitForEvidence(device, [{ durationSec: 600 }]);
   });
 
-  test("can be saved again after the disk was full", async () => {
+  async function failToSave() {
     const device = await startRecording();
     device.media.files.availableBytes = 0;
     await pressButton("Stop and save");
-    await screen.findByText(/not enough free space/);
-
+    await screen.findByText("This capture is not saved yet");
     device.media.files.availableBytes = 1e9;
+    return device;
+  }
+
+  test("whose prompt was dismissed is saved on returning to the app", async () => {
+    const device = await failToSave();
+    await pressButton("Close");
+
+    await act(() => device.core.setForeground(false));
+    await act(() => device.core.setForeground(true));
+
+    await screen.findByText("1 capture recovered and saved");
+    await waitForEvidence(device, [{ kind: "audio" }]);
+  });
+
+  test("that could not be saved is deleted by Discard", async () => {
+    const device = await failToSave();
+
+    await pressButton("Discard");
+
+    await waitFor(() => expect(device.media.files.cacheFiles.size).toBe(0));
+    expect(await device.listStoredEvidence()).toEqual([]);
+  });
+
+  test("can be saved again after the disk was full", async () => {
+    const device = await failToSave();
+
     await pressButton("Retry");
 
     await waitForEvidence(device, [{ kind: "audio" }]);

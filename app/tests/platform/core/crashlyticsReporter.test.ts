@@ -21,6 +21,7 @@ const SECRET = "Gauge 17 is overdue";
 
 const crashlyticsHandler = jest.fn<undefined, Parameters<GlobalHandler>>();
 let globalHandler: GlobalHandler;
+let rejectionTracker: { onUnhandled: (id: number, reason: unknown) => void };
 
 /** Everything that was handed to Crashlytics, hidden properties included. */
 const dumpReports = () =>
@@ -37,6 +38,11 @@ beforeEach(() => {
   jest.clearAllMocks();
   globalHandler = crashlyticsHandler;
   Object.assign(globalThis, {
+    __DEV__: false,
+    HermesInternal: {
+      enablePromiseRejectionTracker: (tracker: typeof rejectionTracker) =>
+        (rejectionTracker = tracker),
+    },
     ErrorUtils: {
       getGlobalHandler: () => globalHandler,
       setGlobalHandler: (handler: GlobalHandler) => (globalHandler = handler),
@@ -61,6 +67,17 @@ test("reports the source, name, code and stack frames", () => {
     message: "sync: ApiError internal",
     stack: expect.stringContaining("crashlyticsReporter.test.ts"),
   });
+});
+
+test("reports an unhandled promise rejection without its message", () => {
+  createCrashlyticsReporter(true);
+
+  rejectionTracker.onUnhandled(1, new TypeError(SECRET));
+
+  expect(jest.mocked(recordError).mock.calls[0]?.[1]).toMatchObject({
+    message: "unhandled: TypeError",
+  });
+  expect(dumpReports()).not.toContain(SECRET);
 });
 
 describe.each([

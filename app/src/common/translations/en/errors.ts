@@ -50,5 +50,7 @@ export const errors = {
     "There is not enough free space on this device. Free some space and try again.",
   file_not_uploaded:
     "This file is still on the device that captured it. It appears here after that device syncs.",
+  unplayable_recording:
+    "The app closed during a recording, and that recording could not be recovered. Please record it again.",
   unreadable_image: "This image could not be read. Try another one.",
 };

@@ -39,7 +39,11 @@ export const evidence = {
     openSettings: "Open settings",
   },
   unsaved: {
-    title: "This capture is not saved yet",
+    title_one: "This capture is not saved yet",
+    title_other: "{{count}} captures are not saved yet",
+    later: "Keep for later",
+    saved_one: "1 capture recovered and saved",
+    saved_other: "{{count}} captures recovered and saved",
     discard: "Discard",
   },
   camera: {

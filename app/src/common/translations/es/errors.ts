@@ -55,5 +55,7 @@ export const errors: Translation<typeof english> = {
     "No hay espacio libre suficiente en este dispositivo. Libera espacio e inténtalo de nuevo.",
   file_not_uploaded:
     "Este archivo sigue en el dispositivo que lo capturó. Aparecerá aquí cuando ese dispositivo se sincronice.",
+  unplayable_recording:
+    "La aplicación se cerró durante una grabación y no se pudo recuperar. Vuelve a grabarla.",
   unreadable_image: "No se pudo leer esta imagen. Prueba con otra.",
 };

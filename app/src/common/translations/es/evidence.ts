@@ -42,7 +42,11 @@ export const evidence: Translation<typeof english> = {
     openSettings: "Abrir ajustes",
   },
   unsaved: {
-    title: "Esta captura aún no se ha guardado",
+    title_one: "Esta captura aún no se ha guardado",
+    title_other: "{{count}} capturas aún no se han guardado",
+    later: "Conservar para después",
+    saved_one: "1 captura recuperada y guardada",
+    saved_other: "{{count}} capturas recuperadas y guardadas",
     discard: "Descartar",
   },
   camera: {

@@ -58,7 +58,7 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
       const findingId = findingIdRef.current;
       const recording = await stopRecorder();
       if (!recording) return;
-      await saveCapture(async () => {
+      await saveCapture(media, async () => {
         const owner = { auditId, questionId, actionId, findingId };
         await media.saveRecording(owner, recording);
         haptics.play("impact");
@@ -97,7 +97,8 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
       try {
         if (!(await ensurePermission("microphone"))) return;
         await unsavedEdits.flushAll();
-        await media.assertFreeSpace(
+        await media.prepareRecording(
+          target,
           (audioBitRate / 8) * MAX_AUDIO_DURATION_SEC,
         );
         const created = media.platform.createAudioRecorder(audioBitRate);

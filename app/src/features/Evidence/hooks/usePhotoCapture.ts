@@ -1,7 +1,6 @@
 import type { CameraView } from "expo-camera";
 import { useState } from "react";
 
-import { showError } from "@/common/feedback/messages";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { EvidenceTarget } from "@/media/MediaService";
@@ -49,7 +48,7 @@ export function usePhotoCapture(target: EvidenceTarget): PhotoCapture {
         await media.assertFreeSpace(CAPTURED_PHOTO_BYTE_SIZE);
         const { uri } = await camera.takePictureAsync({ quality: 0.95 });
         haptics.play("impact");
-        void saveCapture(() => savePhoto(uri));
+        void saveCapture(media, () => savePhoto(uri));
       } finally {
         setIsExposing(false);
       }
@@ -57,7 +56,9 @@ export function usePhotoCapture(target: EvidenceTarget): PhotoCapture {
     async importPhotos() {
       if (!(await ensurePermission("library"))) return;
       const uris = await media.platform.photoLibrary.pickPhotos();
-      await Promise.all(uris.map((uri) => savePhoto(uri).catch(showError)));
+      await Promise.all(
+        uris.map((uri) => saveCapture(media, () => savePhoto(uri))),
+      );
     },
   };
 }

@@ -46,14 +46,17 @@ export function useVideoCapture(target: EvidenceTarget): VideoCapture {
   async function saveVideo(recording: Recording): Promise<void> {
     setPhase("saving");
     haptics.play("impact");
-    await saveCapture(async () => {
+    await saveCapture(media, async () => {
       await media.saveRecording(target, recording);
       setSavedCount((count) => count + 1);
     });
   }
 
   async function recordVideo(camera: CameraView): Promise<void> {
-    await media.assertFreeSpace((videoBitRate / 8) * MAX_VIDEO_DURATION_SEC);
+    await media.prepareRecording(
+      target,
+      (videoBitRate / 8) * MAX_VIDEO_DURATION_SEC,
+    );
     const recording = media.platform.startVideoRecording(camera, {
       maxDurationSec: MAX_VIDEO_DURATION_SEC,
       maxByteSize: MAX_VIDEO_BYTE_SIZE,

@@ -1,26 +1,50 @@
 import i18next from "i18next";
 
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
-import { askConfirmation } from "@/common/feedback/prompts";
+import { runTask, showError, showMessage } from "@/common/feedback/messages";
+import { askChoice } from "@/common/feedback/prompts";
+import type { MediaService } from "@/media/MediaService";
+
+/** Dismissing the prompt keeps the captures. Only Discard deletes them. */
+async function offerRetry(media: MediaService, error: unknown): Promise<void> {
+  const ids = await media.listUnsavedCaptureIds();
+  if (ids.length === 0) return showError(error);
+
+  const choice = await askChoice({
+    title: i18next.t("evidence:unsaved.title", { count: ids.length }),
+    message: getErrorMessage(error),
+    cancelLabel: i18next.t("evidence:unsaved.later"),
+    choices: [
+      {
+        value: "discard",
+        label: i18next.t("evidence:unsaved.discard"),
+        variant: "danger",
+      },
+      { value: "retry", label: i18next.t("common:retry"), variant: "primary" },
+    ],
+  });
+  if (choice === "discard") await media.discardCaptures(ids);
+  if (choice === "retry") await retryUnsavedCaptures(media);
+}
 
 /**
- * Runs `save` and reports whether it succeeded. After a failure the capture is
- * still in the cache, so the user can free some space and retry. The result
- * does not wait for that answer, which would block a logout.
+ * Runs `save` and offers a retry if it fails. It does not wait for that answer,
+ * which would block a logout.
  */
 export async function saveCapture(
+  media: MediaService,
   save: () => Promise<unknown>,
-): Promise<boolean> {
+): Promise<void> {
   try {
     await save();
-    return true;
   } catch (error) {
-    void askConfirmation({
-      title: i18next.t("evidence:unsaved.title"),
-      message: getErrorMessage(error),
-      confirmLabel: i18next.t("common:retry"),
-      cancelLabel: i18next.t("evidence:unsaved.discard"),
-    }).then((shouldRetry) => shouldRetry && saveCapture(save));
-    return false;
+    runTask(() => offerRetry(media, error));
   }
+}
+
+export function retryUnsavedCaptures(media: MediaService): Promise<void> {
+  return saveCapture(media, async () => {
+    const count = await media.saveUnsavedCaptures();
+    if (count > 0) showMessage(i18next.t("evidence:unsaved.saved", { count }));
+  });
 }
