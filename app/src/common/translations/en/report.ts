@@ -5,6 +5,8 @@ export const report = {
   final: "Final",
   status: "Status",
   draftNotice: "Draft: the audit is open and this report can still change.",
+  outOfDateNotice:
+    "Draft: the audit is closed, but this device holds different content. Sync to get the final report.",
   closedBy: "Closed by {{name}} on {{time}}.",
   reopenedBy: "Reopened by {{name}} on {{time}}",
   results: "Results",

@@ -9,6 +9,8 @@ export const report: Translation<typeof english> = {
   status: "Estado",
   draftNotice:
     "Borrador: la auditoría está abierta y este informe aún puede cambiar.",
+  outOfDateNotice:
+    "Borrador: la auditoría está cerrada, pero este dispositivo tiene un contenido distinto. Sincroniza para obtener el informe definitivo.",
   closedBy: "Cerrada por {{name}} el {{time}}.",
   reopenedBy: "Reabierta por {{name}} el {{time}}",
   results: "Resultados",

@@ -20,7 +20,7 @@ export function ClosingNotice({ report }: { report: Report }): ReactNode {
     read: (store) => getCloseRequest(store, auditId),
   }).data;
 
-  if (!report.isDraft) {
+  if (report.audit.closedAt !== null) {
     const closing = describeClosing(report, context);
     const isPending = request?.rejectionReason === null;
     return (

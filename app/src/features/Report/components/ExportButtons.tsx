@@ -38,7 +38,7 @@ export function ExportButtons({
       />
       <Button
         {...getButtonProps("share")}
-        variant={isDraft ? "tonal" : "primary"}
+        variant={isDraft && !isPhone ? "outlined" : "primary"}
         icon="export-variant"
         style={isPhone && styles.fill}
       />

@@ -81,6 +81,7 @@ export function ReportList({ report }: { report: Report }): ReactNode {
           <ReportSummary report={report} />
           <ChipGroup
             label={t("part")}
+            isScrollable
             value={part}
             onChange={setPart}
             options={[

@@ -14,6 +14,7 @@ import { Text } from "@/common/components/Text";
 import { useAudit, useSignatures } from "@/common/hooks/auditQueries";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
 import { updateAudit } from "@/database/repositories/audits";
 import { TEXT_LIMITS } from "@/domain/text";
@@ -27,6 +28,7 @@ export function ReportDetailsScreen({
 }: ScreenProps<"ReportDetails">): ReactNode {
   const { auditId } = route.params;
   const { t } = useTranslation(["report", "common"]);
+  const styles = useStyles();
   const { store } = useWorkspace();
   const conclusionRef = useRef<AutosaveTextFieldHandle>(null);
   const isSigned = Boolean(useSignatures(auditId).data?.length);
@@ -54,6 +56,7 @@ export function ReportDetailsScreen({
           variant="primary"
           label={t("common:done")}
           onPress={() => navigation.goBack()}
+          style={styles.done}
         />
       }
     >
@@ -95,3 +98,7 @@ export function ReportDetailsScreen({
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ isPhone }) => ({
+  done: isPhone ? { flexGrow: 1 } : { minWidth: 140 },
+}));

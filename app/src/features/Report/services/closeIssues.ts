@@ -3,7 +3,7 @@ import type { CloseCheck } from "@/domain/closeCheck";
 
 import type { TextContext } from "./reportText";
 
-const MAX_LISTED_NUMBERS = 5;
+const MAX_LISTED_NUMBERS = 3;
 
 export interface CloseIssue {
   title: string;

@@ -58,6 +58,7 @@ export interface ReportSignature extends Signature {
 export interface Report {
   audit: AuditDetail;
   systemName: string;
+  /** False only while the device holds exactly the content that was closed. */
   isDraft: boolean;
   contentHash: string;
   closeCheck: CloseCheck;
@@ -169,7 +170,7 @@ export function buildReport(source: ReportSource): Report {
     systemName,
     contentHash,
     closeCheck,
-    isDraft: audit.closedAt === null,
+    isDraft: audit.closedAt === null || audit.contentHash !== contentHash,
     severityCounts: {
       major: countFindings("major"),
       minor: countFindings("minor"),

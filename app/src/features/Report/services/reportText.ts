@@ -122,10 +122,11 @@ export function listReopenings(
 }
 
 export function describeClosing(
-  { audit }: Report,
+  { audit, isDraft }: Report,
   { t, formatter, getMemberName }: TextContext,
 ): string {
   if (audit.closedAt === null) return t("draftNotice");
+  if (isDraft) return t("outOfDateNotice");
   return t("closedBy", {
     name: getMemberName(audit.closedBy),
     time: formatter.formatDateTime(audit.closedAt),

@@ -113,7 +113,7 @@ function renderSectionRow({ title, progress, score }: ReportSection): Html {
 }
 
 function renderSectionScores(report: Report, { t }: PdfContext): Html {
-  return html`<section>
+  return html`<section class="unbroken">
     <h2>${t("scoreBySection")}</h2>
     <table>
       <thead>
