@@ -1,8 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { expect, planAudit, test } from "./support";
 import { getButton } from "./support/auditSteps";
 import {
+  createSidewaysPhoto,
   dragOnPhoto,
   getThumbnails,
   openFirstQuestion,
@@ -10,35 +9,6 @@ import {
   takePhotos,
   waitForUploads,
 } from "./support/evidenceSteps";
-
-/** A JPEG APP1 segment whose only EXIF tag is Orientation = 6. */
-const EXIF_ORIENTATION_6 = Buffer.from(
-  "ffe100224578696600004d4d002a00000008000101120003000000010006000000000000",
-  "hex",
-);
-
-/**
- * A 12 MP photo as a sensor stores a portrait: on its side, with the red half
- * on the left. Upright, the red half is on top.
- */
-async function createSidewaysPhoto(page: Page): Promise<Buffer> {
-  const dataUrl = await page.evaluate(() => {
-    const canvas = document.createElement("canvas");
-    canvas.width = 4000;
-    canvas.height = 3000;
-    const context = canvas.getContext("2d");
-    if (!context) throw new Error("The canvas has no 2d context.");
-    context.fillStyle = "red";
-    context.fillRect(0, 0, 2000, 3000);
-    return canvas.toDataURL("image/jpeg");
-  });
-  const jpeg = Buffer.from(dataUrl.slice(dataUrl.indexOf(",") + 1), "base64");
-  return Buffer.concat([
-    jpeg.subarray(0, 2),
-    EXIF_ORIENTATION_6,
-    jpeg.subarray(2),
-  ]);
-}
 
 test("a second device receives photos and opens them offline", async ({
   company,

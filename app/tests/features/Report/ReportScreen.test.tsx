@@ -183,7 +183,8 @@ test("the spreadsheet keeps accents and formula-like text", async () => {
 
   await pressButton("Export spreadsheet");
 
-  const { sheets } = readWorkbook(await waitForFirstItem(sharedFiles));
+  const { bytes } = await waitForFirstItem(sharedFiles);
+  const { sheets } = readWorkbook(bytes);
   expect(sheets[0]?.rows[1]?.slice(0, 3)).toEqual([
     "F-1.1",
     "Minor",

@@ -31,7 +31,12 @@ function renderSignature(
 
 function renderAttestation(report: Report, context: PdfContext): Html {
   const { t } = context;
-  const { signatures } = report;
+  const { audit, signatures } = report;
+  const subject = joinParts([
+    audit.title,
+    audit.site,
+    context.formatter.formatDateRange(audit.startDate, audit.endDate),
+  ]);
   return html`<section class="unbroken">
     <h2>${t("signatures.title")}</h2>
     <div>
@@ -42,6 +47,7 @@ function renderAttestation(report: Report, context: PdfContext): Html {
       ${signatures.map((signature) => renderSignature(signature, context))}
     </div>
     <footer>
+      ${renderField({ label: t("documentTitle"), value: subject })}
       ${listReopenings(report, context).map(renderField)}
       ${renderField({
         label: t("status"),

@@ -113,7 +113,7 @@ function renderSectionRow({ title, progress, score }: ReportSection): Html {
 }
 
 function renderSectionScores(report: Report, { t }: PdfContext): Html {
-  return html`<section class="unbroken">
+  return html`<section>
     <h2>${t("scoreBySection")}</h2>
     <table>
       <thead>

@@ -23,6 +23,7 @@ h3 { font-size: 10.5pt; }
 h4, th { color: ${colors.mutedText}; font-size: 8pt; }
 h2, h3, h4, thead, .subject { break-after: avoid; }
 article, tr, .unbroken, .action { break-inside: avoid; }
+tr:nth-last-child(-n + 2) { break-before: avoid; }
 section { margin-top: 18pt; }
 .text { white-space: pre-wrap; }
 .muted { color: ${colors.mutedText}; }
