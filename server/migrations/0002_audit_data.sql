@@ -236,6 +236,7 @@ CREATE TABLE late_evidence_files (
     company_id  uuid NOT NULL,
     evidence_id uuid NOT NULL,
     audit_id    uuid NOT NULL,
+    created_by  uuid NOT NULL REFERENCES users,
     file        jsonb NOT NULL,
     remote_key  text,
     PRIMARY KEY (company_id, evidence_id),

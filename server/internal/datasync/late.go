@@ -32,7 +32,7 @@ func (run *execution) addLateFile(evidence saveEvidence) error {
 	if err != nil || existing != nil {
 		return err
 	}
-	return run.company.AddLateEvidenceFile(evidence.ID, evidence.AuditID, *evidence.File)
+	return run.company.AddLateEvidenceFile(evidence.ID, evidence.AuditID, run.author.userID, *evidence.File)
 }
 
 // adoptLateFile returns the remote key of a file that was uploaded while new

@@ -22,7 +22,8 @@ import (
 var errFileNotFound = apierror.New(api.ErrorCodeNotFound, "no readable evidence file has this id")
 
 // uploadMedia needs only read access: the record fixes the file's hash, so an
-// upload cannot change an audit's content, even after Close.
+// upload cannot change an audit's content, even after Close. The record's author
+// needs none, because an auditor who was unassigned since has the only copy.
 func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error) {
 	for _, field := range []string{"auditId", "evidenceId"} {
 		if !isCanonicalID(c.PostForm(field)) {
@@ -30,15 +31,18 @@ func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error)
 		}
 	}
 	evidenceID := c.PostForm("evidenceId")
-	record, descriptor, err := h.findReadableFile(c.Request.Context(), evidenceID)
+	record, err := h.findFile(c.Request.Context(), evidenceID)
 	if err != nil {
 		return nil, err
+	}
+	if !record.isReadable && record.CreatedBy != getPrincipal(c.Request.Context()).UserID {
+		return nil, errFileNotFound
 	}
 	if record.AuditID != c.PostForm("auditId") {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "auditId differs from that of the evidence record", "auditId")
 	}
 
-	switch err := h.Media.Save(descriptor, content); {
+	switch err := h.Media.Save(record.descriptor, content); {
 	case errors.Is(err, media.ErrHashMismatch):
 		return nil, apierror.New(api.ErrorCodeHashMismatch, err.Error(), "file")
 	case errors.Is(err, media.ErrTypeMismatch):
@@ -51,7 +55,7 @@ func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error)
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), requestTimeout)
 	defer cancel()
 	remoteKey := evidenceID
-	err = h.Store.WriteCompany(ctx, descriptor.CompanyID, func(tx *store.CompanyTx) error {
+	err = h.Store.WriteCompany(ctx, record.descriptor.CompanyID, func(tx *store.CompanyTx) error {
 		return auditstore.SetRemoteKey(tx, evidenceID, remoteKey)
 	})
 	return gin.H{"remoteKey": remoteKey}, err
@@ -67,14 +71,14 @@ func (h *handlers) serveFile(c *gin.Context, evidenceID string) error {
 	if !isCanonicalID(evidenceID) {
 		return errFileNotFound
 	}
-	record, descriptor, err := h.findReadableFile(c.Request.Context(), evidenceID)
+	record, err := h.findFile(c.Request.Context(), evidenceID)
 	if err != nil {
 		return err
 	}
-	if record.Deleted {
+	if !record.isReadable || record.Deleted {
 		return errFileNotFound
 	}
-	file, err := h.Media.Open(descriptor)
+	file, err := h.Media.Open(record.descriptor)
 	if errors.Is(err, media.ErrNotFound) {
 		return errFileNotFound
 	}
@@ -83,39 +87,44 @@ func (h *handlers) serveFile(c *gin.Context, evidenceID string) error {
 	}
 	defer file.Close()
 
-	c.Header("Content-Type", descriptor.MIMEType)
-	c.Header("ETag", `"`+descriptor.SHA256+`"`)
+	c.Header("Content-Type", record.descriptor.MIMEType)
+	c.Header("ETag", `"`+record.descriptor.SHA256+`"`)
 	http.ServeContent(idleTimeoutWriter{c.Writer, transferIdleTimeout}, c.Request, "", time.Time{}, file)
 	return nil
 }
 
-func (h *handlers) findReadableFile(ctx context.Context, evidenceID string) (*auditstore.EvidenceFile, media.Descriptor, error) {
+// fileRecord is an evidence file with the caller's access to its audit.
+type fileRecord struct {
+	*auditstore.EvidenceFile
+	descriptor media.Descriptor
+	isReadable bool
+}
+
+func (h *handlers) findFile(ctx context.Context, evidenceID string) (*fileRecord, error) {
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
 	principal := getPrincipal(ctx)
 	company := auditstore.Company{DB: h.Store.DB.WithContext(ctx), ID: principal.CompanyID}
 	record, err := company.FindEvidenceFile(evidenceID)
 	if err != nil {
-		return nil, media.Descriptor{}, err
+		return nil, err
 	}
 	if record == nil {
-		return nil, media.Descriptor{}, errFileNotFound
+		return nil, errFileNotFound
 	}
 	access, err := company.GetAccess(principal.UserID, principal.Role, record.AuditID)
 	if err != nil {
-		return nil, media.Descriptor{}, err
+		return nil, err
 	}
-	if !access.CanRead() {
-		return nil, media.Descriptor{}, errFileNotFound
-	}
-	return record, media.Descriptor{
+	descriptor := media.Descriptor{
 		CompanyID:  principal.CompanyID,
 		AuditID:    record.AuditID,
 		EvidenceID: evidenceID,
 		MIMEType:   string(record.File.MimeType),
 		ByteSize:   record.File.ByteSize,
 		SHA256:     record.File.Sha256,
-	}, nil
+	}
+	return &fileRecord{EvidenceFile: record, descriptor: descriptor, isReadable: access.CanRead()}, nil
 }
 
 func isCanonicalID(text string) bool {

@@ -65,16 +65,25 @@ func (f *mediaFixture) applyUpsert(entity, entityID string, payload gin.H) {
 	require.Nil(f.t, f.pushChange("upsert", entity, entityID, payload).Reason, entity)
 }
 
-// pushVideo declares content as video evidence and returns its id with the result.
+// pushVideo declares content as the auditor's video evidence and returns its id with the result.
 func (f *mediaFixture) pushVideo(content io.Reader) (string, api.ChangeResult) {
 	evidenceID, hash := uuid.NewString(), sha256.New()
 	byteSize, err := io.Copy(hash, content)
 	require.NoError(f.t, err)
-	return evidenceID, f.pushChange("upsert", "evidence", evidenceID, gin.H{
+	response := f.PushChange(f.auditor, "upsert", "evidence", evidenceID, gin.H{
 		"id": evidenceID, "auditId": f.auditID, "questionId": f.questionID, "kind": "video", "durationSec": 1,
 		"file":     api.EvidenceFile{MimeType: "video/mp4", ByteSize: byteSize, Sha256: fmt.Sprintf("%x", hash.Sum(nil))},
 		"actionId": nil, "annotatedOf": nil, "findingId": nil, "text": nil, "caption": "",
 		"revisionId": uuid.NewString(), "updatedAt": f.timestamp,
+	})
+	return evidenceID, apitest.DecodeOK[api.PushResponse](f.t, response).Results[0]
+}
+
+func (f *mediaFixture) unassignAuditor() {
+	f.applyUpsert("audit", f.auditID, gin.H{
+		"id":     f.auditID,
+		"fields": gin.H{"auditorIds": []string{f.planner.UserID}},
+		"base":   gin.H{"auditorIds": []string{f.auditor.UserID}},
 	})
 }
 

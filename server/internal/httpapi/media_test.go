@@ -94,6 +94,36 @@ func TestUploadSucceedsForLateEvidence(t *testing.T) {
 	assert.Equal(t, videoContent, f.downloadFile(f.planner, evidenceID).Body.String())
 }
 
+func TestUploadSucceedsForUnassignedAuthor(t *testing.T) {
+	f := newMediaFixture(t)
+	evidenceID := f.createVideo(videoContent)
+	f.unassignAuditor()
+
+	f.uploadFile(f.auditor, evidenceID, videoContent)
+
+	assert.Equal(t, videoContent, f.downloadFile(f.planner, evidenceID).Body.String())
+}
+
+func TestUploadSucceedsForUnassignedAuthorOfLateEvidence(t *testing.T) {
+	f := newMediaFixture(t)
+	f.closeAudit()
+	evidenceID, _ := f.pushVideo(strings.NewReader(videoContent))
+	f.applyUpsert("auditReopen", f.auditID, gin.H{"auditId": f.auditID, "reason": "Late video", "reopenedAt": f.timestamp})
+	f.unassignAuditor()
+
+	f.uploadFile(f.auditor, evidenceID, videoContent)
+
+	assert.Equal(t, videoContent, f.downloadFile(f.planner, evidenceID).Body.String())
+}
+
+func TestDownloadRefusesUnassignedAuthor(t *testing.T) {
+	f := newMediaFixture(t)
+	evidenceID := f.createUploadedVideo()
+	f.unassignAuditor()
+
+	apitest.RequireError(t, f.downloadFile(f.auditor, evidenceID), api.ErrorCodeNotFound)
+}
+
 func TestUploadRejectsOtherContent(t *testing.T) {
 	f := newMediaFixture(t)
 

@@ -1,5 +1,6 @@
-import { and, eq, lt } from "drizzle-orm";
+import { and, eq, lt, notInArray } from "drizzle-orm";
 
+import { isPendingMedia } from "../repositories/media";
 import { changes, mediaFiles } from "../schema/local";
 import type { Transaction } from "../Transaction";
 
@@ -15,12 +16,18 @@ export async function runStartupMaintenance(tx: Transaction): Promise<void> {
     .update(mediaFiles)
     .set({ uploadState: "local" })
     .where(eq(mediaFiles.uploadState, "uploading"));
+  // Without its evidence record, a file is pending only through its changes.
+  const pendingFileIds = tx.db
+    .select({ evidenceId: mediaFiles.evidenceId })
+    .from(mediaFiles)
+    .where(isPendingMedia);
   await tx.db
     .delete(changes)
     .where(
       and(
         eq(changes.state, "acknowledged"),
         lt(changes.settledAt, getRetentionStart(tx)),
+        notInArray(changes.recordKey, pendingFileIds),
       ),
     );
 }

@@ -23,18 +23,25 @@ const isUnsent = inArray(mediaFiles.uploadState, [
   "failed",
 ]);
 
-/** True, false, or null when the device has no record of the evidence. */
-const isEvidenceDeleted = sql`(select ${evidence.deleted} from ${evidence}
-  where ${evidence.id} = ${mediaFiles.evidenceId})`;
+const isChangeOfEvidence = sql`${changes.collection} = 'evidence'
+  and ${changes.recordKey} = ${mediaFiles.evidenceId}`;
+
+/**
+ * True, false, or null when the evidence is neither displayed nor acknowledged.
+ * An unassigned auditor has no record, but still has a file to upload.
+ */
+const isEvidenceDeleted = sql`coalesce(
+  (select ${evidence.deleted} from ${evidence}
+    where ${evidence.id} = ${mediaFiles.evidenceId}),
+  (select max(${changes.change} ->> 'op' = 'delete') from ${changes}
+    where ${isChangeOfEvidence} and ${changes.state} = 'acknowledged'))`;
 
 const isEvidenceOnServer = sql`not exists (select 1 from ${baseRecords}
   where ${baseRecords.collection} = 'evidence'
     and ${baseRecords.recordKey} = ${mediaFiles.evidenceId}
     and ${baseRecords.record} is null)`;
 
-const evidenceChanges = sql`select 1 from ${changes}
-  where ${changes.collection} = 'evidence'
-    and ${changes.recordKey} = ${mediaFiles.evidenceId}`;
+const evidenceChanges = sql`select 1 from ${changes} where ${isChangeOfEvidence}`;
 
 /** The server keeps evidence that arrived after Close, with its file. */
 const isLateEvidence = sql`exists (${evidenceChanges}

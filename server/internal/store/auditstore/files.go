@@ -11,6 +11,7 @@ import (
 // far exists only in a late change.
 type EvidenceFile struct {
 	AuditID   string
+	CreatedBy string
 	File      api.EvidenceFile `gorm:"serializer:json"`
 	RemoteKey *string
 	Deleted   bool
@@ -23,11 +24,11 @@ type EvidenceFile struct {
 func (c Company) FindEvidenceFile(evidenceID string) (*EvidenceFile, error) {
 	var files []*EvidenceFile
 	err := c.DB.Raw(`
-		SELECT evidence.audit_id, file, remote_key, evidence.deleted, action.owner_id AS action_owner_id
+		SELECT evidence.audit_id, evidence.created_by, file, remote_key, evidence.deleted, action.owner_id AS action_owner_id
 		FROM evidence LEFT JOIN corrective_actions AS action ON (action.company_id, action.id) = (evidence.company_id, action_id)
 		WHERE evidence.company_id = @company AND evidence.id = @id AND file IS NOT NULL
 		UNION ALL
-		SELECT audit_id, file, remote_key, false, NULL FROM late_evidence_files
+		SELECT audit_id, created_by, file, remote_key, false, NULL FROM late_evidence_files
 		WHERE company_id = @company AND evidence_id = @id`,
 		map[string]any{"company": c.ID, "id": evidenceID}).Find(&files).Error
 	if err != nil || len(files) == 0 {
@@ -55,14 +56,14 @@ func SetRemoteKey(tx *store.CompanyTx, evidenceID, remoteKey string) error {
 }
 
 // AddLateEvidenceFile allows the upload of a file whose evidence arrived after Close.
-func (c Company) AddLateEvidenceFile(evidenceID, auditID string, file api.EvidenceFile) error {
+func (c Company) AddLateEvidenceFile(evidenceID, auditID, authorID string, file api.EvidenceFile) error {
 	fileJSON, err := json.Marshal(file)
 	if err != nil {
 		return err
 	}
 	return c.DB.Exec(`
-		INSERT INTO late_evidence_files (company_id, evidence_id, audit_id, file) VALUES (?, ?, ?, ?)
-		ON CONFLICT DO NOTHING`, c.ID, evidenceID, auditID, string(fileJSON)).Error
+		INSERT INTO late_evidence_files (company_id, evidence_id, audit_id, created_by, file) VALUES (?, ?, ?, ?, ?)
+		ON CONFLICT DO NOTHING`, c.ID, evidenceID, auditID, authorID, string(fileJSON)).Error
 }
 
 // TakeLateEvidenceFile removes the late file that matches new evidence. It
