@@ -12,8 +12,6 @@ import (
 	"clausemark/server/internal/store/auditstore"
 )
 
-const maxChangeCount = 1000
-
 // Push applies the changes of request in order, in one transaction. A change
 // that is invalid or refused gets a result and does not fail the request.
 func (s *Service) Push(ctx context.Context, caller auth.Principal, deviceEpoch *string, request api.PushRequest) (api.PushResponse, error) {
@@ -40,8 +38,8 @@ func (s *Service) decodeRequest(request api.PushRequest) ([]change, error) {
 	if !s.decoder.isValidID(request.ClientID) {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "clientId must be a UUID in lower case", "clientId")
 	}
-	if request.Changes == nil || len(request.Changes) > maxChangeCount {
-		return nil, apierror.New(api.ErrorCodeInvalidRequest, fmt.Sprintf("changes must be an array of at most %d items", maxChangeCount), "changes")
+	if request.Changes == nil {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "changes must be an array", "changes")
 	}
 	changes := make([]change, len(request.Changes))
 	for index, item := range request.Changes {

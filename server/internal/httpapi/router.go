@@ -86,7 +86,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	authenticated := router.Group("", h.authenticate(operations))
 	h.registerStreamingRoutes(authenticated)
 
-	jsonRoutes := authenticated.Group("", limitRequest, validateRequest(operations),
+	jsonRoutes := authenticated.Group("", limitRequest, limitChangeCount, validateRequest(operations),
 		gingzip.Gzip(gzip.BestSpeed, gingzip.WithMinLength(1024)))
 	strictHandler := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
