@@ -1,6 +1,10 @@
 import Database from "better-sqlite3-multiple-ciphers";
 
 import type { SqlConnection, SqlValue } from "@/platform/core/SqlConnection";
+import {
+  createCachingQuery,
+  type PreparedStatement,
+} from "@/platform/core/statementCache";
 
 /** Turns the driver's synchronous result or exception into a promise. */
 function runAsync<Result>(task: () => Result): Promise<Result> {
@@ -24,18 +28,25 @@ export function openNodeSqlConnection(file?: {
     database.pragma(`key = "x'${file.hexKey}'"`);
   }
 
-  function runStatement(sql: string, parameters: SqlValue[]): SqlValue[][] {
+  function prepareStatement(sql: string): PreparedStatement {
     const statement = database.prepare<SqlValue[], SqlValue[]>(sql);
-    if (statement.reader) {
-      return statement.raw().all(...parameters);
-    }
-    statement.run(...parameters);
-    return [];
+    const runStatement = (parameters: SqlValue[]): SqlValue[][] => {
+      if (statement.reader) {
+        return statement.raw().all(...parameters);
+      }
+      statement.run(...parameters);
+      return [];
+    };
+    return {
+      run: (parameters) => runAsync(() => runStatement(parameters)),
+      // The driver finalizes a statement when it is garbage collected.
+      finalize: () => Promise.resolve(),
+    };
   }
 
   return {
     execute: (script) => runAsync(() => void database.exec(script)),
-    query: (sql, parameters) => runAsync(() => runStatement(sql, parameters)),
+    query: createCachingQuery((sql) => runAsync(() => prepareStatement(sql))),
     close: () => runAsync(() => void database.close()),
   };
 }

@@ -3,6 +3,7 @@ import { and, eq, lte, or, sql } from "drizzle-orm";
 
 import type { ChangeResult, Records } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { baseRecords, changes } from "../schema/local";
 import { answers } from "../schema/records";
 import { isIn, markChanged, type Transaction } from "../Transaction";
@@ -24,16 +25,9 @@ export function countPendingChanges(tx: Transaction): Promise<number> {
   return tx.db.$count(changes, isPending);
 }
 
-/**
- * Returns the head of the queue and closes it to merging. The first change is
- * included even if it alone exceeds `limits.byteCount`.
- */
-export async function takeBatch(
-  tx: Transaction,
-  limits: BatchLimits,
-): Promise<BatchItem[]> {
+const getBatchQuery = definePreparedQuery((db) => {
   const { sequence, collection, recordKey, auditId, change } = changes;
-  const head = tx.db
+  const head = db
     .select({
       sequence,
       byteOffset: sql`sum(octet_length(${change})) over (
@@ -43,19 +37,31 @@ export async function takeBatch(
     .from(changes)
     .where(isPending)
     .orderBy(sequence)
-    .limit(limits.changeCount)
+    .limit(sql.placeholder("changeCount"))
     .as("head");
-  const batch = await tx.db
+  return db
     .select({ sequence, collection, recordKey, auditId, change })
     .from(head)
     .innerJoin(changes, eq(sequence, head.sequence))
     .where(
       or(
         sql`${head.byteOffset} is null`,
-        lte(head.byteOffset, limits.byteCount),
+        lte(head.byteOffset, sql.placeholder("byteCount")),
       ),
     )
-    .orderBy(sequence);
+    .orderBy(sequence)
+    .prepare();
+});
+
+/**
+ * Returns the head of the queue and closes it to merging. The first change is
+ * included even if it alone exceeds `limits.byteCount`.
+ */
+export async function takeBatch(
+  tx: Transaction,
+  limits: BatchLimits,
+): Promise<BatchItem[]> {
+  const batch = await getBatchQuery(tx).all({ ...limits });
   tx.memory.sentSequence = Math.max(
     tx.memory.sentSequence,
     batch.at(-1)?.sequence ?? 0,

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt } from "drizzle-orm";
+import { and, desc, eq, gt, sql } from "drizzle-orm";
 
 import { applyChange } from "@/domain/changes/applyChange";
 import {
@@ -8,6 +8,7 @@ import {
 import { mergeChanges } from "@/domain/changes/mergeChanges";
 import type { Change, DeleteChange, SyncedRecord } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { changes } from "../schema/local";
 import { markChanged, type Transaction } from "../Transaction";
 import { insertBaseRecords } from "./baseRecords";
@@ -17,23 +18,44 @@ type WithoutId<Union> = Union extends unknown ? Omit<Union, "id"> : never;
 
 export type NewChange = WithoutId<Change>;
 
-/** Returns true if the last change of the queue now includes `change`. */
-async function mergeIntoLastChange(
-  tx: Transaction,
-  change: Change,
-): Promise<boolean> {
-  const last = await tx.db
+const getLastUnsentChangeQuery = definePreparedQuery((db) =>
+  db
     .select({ sequence: changes.sequence, change: changes.change })
     .from(changes)
     .where(
       and(
         eq(changes.state, "pending"),
-        gt(changes.sequence, tx.memory.sentSequence),
+        gt(changes.sequence, sql.placeholder("sentSequence")),
       ),
     )
     .orderBy(desc(changes.sequence))
     .limit(1)
-    .get();
+    .prepare(),
+);
+
+const getInsertChangeQuery = definePreparedQuery((db) =>
+  db
+    .insert(changes)
+    .values({
+      id: sql.placeholder("id"),
+      state: "pending",
+      collection: sql.placeholder("collection"),
+      recordKey: sql.placeholder("recordKey"),
+      auditId: sql.placeholder("auditId"),
+      templateVersion: sql.placeholder("templateVersion"),
+      queuedAt: sql.placeholder("queuedAt"),
+      change: sql.placeholder("change"),
+    })
+    .prepare(),
+);
+
+/** Returns true if the last change of the queue now includes `change`. */
+async function mergeIntoLastChange(
+  tx: Transaction,
+  change: Change,
+): Promise<boolean> {
+  const { sentSequence } = tx.memory;
+  const last = await getLastUnsentChangeQuery(tx).get({ sentSequence });
   const merged = last && mergeChanges(last.change, change);
   if (!merged) {
     return false;
@@ -69,9 +91,8 @@ export async function queueChange(
   await insertBaseRecords(tx, collection, [[recordKey, displayed]]);
   await upsertRecords(tx, collection, next ? [next] : []);
   if (!(await mergeIntoLastChange(tx, change))) {
-    await tx.db.insert(changes).values({
+    await getInsertChangeQuery(tx).run({
       id: change.id,
-      state: "pending",
       collection,
       recordKey,
       auditId,

@@ -1,13 +1,14 @@
 // Bulk access to the record tables by collection name. Each function runs one
 // statement, because on a device every statement is a native round trip.
-import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import { getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import { countQuestions } from "@/domain/checklist";
 import type { Collection, RecordOf, SyncedRecord } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import * as tables from "../schema/records";
-import { isIn, markChanged, type Transaction } from "../Transaction";
+import { markChanged, type Transaction } from "../Transaction";
 
 interface RecordTable {
   table: SQLiteTable;
@@ -55,25 +56,41 @@ function getRecordAuditId(record: SyncedRecord): string | null {
   return "auditorIds" in record ? record.id : null;
 }
 
-function matchKeys(collection: Collection, keys: readonly string[]): SQL {
+/** `keysJson` is a JSON array of record keys. */
+function matchKeys(
+  collection: Collection,
+  keysJson: string | Placeholder,
+): SQL {
   if (collection !== "answers") {
-    return isIn(RECORD_TABLES[collection].keyColumn, keys);
+    return sql`${RECORD_TABLES[collection].keyColumn} in
+      (select value from json_each(${keysJson}))`;
   }
-  const keyParts = JSON.stringify(keys.map((key) => key.split(":")));
-  return sql`(${answers.auditId}, ${answers.questionId}) in
-    (select value ->> 0, value ->> 1 from jsonb_each(${keyParts}))`;
+  return sql`(${answers.auditId}, ${answers.questionId}) in (
+    select substr(value, 1, instr(value, ':') - 1), substr(value, instr(value, ':') + 1)
+    from json_each(${keysJson}))`;
 }
+
+function defineRecordQuery(collection: Collection) {
+  return definePreparedQuery((db) =>
+    db
+      .select()
+      .from(RECORD_TABLES[collection].table)
+      .where(matchKeys(collection, sql.placeholder("keysJson")))
+      .prepare(),
+  );
+}
+
+const recordQueries = Object.fromEntries(
+  COLLECTIONS.map((collection) => [collection, defineRecordQuery(collection)]),
+) as Record<Collection, ReturnType<typeof defineRecordQuery>>;
 
 export async function selectRecord<Name extends Collection>(
   tx: Transaction,
   collection: Name,
   key: string,
 ): Promise<RecordOf<Name> | null> {
-  const row = await tx.db
-    .select()
-    .from(RECORD_TABLES[collection].table)
-    .where(matchKeys(collection, [key]))
-    .get();
+  const keysJson = JSON.stringify([key]);
+  const row = await recordQueries[collection](tx).get({ keysJson });
   return (row as RecordOf<Name> | undefined) ?? null;
 }
 
@@ -124,7 +141,7 @@ export async function deleteRecords(
   const { table, auditIdColumn } = RECORD_TABLES[collection];
   const deletedRows = await tx.db
     .delete(table)
-    .where(matchKeys(collection, keys))
+    .where(matchKeys(collection, JSON.stringify(keys)))
     .returning({ auditId: sql<string | null>`${auditIdColumn}` });
   for (const { auditId } of deletedRows) {
     markChanged(tx, collection, auditId);

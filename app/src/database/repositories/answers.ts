@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import {
   type AnswerChange,
@@ -14,6 +14,7 @@ import type { Answer } from "@/domain/records";
 import { getEditTimestamp } from "@/domain/time";
 
 import type { LocalStore } from "../LocalStore";
+import { definePreparedQuery } from "../preparedQuery";
 import { queueChange } from "../replica/queueChange";
 import { answers } from "../schema/records";
 import type { Transaction } from "../Transaction";
@@ -36,17 +37,24 @@ interface AnswerEdit {
   reviewed?: true;
 }
 
+const getAnswerQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(answers)
+    .where(
+      and(
+        eq(answers.auditId, sql.placeholder("auditId")),
+        eq(answers.questionId, sql.placeholder("questionId")),
+      ),
+    )
+    .prepare(),
+);
+
 function selectStoredAnswer(
   tx: Transaction,
   { auditId, questionId }: AnswerKey,
 ): Promise<Answer | undefined> {
-  return tx.db
-    .select()
-    .from(answers)
-    .where(
-      and(eq(answers.auditId, auditId), eq(answers.questionId, questionId)),
-    )
-    .get();
+  return getAnswerQuery(tx).get({ auditId, questionId });
 }
 
 export async function selectAnswers(

@@ -1,12 +1,53 @@
-import { and, desc, eq, lte } from "drizzle-orm";
+import { and, desc, eq, lte, sql } from "drizzle-orm";
 
 import { type AnswerChange, hasSameContent } from "@/domain/answers";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { answerVersions, historySnapshots } from "../schema/local";
 import { markChanged, type Transaction } from "../Transaction";
 
 const MAX_HISTORY_SNAPSHOTS = 50;
 const MAX_TYPING_PAUSE_MS = 10_000;
+
+const isOfAudit = eq(historySnapshots.auditId, sql.placeholder("auditId"));
+
+const getInsertSnapshotQuery = definePreparedQuery((db) =>
+  db
+    .insert(historySnapshots)
+    .values({
+      id: sql.placeholder("id"),
+      auditId: sql.placeholder("auditId"),
+      kind: sql.placeholder("kind"),
+      changes: sql.placeholder("changes"),
+      createdBy: sql.placeholder("createdBy"),
+      createdAt: sql.placeholder("createdAt"),
+    })
+    .prepare(),
+);
+
+const getEvictSnapshotsQuery = definePreparedQuery((db) => {
+  const newestEvicted = db
+    .select({ sequence: historySnapshots.sequence })
+    .from(historySnapshots)
+    .where(isOfAudit)
+    .orderBy(desc(historySnapshots.sequence))
+    .limit(1)
+    .offset(MAX_HISTORY_SNAPSHOTS);
+  return db
+    .delete(historySnapshots)
+    .where(and(isOfAudit, lte(historySnapshots.sequence, newestEvicted)))
+    .prepare();
+});
+
+const getNewestSnapshotQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(historySnapshots)
+    .where(isOfAudit)
+    .orderBy(desc(historySnapshots.sequence))
+    .limit(1)
+    .prepare(),
+);
 
 /** Adds a snapshot of the audit's current answers and evicts the oldest. */
 export async function insertHistorySnapshot(
@@ -15,7 +56,7 @@ export async function insertHistorySnapshot(
   kind: (typeof historySnapshots.$inferInsert)["kind"],
   changes: AnswerChange[],
 ): Promise<void> {
-  await tx.db.insert(historySnapshots).values({
+  await getInsertSnapshotQuery(tx).run({
     id: tx.createId(),
     auditId,
     kind,
@@ -23,17 +64,7 @@ export async function insertHistorySnapshot(
     createdBy: tx.userId,
     createdAt: tx.timestamp,
   });
-  const isOfAudit = eq(historySnapshots.auditId, auditId);
-  const newestEvicted = tx.db
-    .select({ sequence: historySnapshots.sequence })
-    .from(historySnapshots)
-    .where(isOfAudit)
-    .orderBy(desc(historySnapshots.sequence))
-    .limit(1)
-    .offset(MAX_HISTORY_SNAPSHOTS);
-  await tx.db
-    .delete(historySnapshots)
-    .where(and(isOfAudit, lte(historySnapshots.sequence, newestEvicted)));
+  await getEvictSnapshotsQuery(tx).run({ auditId });
   markChanged(tx, "history", auditId);
 }
 
@@ -57,13 +88,7 @@ export async function extendTypingSnapshot(
   if (!isTyping(change)) {
     return false;
   }
-  const newest = await tx.db
-    .select()
-    .from(historySnapshots)
-    .where(eq(historySnapshots.auditId, auditId))
-    .orderBy(desc(historySnapshots.sequence))
-    .limit(1)
-    .get();
+  const newest = await getNewestSnapshotQuery(tx).get({ auditId });
   const previous = newest?.changes[0];
   const continuesTyping =
     newest?.kind === "save" &&

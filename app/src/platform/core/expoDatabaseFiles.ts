@@ -2,21 +2,29 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 import type { DatabaseFiles } from "./DatabaseFiles";
 import type { SqlConnection, SqlValue } from "./SqlConnection";
+import { createCachingQuery, type PreparedStatement } from "./statementCache";
 
-const createConnection = (database: SQLiteDatabase): SqlConnection => ({
-  execute: (script) => database.execAsync(script),
-  async query(sql, parameters) {
-    const statement = await database.prepareAsync(sql);
-    try {
+const prepareStatement = async (
+  database: SQLiteDatabase,
+  sql: string,
+): Promise<PreparedStatement> => {
+  const statement = await database.prepareAsync(sql);
+  return {
+    async run(parameters) {
       const result =
         await statement.executeForRawResultAsync<Record<string, SqlValue>>(
           parameters,
         );
-      return await result.getAllAsync();
-    } finally {
-      await statement.finalizeAsync();
-    }
-  },
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+};
+
+const createConnection = (database: SQLiteDatabase): SqlConnection => ({
+  execute: (script) => database.execAsync(script),
+  query: createCachingQuery((sql) => prepareStatement(database, sql)),
+  // This also finalizes the cached statements.
   close: () => database.closeAsync(),
 });
 
