@@ -82,7 +82,7 @@ type pageRange struct {
 // so that no other table is read.
 func (c Company) findPageRanges(request PageRequest) ([]pageRange, error) {
 	if !request.IncludesAllAudits {
-		// Planning the audit filter for every table costs more than a small page.
+		// Binding the audit ids for every table costs more than a small page.
 		// If all of the company's new rows fit, the filter cannot move the page's end.
 		ranges, err := c.mergeStamps(PageRequest{
 			Since: request.Since, MaxRowCount: min(request.MaxRowCount, smallPageRowCount), IncludesAllAudits: true,
@@ -119,7 +119,9 @@ func (c Company) mergeStamps(request PageRequest) ([]pageRange, error) {
 func (c Company) selectChangedRows(layout tableLayout, request PageRequest) *gorm.DB {
 	query := c.selectFrom(layout.name).Where("changed_at > ?", request.Since).Order("changed_at")
 	if layout.auditColumn != "" && !request.IncludesAllAudits {
-		query = query.Where(layout.auditColumn+" = ANY(?::text[]::uuid[])", toArray(request.AuditIDs))
+		// IS TRUE makes this a hashed filter on the cursor index. As a join, it
+		// could read and sort all rows of the audits for each page.
+		query = query.Where("("+layout.auditColumn+" IN (SELECT unnest(?::text[]::uuid[]))) IS TRUE", toArray(request.AuditIDs))
 	}
 	return query
 }
@@ -137,7 +139,7 @@ func RestampAudits(tx *store.CompanyTx, auditIDs []string) error {
 			UPDATE `+layout.name+` AS target SET changed_at = ?::timestamptz + (row_number - 1) * interval '1 microsecond'
 			FROM (
 				SELECT ctid, row_number() OVER (ORDER BY changed_at) FROM `+layout.name+`
-				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(?::text[]::uuid[])
+				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(ARRAY(SELECT unnest(?::text[]::uuid[])))
 			) AS numbered
 			WHERE target.ctid = numbered.ctid`, firstStamp, tx.CompanyID, toArray(auditIDs))
 		if update.Error != nil {

@@ -46,7 +46,7 @@ var (
 	Actions     = modelTable[*Action]{newContentLayout("corrective_actions", "byte_count")}
 	Evidences   = modelTable[*Evidence]{newContentLayout("evidence", "byte_count")}
 	Signatures  = modelTable[*Signature]{newContentLayout("signatures", "octet_length(image_png_base64)")}
-	Snapshots   = modelTable[*Snapshot]{newContentLayout("snapshots", "octet_length(answers_json)")}
+	Snapshots   = snapshotTable{modelTable[*Snapshot]{newContentLayout("snapshots", "octet_length(answers_json)")}}
 	LateChanges = modelTable[*LateChange]{newContentLayout("late_changes", "octet_length(change_json)")}
 
 	members = memberTable{tableLayout{name: "memberships", byteCount: "0"}}
@@ -84,7 +84,11 @@ type modelTable[Model Record] struct{ tableLayout }
 
 func (t modelTable[Model]) Find(company Company, keys []string) ([]Model, error) {
 	var models []Model
-	err := company.selectFrom(t.name).Where(t.keyColumn+" = ANY(?::text[]::uuid[])", toArray(keys)).Find(&models).Error
+	// The LIMIT forces one index lookup per key, whatever the statistics say.
+	err := company.DB.Raw(`
+		SELECT record.* FROM unnest(?::text[]::uuid[]) AS key (value), LATERAL (
+			SELECT * FROM `+t.name+` WHERE company_id = ? AND `+t.keyColumn+` = key.value LIMIT 1
+		) AS record`, toArray(keys), company.ID).Find(&models).Error
 	return models, t.wrapError("read", err)
 }
 
