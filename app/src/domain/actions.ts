@@ -7,6 +7,10 @@ import { assertCalendarDate } from "./time";
 
 export type NewActionFields = ActionFields & { dueDate: string };
 
+export function isOwnerEmailValid(email: string): boolean {
+  return z.email().safeParse(email).success;
+}
+
 /** Returns every field of a corrective action, valid and sanitized. */
 export function parseActionFields(
   input: NewActionFields,
@@ -31,7 +35,7 @@ export function parseActionFields(
     "ownerId and ownerName are both empty",
   );
   assertRule(
-    fields.ownerId !== "" || z.email().safeParse(fields.ownerEmail).success,
+    fields.ownerId !== "" || isOwnerEmailValid(fields.ownerEmail),
     "invalid_change",
     "ownerId is empty and ownerEmail is not an e-mail address",
   );

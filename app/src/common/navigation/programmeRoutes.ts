@@ -1,3 +1,3 @@
 export interface ProgrammeRoutes {
-  CorrectiveAction: { auditId: string; findingId: string; actionId?: string };
+  CorrectiveAction: { actionId: string };
 }

@@ -48,6 +48,14 @@ async function loadActionAccess(
   return (auditId) => managedIds.has(auditId);
 }
 
+/** Whether the user may add, verify and delete the actions of an audit. */
+export function canManageActions(
+  store: LocalStore,
+  auditId: string,
+): Promise<boolean> {
+  return store.read(async (tx) => (await loadActionAccess(tx))(auditId));
+}
+
 async function assertManagesActions(
   tx: Transaction,
   auditId: string,
@@ -103,6 +111,11 @@ export function listActions(
 ): Promise<ActionItem[]> {
   const filter = auditId ? eq(actions.auditId, auditId) : undefined;
   return store.read((tx) => selectActionItems(tx, filter));
+}
+
+/** The actions that are not done yet, by due date. */
+export function listOpenActions(store: LocalStore): Promise<ActionItem[]> {
+  return store.read((tx) => selectActionItems(tx, eq(actions.status, "open")));
 }
 
 export async function getAction(

@@ -8,6 +8,8 @@ import { useMemberName } from "@/common/hooks/companyQueries";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import type { AuditSummary } from "@/database/repositories/auditQueries";
 
+import { PreviousAuditLink } from "./PreviousAuditLink";
+
 export function AuditFacts({ audit }: { audit: AuditSummary }): ReactNode {
   const { t } = useTranslation("audits");
   const { formatDateRange } = useFormatter();
@@ -42,6 +44,9 @@ export function AuditFacts({ audit }: { audit: AuditSummary }): ReactNode {
           label={t("detail.checklist")}
           value={t("detail.checklistVersion", audit.template)}
         />
+      )}
+      {audit.previousAuditId !== null && (
+        <PreviousAuditLink auditId={audit.previousAuditId} />
       )}
       <DetailRow
         icon="draw"

@@ -15,6 +15,7 @@ import { severityTones } from "@/common/theme/appearances";
 import { useTheme } from "@/common/theme/theme";
 import type { ReferencedFinding } from "@/domain/findings";
 import { TEXT_LIMITS } from "@/domain/text";
+import { FindingActions } from "@/features/Actions";
 import { DictateButton } from "@/features/Evidence";
 
 import {
@@ -124,6 +125,7 @@ export function FindingEditor({
           }
         />
       )}
+      {finding && <FindingActions finding={finding} style={styles.actions} />}
     </Card>
   );
 }
@@ -131,4 +133,5 @@ export function FindingEditor({
 const styles = StyleSheet.create({
   card: { padding: 16, paddingTop: 8 },
   header: { minHeight: 48 },
+  actions: { marginBottom: -12, marginTop: -2 },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Badge, SeverityBadge } from "@/common/components/Badge";
 import { Card } from "@/common/components/Card";
@@ -9,10 +8,12 @@ import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import type { EvidenceItem } from "@/database/repositories/evidence";
 import type { NumberedQuestion } from "@/domain/checklist";
 import type { ReferencedFinding } from "@/domain/findings";
+import { FindingActions } from "@/features/Actions";
 import { EvidenceThumbnail } from "@/features/Evidence";
 
 interface FindingRowProps {
@@ -30,6 +31,7 @@ export function FindingRow({
 }: FindingRowProps): ReactNode {
   const { t } = useTranslation(["findings", "common"]);
   const { colors, isPhone } = useTheme();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { auditId } = finding;
 
@@ -74,11 +76,21 @@ export function FindingRow({
         )}
         {!isPhone && <Icon name="chevron-right" color={colors.mutedText} />}
       </Touchable>
+      <FindingActions
+        key={finding.id}
+        finding={finding}
+        style={styles.actions}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   card: { marginBottom: 12 },
   content: { alignItems: "center", flexDirection: "row", gap: 16, padding: 16 },
-});
+  actions: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    paddingHorizontal: 16,
+  },
+}));

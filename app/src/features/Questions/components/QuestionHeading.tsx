@@ -17,6 +17,7 @@ import type { Answer } from "@/domain/records";
 
 import { usePresence } from "../hooks/usePresence";
 import { Guidance } from "./Guidance";
+import { PreviousResult } from "./PreviousResult";
 
 interface QuestionHeadingProps {
   audit: AuditDetail;
@@ -55,6 +56,12 @@ export function QuestionHeading({
           )}
           {question.clause !== "" && (
             <Badge label={t("common:clause", { clause: question.clause })} />
+          )}
+          {audit.previousAuditId !== null && (
+            <PreviousResult
+              previousAuditId={audit.previousAuditId}
+              questionKey={question.key}
+            />
           )}
           {viewerNames.length > 0 && (
             <Badge

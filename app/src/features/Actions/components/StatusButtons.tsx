@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/common/components/Button";
+import { flushAutosaves } from "@/common/feedback/autosave";
+import { runTask } from "@/common/feedback/messages";
+import { askConfirmation } from "@/common/feedback/prompts";
+import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { updateAction, type ActionItem } from "@/database/repositories/actions";
+import type { ActionStatus } from "@/domain/records";
+
+import { useOwnerName } from "../hooks/actionQueries";
+
+/** The status changes that the user may make next. */
+export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
+  const { t } = useTranslation("actions");
+  const { store } = useWorkspace();
+  const owner = useOwnerName()(action);
+  const { id, status, canEdit, canVerify } = action;
+  const isVerifiable = status === "done" && canVerify;
+  const canReopen =
+    status === "verified" ? canVerify : status === "done" && canEdit;
+  const reopenLabel = t(isVerifiable ? "steps.sendBack" : "steps.reopen");
+
+  async function changeStatus(nextStatus: ActionStatus): Promise<void> {
+    await flushAutosaves();
+    await updateAction(store, { id, fields: { status: nextStatus } });
+  }
+
+  async function confirmReopening(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t("steps.reopenTitle"),
+      message: t("steps.reopenMessage", { owner }),
+      confirmLabel: reopenLabel,
+    });
+    if (isConfirmed) await changeStatus("open");
+  }
+
+  return (
+    <>
+      {status === "open" && canEdit && (
+        <Button
+          variant="primary"
+          icon="check"
+          label={t("steps.markDone")}
+          onPress={() => runTask(() => changeStatus("done"))}
+        />
+      )}
+      {canReopen && (
+        <Button
+          icon="undo-variant"
+          label={reopenLabel}
+          onPress={() => runTask(confirmReopening)}
+        />
+      )}
+      {isVerifiable && (
+        <Button
+          variant="primary"
+          icon="check-decagram"
+          label={t("steps.verify")}
+          onPress={() => runTask(() => changeStatus("verified"))}
+        />
+      )}
+    </>
+  );
+}

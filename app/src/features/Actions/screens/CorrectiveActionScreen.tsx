@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/common/components/Banner";
+import { EmptyState } from "@/common/components/EmptyState";
+import { Panes } from "@/common/components/Panes";
+import { QueryView } from "@/common/components/QueryView";
+import { Screen } from "@/common/components/Screen";
+import type { ScreenProps } from "@/common/navigation/routes";
+import { useTheme } from "@/common/theme/theme";
+
+import { ActionStateBadge } from "../components/ActionBadges";
+import { ActionMenu } from "../components/ActionMenu";
+import { AssignmentCard } from "../components/AssignmentCard";
+import { ProgressCard } from "../components/ProgressCard";
+import { ResponseCard } from "../components/ResponseCard";
+import { SourceFindingCard } from "../components/SourceFindingCard";
+import { StatusButtons } from "../components/StatusButtons";
+import { useAction } from "../hooks/actionQueries";
+
+export function CorrectiveActionScreen({
+  route,
+}: ScreenProps<"CorrectiveAction">): ReactNode {
+  const { t } = useTranslation("actions");
+  const { isWide } = useTheme();
+  const actionQuery = useAction(route.params.actionId);
+  const action = actionQuery.data;
+
+  if (!action) {
+    return (
+      <Screen title={t("action")}>
+        <QueryView query={actionQuery}>
+          {() => (
+            <EmptyState
+              icon="wrench-outline"
+              tone="neutral"
+              title={t("detail.unavailableTitle")}
+              message={t("detail.unavailableMessage")}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const isReadOnly = !action.canEdit || action.status === "verified";
+  const assignment = <AssignmentCard action={action} isReadOnly={isReadOnly} />;
+  return (
+    <Screen
+      title={t("action")}
+      eyebrow={`${action.audit.title} · ${action.audit.site}`}
+      badge={<ActionStateBadge action={action} />}
+      toolbar={<ActionMenu action={action} />}
+      actions={action.canEdit && <StatusButtons action={action} />}
+    >
+      {isReadOnly && (
+        <Banner
+          icon="lock-outline"
+          message={t(action.canEdit ? "detail.locked" : "detail.readOnly")}
+        />
+      )}
+      <Panes
+        main={
+          <>
+            <SourceFindingCard action={action} />
+            {!isWide && assignment}
+            <ResponseCard action={action} isReadOnly={isReadOnly} />
+          </>
+        }
+        side={
+          <>
+            {isWide && assignment}
+            <ProgressCard action={action} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
