@@ -1,4 +1,7 @@
 import type { StackScreens, TabScreens } from "@/common/navigation/routes";
 
-export const insightsScreens: StackScreens = {};
-export const insightsTab: TabScreens = {};
+import { InsightListScreen } from "./screens/InsightListScreen";
+import { InsightsScreen } from "./screens/InsightsScreen";
+
+export const insightsScreens: StackScreens = { InsightList: InsightListScreen };
+export const insightsTab: TabScreens = { Insights: InsightsScreen };

@@ -105,6 +105,5 @@ export const actions = {
     findingCount_other: "{{count}} findings",
     openActionCount_one: "{{count}} open action",
     openActionCount_other: "{{count}} open actions",
-    repeat: "Repeat",
   },
 };

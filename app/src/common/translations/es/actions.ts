@@ -109,6 +109,5 @@ export const actions: Translation<typeof english> = {
     findingCount_other: "{{count}} hallazgos",
     openActionCount_one: "{{count}} acción abierta",
     openActionCount_other: "{{count}} acciones abiertas",
-    repeat: "Reincidente",
   },
 };

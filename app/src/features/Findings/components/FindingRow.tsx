@@ -16,6 +16,8 @@ import type { ReferencedFinding } from "@/domain/findings";
 import { FindingActions } from "@/features/Actions";
 import { EvidenceThumbnail } from "@/features/Evidence";
 
+import { RepeatBadge } from "./RepeatBadge";
+
 interface FindingRowProps {
   finding: ReferencedFinding;
   question: NumberedQuestion | undefined;
@@ -58,6 +60,7 @@ export function FindingRow({
             {question?.clause ? (
               <Badge label={t("common:clause", { clause: question.clause })} />
             ) : null}
+            <RepeatBadge finding={finding} />
             {needsReview && (
               <Badge label={t("needsReview")} tone="warning" icon="alert" />
             )}

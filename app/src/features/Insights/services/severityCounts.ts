@@ -1,0 +1,28 @@
+import type { ChartSegment } from "@/common/components/ProgressBar";
+import { severityTones } from "@/common/theme/appearances";
+import type {
+  ClauseCount,
+  SeverityCounts,
+} from "@/database/repositories/insights";
+
+export const SEVERITIES = ["major", "minor", "observation"] as const;
+
+export function sumClauseCounts(
+  clauseCounts: readonly ClauseCount[],
+): SeverityCounts & { total: number } {
+  const sumField = (name: keyof SeverityCounts | "total") =>
+    clauseCounts.reduce((sum, counts) => sum + counts[name], 0);
+  return {
+    total: sumField("total"),
+    major: sumField("major"),
+    minor: sumField("minor"),
+    observation: sumField("observation"),
+  };
+}
+
+export function toSeveritySegments(counts: SeverityCounts): ChartSegment[] {
+  return SEVERITIES.map((severity) => ({
+    tone: severityTones[severity],
+    value: counts[severity],
+  }));
+}
