@@ -14,6 +14,8 @@ interface DevServerOptions {
   dataDirectory: string;
   /** The port of the browser preview, for the CORS allow-list. */
   previewPort: string;
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
 }
 
 /** Compiles a main package of the server's module, such as `./dev`. */
@@ -39,6 +41,7 @@ export async function startDevServer({
   databaseUrl,
   dataDirectory,
   previewPort,
+  env,
 }: DevServerOptions): Promise<ChildProcess> {
   await requirePostgres(databaseUrl);
 
@@ -50,6 +53,7 @@ export async function startDevServer({
     stdio: ["ignore", "inherit", "inherit"],
     env: {
       ...process.env,
+      ...env,
       DATABASE_URL: databaseUrl,
       LISTEN_ADDRESS: `${host}:${port}`,
       DATA_DIRECTORY: dataDirectory,

@@ -18,6 +18,8 @@ export interface ApiClient {
   push(changes: Change[]): Promise<Records>;
   /** Returns every record that the user may read. */
   pull(): Promise<Records>;
+  /** Resolves to null if the server refuses the download. */
+  downloadFile(remoteKey: string): Promise<Buffer | null>;
 }
 
 export class ResponseError extends Error {
@@ -68,11 +70,12 @@ export async function createApiClient(
     { email, password },
   );
 
+  const headers = {
+    Authorization: `Bearer ${session.sessionToken}`,
+    "X-Company-Id": companyId,
+  };
   const send: ApiClient["send"] = (method, path, body) =>
-    sendRequest(method, apiUrl + path, body, {
-      Authorization: `Bearer ${session.sessionToken}`,
-      "X-Company-Id": companyId,
-    });
+    sendRequest(method, apiUrl + path, body, headers);
 
   return {
     userId: session.user.id,
@@ -99,6 +102,12 @@ export async function createApiClient(
         throw new Error("pull() reads one page, and GET /sync has more.");
       }
       return page;
+    },
+
+    async downloadFile(remoteKey) {
+      const response = await fetch(`${apiUrl}/media/${remoteKey}`, { headers });
+      const content = Buffer.from(await response.arrayBuffer());
+      return response.ok ? content : null;
     },
   };
 }

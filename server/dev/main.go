@@ -38,6 +38,7 @@ type settings struct {
 	AllowedOrigins []string   `env:"ALLOWED_ORIGINS" envDefault:"http://localhost:8081,http://127.0.0.1:8081"`
 	DataDirectory  string     `env:"DATA_DIRECTORY" envDefault:"../.data"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
+	ManualClock    bool       `env:"MANUAL_CLOCK"`
 }
 
 func main() {
@@ -66,6 +67,10 @@ func run(ctx context.Context) error {
 		return err
 	}
 	defer database.Close()
+	var clock manualClock
+	if settings.ManualClock {
+		database.Now = clock.getTime
+	}
 	if err := database.Migrate(ctx); err != nil {
 		return err
 	}
@@ -97,6 +102,9 @@ func run(ctx context.Context) error {
 		return err
 	}
 	router.POST("/dev/companies", handleCreateCompany(database, accountService))
+	if settings.ManualClock {
+		router.PUT("/dev/clock", clock.handleSet)
+	}
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serve.ListenAndServe(ctx, "LISTEN_ADDRESS", settings.ListenAddress, router) })
