@@ -1,5 +1,4 @@
 import { Asset } from "expo-asset";
-import { type IDBPDatabase, openDB } from "idb";
 import type { Database } from "sql.js";
 import initSqlJs from "sql.js/dist/sql-wasm-browser.js";
 import wasmAsset from "sql.js/dist/sql-wasm-browser.wasm";
@@ -7,60 +6,57 @@ import wasmAsset from "sql.js/dist/sql-wasm-browser.wasm";
 import type { DatabaseFiles } from "@/platform/core/DatabaseFiles";
 import type { SqlConnection, SqlValue } from "@/platform/core/SqlConnection";
 
-type FileStorage = IDBPDatabase<{ files: Uint8Array }>;
+import { openDatabaseJournal, type Statement } from "./databaseJournal";
 
 const TRANSACTION_STATEMENT = /(?:^|;)\s*(BEGIN|COMMIT|ROLLBACK(?!\s+TO))\b/gi;
+const READ_STATEMENT = /^\s*SELECT\b/i;
 
-const readValue = (database: Database, sql: string) =>
-  String(database.exec(sql)[0]?.values[0]);
-
-/** Changes whenever a row, the schema or `user_version` is written. */
-const readWriteMarker = (database: Database) =>
-  readValue(
-    database,
-    "SELECT total_changes(), * FROM pragma_schema_version, pragma_user_version",
-  );
-
-/** `export` reopens the connection, which resets `foreign_keys`. */
-function exportDatabase(database: Database): Uint8Array {
-  const foreignKeys = readValue(database, "PRAGMA foreign_keys");
-  const bytes = database.export();
-  database.run(`PRAGMA foreign_keys = ${foreignKeys}`);
-  return bytes;
+function runStatement(
+  database: Database,
+  { sql, parameters }: Statement,
+): SqlValue[][] {
+  if (parameters === null) {
+    database.exec(sql);
+    return [];
+  }
+  const statement = database.prepare(sql);
+  const rows: SqlValue[][] = [];
+  try {
+    statement.bind(parameters);
+    while (statement.step()) rows.push(statement.get() as SqlValue[]);
+  } finally {
+    statement.free();
+  }
+  return rows;
 }
 
 function createConnection(
   database: Database,
-  saveFile: (bytes: Uint8Array) => Promise<unknown>,
+  saveTransaction: (statements: Statement[]) => Promise<void>,
 ): SqlConnection {
   let isInTransaction = false;
-  let savedMarker = readWriteMarker(database);
+  let unsavedStatements: Statement[] = [];
 
-  async function saveIfCommitted(sql: string): Promise<void> {
-    const keyword = [...sql.matchAll(TRANSACTION_STATEMENT)].at(-1)?.[1];
-    if (keyword) isInTransaction = keyword.toUpperCase() === "BEGIN";
-    if (isInTransaction || readWriteMarker(database) === savedMarker) return;
-    await saveFile(exportDatabase(database));
-    savedMarker = readWriteMarker(database);
+  async function runAndSave(statement: Statement): Promise<SqlValue[][]> {
+    const { sql } = statement;
+    const keyword = [...sql.matchAll(TRANSACTION_STATEMENT)]
+      .at(-1)?.[1]
+      ?.toUpperCase();
+    if (keyword) isInTransaction = keyword === "BEGIN";
+    if (keyword === "ROLLBACK") unsavedStatements = [];
+
+    const rows = runStatement(database, statement);
+    if (keyword === "ROLLBACK" || READ_STATEMENT.test(sql)) return rows;
+    unsavedStatements.push(statement);
+    if (!isInTransaction) await saveTransaction(unsavedStatements.splice(0));
+    return rows;
   }
 
   return {
     async execute(script) {
-      database.exec(script);
-      await saveIfCommitted(script);
+      await runAndSave({ sql: script, parameters: null });
     },
-    async query(sql, parameters) {
-      const statement = database.prepare(sql);
-      const rows: SqlValue[][] = [];
-      try {
-        statement.bind(parameters);
-        while (statement.step()) rows.push(statement.get() as SqlValue[]);
-      } finally {
-        statement.free();
-      }
-      await saveIfCommitted(sql);
-      return rows;
-    },
+    query: (sql, parameters) => runAndSave({ sql, parameters }),
     close() {
       database.close();
       return Promise.resolve();
@@ -69,20 +65,24 @@ function createConnection(
 }
 
 /**
- * Runs SQLite in memory and copies the file to IndexedDB before a commit
- * resolves. sql.js has no SQLCipher, so the key is unused.
+ * Runs SQLite in memory and writes each transaction to IndexedDB before its
+ * commit resolves. sql.js has no SQLCipher, so the key is unused.
  */
 export const browserDatabaseFiles: DatabaseFiles = {
   async open(name) {
     const sqlJs = await initSqlJs({
       locateFile: () => Asset.fromModule(wasmAsset).uri,
     });
-    const storage: FileStorage = await openDB("clausemark-databases", 1, {
-      upgrade: (created) => void created.createObjectStore("files"),
+    const journal = await openDatabaseJournal(name, () => database.export());
+    const database: Database = new sqlJs.Database(journal.file);
+    for (const statement of journal.statements) {
+      runStatement(database, statement);
+    }
+    return createConnection(database, async (statements) => {
+      const start = performance.now();
+      await journal.append(statements);
+      // The screen benchmark reports this cost apart, since a device lacks it.
+      performance.measure("databaseWrite", { start });
     });
-    const bytes = (await storage.get("files", name)) as Uint8Array | undefined;
-    return createConnection(new sqlJs.Database(bytes), (file) =>
-      storage.put("files", file, name),
-    );
   },
 };
