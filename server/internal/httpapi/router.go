@@ -108,9 +108,9 @@ func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 // registerStreamingRoutes adds the operations tagged `streaming`. They set
 // their own body limits and timeouts, and are not compressed.
 func (h *handlers) registerStreamingRoutes(routes gin.IRoutes) {
-	routes.POST("/media", handleFormFile(media.MaxFileBytes, transferIdleTimeout, h.uploadMedia))
+	routes.POST("/media", handleFormFile(media.MaxFileBytes, h.uploadMedia))
 	routes.GET("/media/:key", h.downloadMedia)
-	routes.POST("/transcribe", h.requireTranscriber, handleFormFile(speech.MaxFileBytes, transferIdleTimeout, h.transcribeAudio))
+	routes.POST("/transcribe", h.requireTranscriber, handleFormFile(speech.MaxFileBytes, h.transcribeAudio))
 	routes.GET("/live", h.openLiveSocket)
 }
 

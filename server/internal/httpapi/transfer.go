@@ -27,11 +27,11 @@ const (
 
 // handleFormFile returns a handler that receives a multipart form, passes its
 // "file" part to handle, and sends the result as JSON.
-func handleFormFile(maxFileBytes int64, idleTimeout time.Duration, handle func(*gin.Context, io.Reader) (gin.H, error)) gin.HandlerFunc {
+func handleFormFile(maxFileBytes int64, handle func(*gin.Context, io.Reader) (gin.H, error)) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		// net/http removes the spooled files of the original request only, and c.Request is a copy.
 		defer removeSpooledFiles(c.Request)
-		file, err := receiveFormFile(c, maxFileBytes+maxFormOverheadBytes, idleTimeout)
+		file, err := receiveFormFile(c, maxFileBytes+maxFormOverheadBytes)
 		if err != nil {
 			writeError(c, err)
 			return
@@ -46,12 +46,12 @@ func handleFormFile(maxFileBytes int64, idleTimeout time.Duration, handle func(*
 	}
 }
 
-func receiveFormFile(c *gin.Context, maxRequestBytes int64, idleTimeout time.Duration) (multipart.File, error) {
+func receiveFormFile(c *gin.Context, maxRequestBytes int64) (multipart.File, error) {
 	if c.Request.ContentLength > maxRequestBytes {
 		return nil, &http.MaxBytesError{Limit: maxRequestBytes}
 	}
 	controller := http.NewResponseController(c.Writer)
-	c.Request.Body = http.MaxBytesReader(c.Writer, idleTimeoutReader{c.Request.Body, controller, idleTimeout}, maxRequestBytes)
+	c.Request.Body = http.MaxBytesReader(c.Writer, idleTimeoutReader{c.Request.Body, controller}, maxRequestBytes)
 	header, err := c.FormFile("file")
 	if err != nil {
 		return nil, classifyFormError(err)
@@ -84,11 +84,10 @@ func removeSpooledFiles(request *http.Request) {
 type idleTimeoutReader struct {
 	io.ReadCloser
 	controller *http.ResponseController
-	timeout    time.Duration
 }
 
 func (r idleTimeoutReader) Read(buffer []byte) (int, error) {
-	_ = r.controller.SetReadDeadline(time.Now().Add(r.timeout))
+	_ = r.controller.SetReadDeadline(time.Now().Add(transferIdleTimeout))
 	return r.ReadCloser.Read(buffer)
 }
 

@@ -1,9 +1,7 @@
 package serve_test
 
 import (
-	"context"
 	"io"
-	"net"
 	"net/http"
 	"testing"
 	"testing/synctest"
@@ -11,25 +9,8 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"clausemark/server/internal/serve"
+	"clausemark/server/internal/serve/servetest"
 )
-
-// pipeListener accepts in-memory connections, whose deadlines follow synctest's clock.
-type pipeListener chan net.Conn
-
-func (l pipeListener) Accept() (net.Conn, error) {
-	if connection, isOpen := <-l; isOpen {
-		return connection, nil
-	}
-	return nil, net.ErrClosed
-}
-
-func (l pipeListener) Close() error {
-	close(l)
-	return nil
-}
-
-func (l pipeListener) Addr() net.Addr { return &net.TCPAddr{} }
 
 func TestStalledConnectionIsClosed(t *testing.T) {
 	testCases := map[string]struct {
@@ -43,12 +24,7 @@ func TestStalledConnectionIsClosed(t *testing.T) {
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
 			synctest.Test(t, func(t *testing.T) {
-				listener := make(pipeListener)
-				ctx, shutDown := context.WithCancel(t.Context())
-				result := make(chan error)
-				go func() { result <- serve.Serve(ctx, listener, http.NotFoundHandler()) }()
-				client, server := net.Pipe()
-				listener <- server
+				client := servetest.Connect(t, http.NotFoundHandler())
 				startedAt := time.Now()
 
 				_, err := io.WriteString(client, testCase.request)
@@ -57,8 +33,6 @@ func TestStalledConnectionIsClosed(t *testing.T) {
 
 				require.NoError(t, err)
 				require.WithinDuration(t, startedAt.Add(testCase.expected), time.Now(), time.Second)
-				shutDown()
-				require.NoError(t, <-result)
 			})
 		})
 	}
