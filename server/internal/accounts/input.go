@@ -2,7 +2,6 @@ package accounts
 
 import (
 	"fmt"
-	"net/mail"
 	"regexp"
 	"strings"
 	"unicode"
@@ -22,8 +21,7 @@ var companyCodePattern = regexp.MustCompile(`^[A-Z0-9][A-Z0-9-]{2,63}$`)
 // parseEmail returns the trimmed, lower-case form of a bare e-mail address.
 func parseEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
-	address, err := mail.ParseAddress(email)
-	if err != nil || address.Address != email || len(email) > maxEmailLength {
+	if !api.IsValidEmail(email) || len(email) > maxEmailLength {
 		return "", apierror.New(api.ErrorCodeInvalidRequest, "email must be one e-mail address", "email")
 	}
 	return email, nil

@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
@@ -19,43 +18,7 @@ import (
 // bcrypt ignores every byte after these when it compares.
 const maxPasswordBytes = 72
 
-var (
-	errInvalidCredentials = apierror.New(api.ErrorCodeInvalidCredentials, "email or password is wrong")
-	errInvalidCode        = apierror.New(api.ErrorCodeInvalidCode, "code is wrong, used or expired", "code")
-	errWrongPassword      = apierror.New(api.ErrorCodeInvalidCredentials, "currentPassword is wrong", "currentPassword")
-)
-
-// SignIn starts a session. clientAddress identifies the caller for rate limits.
-func (s *Service) SignIn(ctx context.Context, email, password, clientAddress string) (tokens auth.Tokens, err error) {
-	email, err = parseEmail(email)
-	if err != nil {
-		return auth.Tokens{}, errInvalidCredentials
-	}
-	db := s.store.DB.WithContext(ctx)
-	user := User{PasswordHash: string(s.dummyHash)}
-	err = s.limiter.CountFailure(ctx, getGuessCounters(secretPassword, email, clientAddress), func() error {
-		if err := db.Where("email = ?", email).Find(&user).Error; err != nil {
-			return err
-		}
-		if !matchesPassword(user.PasswordHash, password) || user.ID == "" {
-			return errInvalidCredentials
-		}
-		return nil
-	})
-	if err != nil {
-		return auth.Tokens{}, err
-	}
-	err = db.Transaction(func(tx *gorm.DB) error {
-		// The lock keeps a concurrent password change from missing this session.
-		unchanged := tx.Exec("SELECT FROM users WHERE id = ? AND password_hash = ? FOR SHARE", user.ID, user.PasswordHash)
-		if err := requireRow(unchanged, errInvalidCredentials); err != nil {
-			return err
-		}
-		tokens, err = s.sessions.Start(tx, user.ID)
-		return err
-	})
-	return tokens, err
-}
+var errWrongPassword = apierror.New(api.ErrorCodeInvalidCredentials, "currentPassword is wrong", "currentPassword")
 
 // ChangePassword sets the caller's password and ends the caller's other sessions.
 func (s *Service) ChangePassword(ctx context.Context, caller auth.Principal, currentPassword, password string) error {
@@ -135,25 +98,6 @@ func (s *Service) ResetPassword(ctx context.Context, email, code, password, clie
 		guessesPerEmailAndClient.For(secretPassword, email, clientAddress), guessesPerEmail.For(secretPassword, email))
 }
 
-// verifyCode returns the id of the unexpired row of table that code belongs to.
-func (s *Service) verifyCode(ctx context.Context, table, email, code string, counters []ratelimit.Counter) (rowID string, err error) {
-	err = s.limiter.CountFailure(ctx, counters, func() error {
-		var rowIDs []string
-		err := s.store.DB.WithContext(ctx).Table(table).
-			Where("email = ? AND expires_at > ?", email, s.store.Now()).Pluck("id", &rowIDs).Error
-		if err != nil {
-			return err
-		}
-		index := slices.IndexFunc(rowIDs, func(id string) bool { return auth.MatchesCode(s.secret, id, code) })
-		if index < 0 {
-			return errInvalidCode
-		}
-		rowID = rowIDs[index]
-		return nil
-	})
-	return rowID, err
-}
-
 // replacePassword also revokes reset codes and every session but keptSessionID.
 // It returns staleError if the password changed after user was read.
 func replacePassword(tx *gorm.DB, user User, passwordHash, keptSessionID string, staleError error) error {
@@ -179,12 +123,4 @@ func (s *Service) hashPassword(password string) (string, error) {
 
 func matchesPassword(passwordHash, password string) bool {
 	return len(password) <= maxPasswordBytes && bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil
-}
-
-// requireRow returns missingError if the statement of result matched no row.
-func requireRow(result *gorm.DB, missingError error) error {
-	if result.Error == nil && result.RowsAffected == 0 {
-		return missingError
-	}
-	return result.Error
 }

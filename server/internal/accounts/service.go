@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
 
 	"clausemark/server/internal/auth"
 	"clausemark/server/internal/ratelimit"
@@ -42,4 +43,12 @@ func NewService(database *store.Store, secret string, bcryptCost int) (*Service,
 		bcryptCost: bcryptCost,
 		dummyHash:  dummyHash,
 	}, nil
+}
+
+// requireRow returns missingError if the statement of result matched no row.
+func requireRow(result *gorm.DB, missingError error) error {
+	if result.Error == nil && result.RowsAffected == 0 {
+		return missingError
+	}
+	return result.Error
 }

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/base64"
 	"image/png"
-	"net/mail"
 	"slices"
 	"strings"
 	"time"
@@ -75,7 +74,7 @@ func IsValidPlan(audit api.Audit) bool {
 // IsValidAction reports whether action has a due date and an owner: a member's
 // id, or a name and an e-mail address.
 func IsValidAction(action api.CorrectiveAction) bool {
-	if action.OwnerEmail != "" && !isPlainEmailAddress(action.OwnerEmail) {
+	if action.OwnerEmail != "" && !api.IsValidEmail(action.OwnerEmail) {
 		return false
 	}
 	return isValidDate(action.DueDate) && (action.OwnerID != "" || HasText(action.OwnerName, action.OwnerEmail))
@@ -115,11 +114,6 @@ func IsValidSignatureImage(imageBase64 string) bool {
 
 func isWithinDuration(seconds *int, maxSeconds int) bool {
 	return seconds != nil && *seconds <= maxSeconds+recordingToleranceSeconds
-}
-
-func isPlainEmailAddress(value string) bool {
-	address, err := mail.ParseAddress(value)
-	return err == nil && address.Address == value
 }
 
 func areUnique(values []string) bool {

@@ -4,7 +4,6 @@ package auth
 import (
 	"context"
 	"database/sql"
-	"regexp"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,8 +16,6 @@ import (
 
 // ErrNotAMember reports a company that the user does not, or no longer, belong to.
 var ErrNotAMember = apierror.New(api.ErrorCodeNotAMember, "the user is not a member of the company in X-Company-Id")
-
-var idPattern = regexp.MustCompile(`^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`)
 
 // Principal is the caller of a request. CompanyID and Role are empty for an
 // operation that is not scoped to a company.
@@ -104,7 +101,7 @@ func (s *Sessions) AuthenticateMember(ctx context.Context, sessionToken, company
 	if err != nil {
 		return Principal{}, err
 	}
-	if !idPattern.MatchString(companyID) {
+	if !api.IsValidID(companyID) {
 		return Principal{}, apierror.New(api.ErrorCodeInvalidRequest, "X-Company-Id must be a lower-case UUID", "X-Company-Id")
 	}
 	principal.CompanyID = companyID

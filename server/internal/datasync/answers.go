@@ -1,10 +1,6 @@
 package datasync
 
 import (
-	"encoding/json"
-
-	"github.com/google/uuid"
-
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
 	"clausemark/server/internal/store/auditstore"
@@ -24,7 +20,7 @@ func (c saveAnswer) apply(run *execution) error {
 		return err
 	}
 	if record.StartedAt == nil {
-		if err := c.start(run, record); err != nil {
+		if err := c.startAudit(run, record); err != nil {
 			return err
 		}
 	}
@@ -59,8 +55,8 @@ func (c saveAnswer) apply(run *execution) error {
 	return run.addSnapshot(*merge.Displaced, merge.IsReviewed)
 }
 
-// start freezes the version that the author saw, unless the answer is invalid in it.
-func (c saveAnswer) start(run *execution, record *auditstore.Audit) error {
+// startAudit freezes the version that the author saw, unless the answer is invalid in it.
+func (c saveAnswer) startAudit(run *execution, record *auditstore.Audit) error {
 	version, err := run.requireVersion(record, c.TemplateVersionID)
 	if err != nil {
 		return err
@@ -72,7 +68,7 @@ func (c saveAnswer) start(run *execution, record *auditstore.Audit) error {
 	if !audit.GetAnswerLimits(*question).Allows(c.Result, c.Score) {
 		return errInvalidChange
 	}
-	run.freeze(record, version, c.UpdatedAt)
+	run.freezeVersion(record, version, c.UpdatedAt)
 	return nil
 }
 
@@ -84,47 +80,4 @@ func (run *execution) requireAnswer(auditID, questionID string) (*auditstore.Ans
 		return nil, errQuestionChanged
 	}
 	return answer, err
-}
-
-func (run *execution) addSnapshot(displaced api.Answer, isReviewed bool) error {
-	id, err := uuid.NewV7()
-	if err != nil {
-		return err
-	}
-	answersJSON, err := json.Marshal([]api.Answer{displaced})
-	if err != nil {
-		return err
-	}
-	snapshot := &auditstore.Snapshot{
-		ID: id.String(), AuditID: displaced.AuditID, QuestionID: displaced.QuestionID,
-		AnswersJSON: string(answersJSON), CreatedBy: *displaced.UpdatedBy, CreatedAt: run.now,
-	}
-	if isReviewed {
-		snapshot.ReviewedBy, snapshot.ReviewedAt = new(run.author.userID), new(run.now)
-	}
-	run.snapshots.put(snapshot)
-	return nil
-}
-
-type reviewSnapshot api.SnapshotReviewPayload
-
-func (c reviewSnapshot) isValid() bool { return true }
-
-func (c reviewSnapshot) getTarget() target {
-	return target{kind: kindSnapshot, key: c.ID, auditID: c.AuditID}
-}
-
-func (c reviewSnapshot) apply(run *execution) error {
-	if _, err := run.requireWritableAudit(c.AuditID); err != nil {
-		return err
-	}
-	// A snapshot can be missing after a restore from backup. Its review then has
-	// nothing to do, and a rejection could never be resolved by Retry.
-	snapshot, err := run.snapshots.findInAudit(c.ID, c.AuditID)
-	if err != nil || snapshot == nil || snapshot.ReviewedAt != nil {
-		return err
-	}
-	snapshot.ReviewedBy, snapshot.ReviewedAt = new(run.author.userID), new(run.now)
-	run.snapshots.put(snapshot)
-	return nil
 }

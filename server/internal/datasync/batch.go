@@ -204,3 +204,15 @@ func (b *batch) collectRecords(reader author) (api.Records, error) {
 	}
 	return collected, nil
 }
+
+// rejectIf returns reason if query holds for id once the earlier changes are written.
+func (b *batch) rejectIf(query func(id string) (bool, error), id string, reason rejection) error {
+	if err := b.flush(); err != nil {
+		return err
+	}
+	holds, err := query(id)
+	if err == nil && holds {
+		return reason
+	}
+	return err
+}

@@ -61,7 +61,7 @@ func (c saveEvidence) create(run *execution, record *auditstore.Audit) (*auditst
 			return nil, errInvalidChange
 		}
 	}
-	if err := run.enterQuestion(record, c.QuestionID, c.UpdatedAt); err != nil {
+	if err := run.checkQuestionAndStart(record, c.QuestionID, c.UpdatedAt); err != nil {
 		return nil, err
 	}
 	remoteKey, err := run.adoptLateFile(record, c)

@@ -30,7 +30,7 @@ func (c saveFinding) apply(run *execution) error {
 		CreatedBy: run.author.userID, CreatedAt: run.author.clampTime(c.UpdatedAt),
 	}
 	if finding == nil {
-		if err := run.enterQuestion(record, c.QuestionID, c.UpdatedAt); err != nil {
+		if err := run.checkQuestionAndStart(record, c.QuestionID, c.UpdatedAt); err != nil {
 			return err
 		}
 		finding = &auditstore.Finding{

@@ -9,9 +9,7 @@ import (
 	"clausemark/server/internal/auth"
 )
 
-const (
-	companyHeader = "X-Company-Id"
-)
+const companyHeader = "X-Company-Id"
 
 func (h *handlers) authenticate(operations operationIndex) gin.HandlerFunc {
 	return func(c *gin.Context) {

@@ -4,7 +4,8 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"regexp"
+
+	"clausemark/server/api"
 )
 
 const (
@@ -14,11 +15,7 @@ const (
 	typePresence     = "presence"
 )
 
-var (
-	errInvalidMessage = errors.New("invalid message")
-
-	idPattern = regexp.MustCompile(`^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`)
-)
+var errInvalidMessage = errors.New("invalid message")
 
 // location is the question that a client has open. The zero value means none.
 type location struct {
@@ -58,7 +55,7 @@ func parseClientMessage(data []byte, expectedType string) (clientMessage, error)
 		return clientMessage{}, fmt.Errorf("%w: questionId requires auditId", errInvalidMessage)
 	}
 	for name, id := range map[string]string{"companyId": message.CompanyID, "auditId": message.AuditID, "questionId": message.QuestionID} {
-		if id != "" && !idPattern.MatchString(id) {
+		if id != "" && !api.IsValidID(id) {
 			return clientMessage{}, fmt.Errorf("%w: %s is not a lower-case UUID", errInvalidMessage, name)
 		}
 	}
