@@ -14,11 +14,13 @@ export function createTestPdfPlatform(): TestPdfPlatform {
   return {
     sharedPdfs,
     printedPdfs,
-    async sharePdf(document) {
+    sharePdf(document) {
       sharedPdfs.push(document);
+      return Promise.resolve();
     },
-    async printPdf(document) {
+    printPdf(document) {
       printedPdfs.push(document);
+      return Promise.resolve();
     },
   };
 }

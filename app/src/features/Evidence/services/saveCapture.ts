@@ -8,7 +8,10 @@ import type { MediaService } from "@/media/MediaService";
 /** Dismissing the prompt keeps the captures. Only Discard deletes them. */
 async function offerRetry(media: MediaService, error: unknown): Promise<void> {
   const ids = await media.listUnsavedCaptureIds();
-  if (ids.length === 0) { showError(error); return; }
+  if (ids.length === 0) {
+    showError(error);
+    return;
+  }
 
   const choice = await askChoice({
     title: i18next.t("evidence:unsaved.title", { count: ids.length }),

@@ -51,13 +51,14 @@ export function QuestionRow({
   const context = useTextContext();
   const styles = useStyles();
   const { note, result } = question.answer;
+  const title = `${question.number}. ${question.text}`;
   const attributes = describeAttributes(question, context);
   const score = formatQuestionScore(question);
   return (
     <Column gap={8} style={styles.question}>
       <View style={styles.heading}>
         <Column gap={2} style={styles.wording}>
-          <Text variant="bodyStrong">{`${question.number}. ${question.text}`}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           {attributes !== "" && (
             <Text variant="caption" tone="muted">
               {attributes}

@@ -85,10 +85,9 @@ function SignatureEntry({
 export function SignaturesCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation("report");
   const navigation = useAppNavigation();
-  const styles = useStyles();
   const { audit, signatures } = report;
   return (
-    <Card title={t("signatures.title")} style={styles.card}>
+    <Card title={t("signatures.title")}>
       {signatures.length === 0 && (
         <Text tone="muted">{t("signatures.none")}</Text>
       )}
@@ -114,7 +113,6 @@ export function SignaturesCard({ report }: { report: Report }): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  card: { flexGrow: 1 },
   image: {
     backgroundColor: lightPalette.surface,
     borderColor: colors.border,

@@ -51,6 +51,7 @@ section { margin-top: 18pt; }
 table { border-collapse: collapse; width: 100%; }
 th, td { border-bottom: 0.75pt solid ${colors.border}; padding: 4pt 0; text-align: left; }
 .count { padding-left: 8pt; text-align: right; white-space: nowrap; width: 50pt; }
+.count:last-child { padding-left: 16pt; }
 .chart { padding-left: 10pt; width: 110pt; }
 .bar { border-radius: 3pt; display: block; height: 6pt; width: 100pt; }
 
