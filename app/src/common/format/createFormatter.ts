@@ -24,6 +24,7 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
     month: "short",
     year: "numeric",
   });
+  const dayAndMonthFormat = createFormat({ day: "numeric", month: "short" });
   const monthFormat = createFormat({ month: "short" });
   const monthAndYearFormat = createFormat({ month: "short", year: "numeric" });
   const timeFormat = createFormat({ hour: "numeric", minute: "2-digit" });
@@ -41,10 +42,15 @@ export function createFormatter(locale: string, t: TFunction): Formatter {
     formatDate,
     formatTime,
     formatDateTime,
-    formatDateRange: (startDay, endDay) =>
-      startDay === endDay
-        ? formatDate(startDay)
-        : `${formatDate(startDay)} – ${formatDate(endDay)}`,
+    // Hermes has no Intl.DateTimeFormat.prototype.formatRange.
+    formatDateRange(startDay, endDay) {
+      if (startDay === endDay) return formatDate(startDay);
+      const startDate = parseCalendarDate(startDay);
+      const isSameYear =
+        startDate.getFullYear() === parseCalendarDate(endDay).getFullYear();
+      const startFormat = isSameYear ? dayAndMonthFormat : dateFormat;
+      return `${startFormat.format(startDate)} – ${formatDate(endDay)}`;
+    },
     formatMonth: (day) => monthFormat.format(parseCalendarDate(day)),
     formatMonthAndYear: (day) =>
       monthAndYearFormat.format(parseCalendarDate(day)),

@@ -75,5 +75,5 @@ test("a removed member is told that their unsent change is kept", async () => {
   expect(
     screen.getByText("You are no longer a member of Sample Manufacturing."),
   ).toBeOnTheScreen();
-  expect(screen.getByText(/^Your 1 unsent change stays/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Your unsent change stays/)).toBeOnTheScreen();
 });

@@ -48,7 +48,8 @@ export const auth = {
   },
   reset: {
     title: "Reset password",
-    message: "We will mail you a code. The work on this device stays as it is.",
+    message:
+      "We will e-mail you a code. The work on this device stays as it is.",
     sendCode: "Send code",
     haveCode: "I already have a code",
     codeSent: "If {{email}} has an account, look for the code in its inbox.",
@@ -80,7 +81,7 @@ export const auth = {
       "{{email}} is not a member of any company. Ask a planner for an invitation.",
     removed: "You are no longer a member of {{company}}.",
     unsentKept_one:
-      "Your {{count}} unsent change stays on this device. It can be sent if a planner invites you back.",
+      "Your unsent change stays on this device. It can be sent if a planner invites you back.",
     unsentKept_other:
       "Your {{count}} unsent changes stay on this device. They can be sent if a planner invites you back.",
   },

@@ -51,7 +51,7 @@ export const audits: Translation<typeof english> = {
     checklist: "Lista de verificación",
     checklistVersion: "{{name}} · versión {{version}}",
     offlineUse: "Uso sin conexión",
-    readyOffline: "Lista en este dispositivo",
+    readyOffline: "Disponible en este dispositivo",
     notReadyOffline: "Sincroniza para descargarla entera",
     moreSections: "Ver más secciones",
     signatures: "Firmas",

@@ -29,7 +29,7 @@ export const auth: Translation<typeof english> = {
     forgotPassword: "¿Olvidaste la contraseña?",
     invitationHint: "¿Primera vez? Usa tu código de invitación.",
     offline:
-      "No hay conexión. Quien ya haya iniciado sesión en este dispositivo puede entrar igualmente.",
+      "No tienes conexión. Quien ya haya iniciado sesión en este dispositivo puede entrar igualmente.",
     connectionNeeded: "Se necesita conexión para el primer inicio de sesión",
     waitSeconds_one:
       "Demasiados intentos. Vuelve a intentarlo en {{count}} segundo.",
@@ -91,7 +91,7 @@ export const auth: Translation<typeof english> = {
       "{{email}} no pertenece a ninguna empresa. Pide una invitación a un planificador.",
     removed: "Ya no eres miembro de {{company}}.",
     unsentKept_one:
-      "Tu {{count}} cambio sin enviar se queda en este dispositivo. Podrá enviarse si un planificador vuelve a invitarte.",
+      "Tu cambio sin enviar se queda en este dispositivo. Podrá enviarse si un planificador vuelve a invitarte.",
     unsentKept_other:
       "Tus {{count}} cambios sin enviar se quedan en este dispositivo. Podrán enviarse si un planificador vuelve a invitarte.",
   },
@@ -106,7 +106,7 @@ export const auth: Translation<typeof english> = {
     unsendableCount_other:
       "{{count}} cambios se quedan aquí: ya no eres miembro",
     offline:
-      "No hay conexión, así que estos cambios no pueden sincronizarse ahora.",
+      "No tienes conexión, así que estos cambios no pueden sincronizarse ahora.",
     syncFailed:
       "No se pudo sincronizar todo, así que tu sesión sigue abierta. El motivo está en Ajustes, Estado de sincronización.",
     syncAndLogOut: "Sincronizar y cerrar sesión",

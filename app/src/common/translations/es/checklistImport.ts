@@ -4,9 +4,9 @@ import type { Translation } from "../Translation";
 export const checklistImport: Translation<typeof english> = {
   title: "Importar una lista",
   intro: {
-    title: "Use la lista que ya tiene",
+    title: "Usa la lista que ya tienes",
     message:
-      "Elija un archivo de Excel (.xlsx), CSV o TSV de hasta 10 MB y 5000 preguntas. Revisará el resultado antes de guardar.",
+      "Elige un archivo de Excel (.xlsx), CSV o TSV de hasta 10 MB y 5000 preguntas. Revisarás el resultado antes de guardar.",
   },
   chooseFile: "Elegir archivo",
   chooseOtherFile: "Elegir otro archivo",
@@ -15,7 +15,7 @@ export const checklistImport: Translation<typeof english> = {
     name: "Lista de ejemplo",
     section: "Recepción",
     question: "¿Se inspecciona cada entrega antes de almacenarla?",
-    guidance: "Pida los tres últimos albaranes.",
+    guidance: "Pide los tres últimos albaranes.",
   },
   unreadable: "No se puede importar este archivo",
   sheet: "Hoja",
@@ -73,14 +73,14 @@ export const checklistImport: Translation<typeof english> = {
   },
   warnings: {
     legacyEncoding:
-      "El archivo no indica su juego de caracteres. Si las letras acentuadas se ven mal, elija otro.",
+      "El archivo no indica su juego de caracteres. Si las letras acentuadas se ven mal, elige otro.",
     otherSheets: "Las demás hojas no se importan: {{names}}.",
     noHeader:
       "No se usa ninguna fila de encabezado, así que la primera fila se lee como contenido.",
     guessedHeader:
-      "La fila de encabezado no tiene nombres de columna conocidos. Compruebe que no sea una pregunta.",
+      "La fila de encabezado no tiene nombres de columna conocidos. Comprueba que no sea una pregunta.",
     guessedColumn:
-      "«{{field}}» se lee de la columna {{columnLabel}}. Compruebe que sea correcto.",
+      "«{{field}}» se lee de la columna {{columnLabel}}. Comprueba que sea correcto.",
     unusedColumns: "Estas columnas no se importan: {{names}}.",
     guessedHeadings: "Se leen como títulos de sección: {{rows}}.",
     guidanceRows: "Se leen como guía de la pregunta anterior: {{rows}}.",
@@ -110,37 +110,37 @@ export const checklistImport: Translation<typeof english> = {
   },
   problems: {
     noQuestionColumn:
-      "No hay ninguna columna asignada a las preguntas. Elija la columna que las contiene.",
+      "No hay ninguna columna asignada a las preguntas. Elige la columna que las contiene.",
     noQuestions:
-      "No se encontraron preguntas. Revise la hoja, la fila de encabezado y la columna de preguntas.",
+      "No se encontraron preguntas. Revisa la hoja, la fila de encabezado y la columna de preguntas.",
     tooManyQuestions:
-      "Una lista admite hasta 5000 preguntas. Divida el archivo.",
+      "Una lista admite hasta 5000 preguntas. Divide el archivo.",
     tooMuchText:
-      "Una lista admite hasta 12 MB de texto. Divida el archivo u omita la guía.",
+      "Una lista admite hasta 12 MB de texto. Divide el archivo u omite la guía.",
     tooManySections:
-      "Una lista admite hasta 1000 secciones. Revise la columna de sección.",
+      "Una lista admite hasta 1000 secciones. Revisa la columna de sección.",
   },
   errors: {
     empty: "El archivo está vacío.",
     tooLarge:
-      "El archivo supera los 10 MB. Quite las imágenes y las demás hojas, o guarde la lista como CSV.",
+      "El archivo supera los 10 MB. Quita las imágenes y las demás hojas, o guarda la lista como CSV.",
     unpackedTooLarge:
-      "El libro es demasiado grande al descomprimirlo. Copie la lista en un libro nuevo.",
+      "El libro es demasiado grande al descomprimirlo. Copia la lista en un libro nuevo.",
     tooManyRows:
-      "Una hoja tiene más de 20 000 filas. Copie la lista en un archivo aparte.",
+      "Una hoja tiene más de 20 000 filas. Copia la lista en un archivo aparte.",
     tooManyColumns:
-      "Una hoja tiene más de 256 columnas. Copie la lista en un archivo aparte.",
+      "Una hoja tiene más de 256 columnas. Copia la lista en un archivo aparte.",
     legacyExcel:
-      "Es un archivo antiguo de Office, como .xls. Guárdelo como .xlsx o CSV.",
+      "Es un archivo antiguo de Office, como .xls. Guárdalo como .xlsx o CSV.",
     encrypted:
-      "El libro está protegido con contraseña. Guarde una copia sin ella.",
+      "El libro está protegido con contraseña. Guarda una copia sin ella.",
     openDocument:
-      "Es un archivo de OpenDocument (.ods). Guárdelo como .xlsx o CSV.",
+      "Es un archivo de OpenDocument (.ods). Guárdalo como .xlsx o CSV.",
     unsupported:
-      "No es un archivo de Excel (.xlsx), CSV ni TSV. Guárdelo como .xlsx o como CSV en UTF-8.",
+      "No es un archivo de Excel (.xlsx), CSV ni TSV. Guárdalo como .xlsx o como CSV en UTF-8.",
     damaged:
-      "El libro está dañado o incompleto. Ábralo en su programa de hojas de cálculo y guárdelo de nuevo.",
+      "El libro está dañado o incompleto. Ábrelo en tu programa de hojas de cálculo y guárdalo de nuevo.",
     invalidQuotes:
-      "La fila {{rowNumber}} tiene unas comillas que no cierran su celda. Corríjalas o guarde el archivo como .xlsx.",
+      "La fila {{rowNumber}} tiene unas comillas que no cierran su celda. Corrígelas o guarda el archivo como .xlsx.",
   },
 };

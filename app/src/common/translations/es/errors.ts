@@ -3,7 +3,7 @@ import type { Translation } from "../Translation";
 
 export const errors: Translation<typeof english> = {
   unknown:
-    "Algo ha fallado. El trabajo guardado está a salvo; inténtalo de nuevo.",
+    "Algo salió mal. El trabajo guardado está a salvo; inténtalo de nuevo.",
   network:
     "No se puede conectar con el servidor. Comprueba la conexión e inténtalo de nuevo.",
   invalid_request:
@@ -13,7 +13,7 @@ export const errors: Translation<typeof english> = {
   invalid_credentials: "El correo o la contraseña no son correctos.",
   invalid_code: "El código es incorrecto, ya se usó o ha caducado.",
   invalid_password:
-    "Usa una contraseña de 10 a 72 caracteres; las letras con tilde cuentan doble.",
+    "Usa una contraseña de 10 a 72 caracteres; las letras acentuadas cuentan doble.",
   forbidden: "Tu rol no lo permite.",
   not_a_member: "Ya no eres miembro de esta empresa.",
   not_found: "Este elemento ya no existe.",

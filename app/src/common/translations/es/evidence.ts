@@ -97,7 +97,7 @@ export const evidence: Translation<typeof english> = {
   },
   text: {
     label: "Evidencia de texto",
-    placeholder: "¿Qué has visto u oído?",
+    placeholder: "¿Qué viste u oíste?",
     details: "Detalles de la evidencia de texto",
     discard: "Descartar la evidencia de texto",
     earlierVersions: "Versiones anteriores",
@@ -157,7 +157,7 @@ export const evidence: Translation<typeof english> = {
     removeTitle: "¿Quitar esta evidencia?",
     removeMessage:
       "Desaparece de la auditoría y de su informe para todos. No se puede deshacer.",
-    removed: "Evidencia quitada.",
+    removed: "Se quitó la evidencia.",
     missing: "Esta evidencia se quitó",
   },
 };

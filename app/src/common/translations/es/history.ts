@@ -38,7 +38,7 @@ export const history: Translation<typeof english> = {
     current: "Respuesta actual",
     displaced: "Respuesta sustituida",
     keep: "Conservar esta respuesta",
-    notice_one: "{{count}} pregunta fue respondida por dos auditores.",
-    notice_other: "{{count}} preguntas fueron respondidas por dos auditores.",
+    notice_one: "{{count}} pregunta tiene respuestas de dos auditores.",
+    notice_other: "{{count}} preguntas tienen respuestas de dos auditores.",
   },
 };

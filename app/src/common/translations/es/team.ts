@@ -8,7 +8,7 @@ export const team: Translation<typeof english> = {
   ownName: "{{name}} (tú)",
   actionsFor: "Acciones para {{name}}",
   offline: {
-    title: "No hay conexión",
+    title: "No tienes conexión",
     message:
       "Para invitar a compañeros y modificar el equipo se necesita conexión.",
   },

@@ -12,7 +12,7 @@ export const templates: Translation<typeof english> = {
   empty: {
     title: "Aún no hay plantillas",
     message:
-      "Escriba una lista de verificación o importe la hoja de cálculo que usa hoy.",
+      "Escribe una lista de verificación o importa la hoja de cálculo que usas hoy.",
   },
   unavailable: {
     title: "Esta plantilla no está disponible",
@@ -44,7 +44,7 @@ export const templates: Translation<typeof english> = {
   discard: {
     action: "Descartar borrador",
     title: "¿Descartar el borrador?",
-    message: "Se perderán los cambios que no haya publicado.",
+    message: "Se perderán los cambios que no hayas publicado.",
   },
   versions: {
     title: "Versiones",
@@ -69,7 +69,7 @@ export const templates: Translation<typeof english> = {
       "Se publicó «{{name}}». Las auditorías planificadas usan esta versión.",
     outdated:
       "La versión {{number}} se publicó después de empezar este borrador. Al publicarlo se sustituyen sus cambios.",
-    nothingSelected: "Elija una pregunta o una sección",
+    nothingSelected: "Elige una pregunta o una sección",
     addSection: "Añadir sección",
     addQuestion: "Añadir pregunta",
     addQuestionTo: "Añadir pregunta a {{title}}",
@@ -95,17 +95,17 @@ export const templates: Translation<typeof english> = {
     moveItemDown: "Bajar: {{label}}",
     reorderQuestions: "Ordenar preguntas",
     reorderSections: "Ordenar secciones",
-    reorderHint: "Arrastre una fila por su asa o use las flechas.",
+    reorderHint: "Arrastra una fila por su asa o usa las flechas.",
     range: "Filas",
     deleted: { question: "Pregunta eliminada.", section: "Sección eliminada." },
     limitReached:
       "Una plantilla admite hasta 5000 preguntas en 1000 secciones.",
     problems: {
-      nameMissing: "Ponga un nombre a la plantilla.",
-      noQuestions: "Escriba al menos una pregunta.",
-      titleMissing: "Ponga un título a esta sección.",
-      sectionEmpty: "Añada una pregunta a esta sección o elimínela.",
-      textMissing: "Escriba esta pregunta o elimínela.",
+      nameMissing: "Pon un nombre a la plantilla.",
+      noQuestions: "Escribe al menos una pregunta.",
+      titleMissing: "Pon un título a esta sección.",
+      sectionEmpty: "Añade una pregunta a esta sección o elimínala.",
+      textMissing: "Escribe esta pregunta o elimínala.",
     },
   },
   systems: {
