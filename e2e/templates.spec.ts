@@ -12,6 +12,7 @@ import {
   threeQuestionTemplate,
   viewports,
 } from "./support";
+import { importFile } from "./support/templateSteps";
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
@@ -20,19 +21,6 @@ const getField = (page: Page, name: string) =>
 
 async function openTemplates(page: Page): Promise<void> {
   await page.getByRole("tab", { name: /Templates/ }).click();
-}
-
-async function importFile(
-  page: Page,
-  name: string,
-  buffer: Buffer,
-): Promise<void> {
-  await getButton(page, "Import").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose file").click();
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: "application/octet-stream", buffer });
 }
 
 async function dragFirstRowToEnd(page: Page): Promise<void> {

@@ -139,13 +139,6 @@ function groupItems<Item>(
   return [...groups.values()];
 }
 
-/** The distinct sites in alphabetical order, each in its first spelling. */
-export function listSites(audits: readonly Pick<Audit, "site">[]): string[] {
-  return groupItems(audits, ({ site }) => normalizeSite(site))
-    .map(([first]) => first.site)
-    .sort((left, right) => left.localeCompare(right));
-}
-
 /** One monthly trend for each site, the most audited site first. */
 export function buildSiteTrends(audits: readonly ScoredAudit[]): SiteTrend[] {
   const getMonth = ({ startDate }: ScoredAudit) => startDate.slice(0, 7);

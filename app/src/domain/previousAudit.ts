@@ -8,6 +8,14 @@ export function normalizeSite(site: string): string {
   return site.trim().toLowerCase();
 }
 
+/** The distinct sites of `audits`, which are sorted by date, latest first. */
+export function listSites(audits: Pick<Audit, "site">[]): string[] {
+  const sites = new Map(
+    [...audits].reverse().map(({ site }) => [normalizeSite(site), site]),
+  );
+  return [...sites.values()];
+}
+
 /** The last closed audit of the same site and template, up to its start. */
 export function findPreviousAuditId(
   audit: AuditIdentity,

@@ -5,6 +5,7 @@ import { CorrectiveActionScreen } from "./screens/CorrectiveActionScreen";
 
 export { ActionLink } from "./components/ActionLink";
 export { ActionRow } from "./components/ActionRow";
+export { AddActionButton } from "./components/AddActionButton";
 export { FindingActions } from "./components/FindingActions";
 export { useAuditActions } from "./hooks/actionQueries";
 

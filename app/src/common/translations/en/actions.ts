@@ -1,7 +1,6 @@
 export const actions = {
   action: "Corrective action",
   add: "Add corrective action",
-  addAnother: "Add another corrective action",
   state: {
     open: "Open",
     overdue: "Overdue",
@@ -44,7 +43,7 @@ export const actions = {
     ownerRequired: "Choose who is responsible.",
     dueDate: "Due date",
     mailHint:
-      "Gets an e-mail after the next sync, and another if the action becomes overdue.",
+      "The owner gets an e-mail when someone else assigns the action, and when it is overdue.",
     assign: "Assign",
     change: "Change owner or due date",
     discardTitle: "Discard what you typed?",

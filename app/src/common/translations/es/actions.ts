@@ -4,7 +4,6 @@ import type { Translation } from "../Translation";
 export const actions: Translation<typeof english> = {
   action: "Acción correctiva",
   add: "Añadir acción correctiva",
-  addAnother: "Añadir otra acción correctiva",
   state: {
     open: "Abierta",
     overdue: "Vencida",
@@ -47,7 +46,7 @@ export const actions: Translation<typeof english> = {
     ownerRequired: "Elige quién se encarga.",
     dueDate: "Fecha límite",
     mailHint:
-      "Recibe un correo tras la próxima sincronización y otro si la acción vence.",
+      "El responsable recibe un correo cuando otra persona le asigna la acción y cuando vence.",
     assign: "Asignar",
     change: "Cambiar responsable o fecha",
     discardTitle: "¿Descartar lo que has escrito?",

@@ -52,7 +52,7 @@ export const insights: Translation<typeof english> = {
   },
   findings: {
     bySeverity: "Hallazgos por gravedad",
-    byClause: "Hallazgos por apartado",
+    byClause: "Hallazgos por cláusula",
     total_one: "hallazgo",
     total_other: "hallazgos",
     severityList: {
@@ -61,10 +61,10 @@ export const insights: Translation<typeof english> = {
       observation: "Observaciones",
     },
     clauseSummary:
-      "Apartado {{clause}}, {{system}}. Mayores: {{major}}, menores: {{minor}}, observaciones: {{observation}}",
+      "Cláusula {{clause}}, {{system}}. Mayores: {{major}}, menores: {{minor}}, observaciones: {{observation}}",
     showMore: "Mostrar más",
     empty: "Estas auditorías no tienen hallazgos.",
-    emptyClauses: "Ningún hallazgo está en una pregunta con apartado.",
+    emptyClauses: "Ningún hallazgo está en una pregunta con cláusula.",
   },
   repeats: {
     title: "Fallos más repetidos",

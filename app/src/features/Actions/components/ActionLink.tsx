@@ -25,7 +25,7 @@ export function ActionLink({ action, onPress }: ActionLinkProps): ReactNode {
   const getOwnerName = useOwnerName();
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Icon name="wrench-outline" size={20} color={colors.mutedText} />
+      <Icon name="clipboard-check-outline" size={20} color={colors.mutedText} />
       <Row fill wrap style={styles.summary}>
         <Column style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>

@@ -1,60 +1,37 @@
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
-import { Button } from "@/common/components/Button";
-import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
-import { flushAutosaves } from "@/common/feedback/autosave";
-import { runTask } from "@/common/feedback/messages";
-import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import type { Finding } from "@/domain/records";
 
 import { useAuditActions, useCanManageActions } from "../hooks/actionQueries";
-import { loadActionDraft } from "../services/actionDraft";
-import type { AssignmentValues } from "../services/assignmentForm";
 import { ActionLink } from "./ActionLink";
-import { NewActionDialog } from "./NewActionDialog";
+import { AddActionButton } from "./AddActionButton";
 
 interface FindingActionsProps {
   finding: Finding;
+  hasAddButton: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Links to the corrective actions of a finding, and adds one. */
+/** Links to the corrective actions of a finding. */
 export function FindingActions({
   finding,
+  hasAddButton,
   style,
 }: FindingActionsProps): ReactNode {
-  const { t } = useTranslation("actions");
-  const { store } = useWorkspace();
   const navigation = useAppNavigation();
-  const canAdd = useCanManageActions(finding.auditId);
+  const canAdd = useCanManageActions(finding.auditId) && hasAddButton;
   const actions = useAuditActions(finding.auditId).data?.filter(
     ({ findingId }) => findingId === finding.id,
   );
-  const [draft, setDraft] = useState<AssignmentValues | null>(null);
-  if (!actions || (actions.length === 0 && !canAdd)) return null;
-
-  function openDialog(): void {
-    runTask(async () => {
-      await flushAutosaves();
-      setDraft(await loadActionDraft(store, finding.id));
-    });
-  }
-
+  if (!actions) return null;
+  const hasActions = actions.length > 0;
+  if (!hasActions && !canAdd) return null;
   return (
     <Row gap={0} style={style}>
-      {actions.length === 0 ? (
-        <Button
-          variant="text"
-          icon="wrench-outline"
-          label={t("add")}
-          onPress={openDialog}
-          style={styles.addButton}
-        />
-      ) : (
+      {hasActions && (
         <Column fill>
           {actions.map((action) => (
             <ActionLink
@@ -67,23 +44,18 @@ export function FindingActions({
           ))}
         </Column>
       )}
-      {actions.length > 0 && canAdd && (
-        <IconButton
-          icon="plus"
-          tone="primary"
-          label={t("addAnother")}
-          onPress={openDialog}
-        />
-      )}
-      {draft && (
-        <NewActionDialog
+      {canAdd && (
+        <AddActionButton
           finding={finding}
-          initialValues={draft}
-          onDismiss={() => setDraft(null)}
+          isLabelHidden={hasActions}
+          style={hasActions ? styles.trailingButton : styles.leadingButton}
         />
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ addButton: { marginStart: -13 } });
+const styles = StyleSheet.create({
+  leadingButton: { marginStart: -13 },
+  trailingButton: { marginEnd: -13 },
+});

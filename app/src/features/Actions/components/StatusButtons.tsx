@@ -1,25 +1,26 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { flushAutosaves } from "@/common/feedback/autosave";
 import { runTask } from "@/common/feedback/messages";
 import { askConfirmation } from "@/common/feedback/prompts";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { useTheme } from "@/common/theme/theme";
 import { updateAction, type ActionItem } from "@/database/repositories/actions";
 import type { ActionStatus } from "@/domain/records";
 
 import { useOwnerName } from "../hooks/actionQueries";
 
-/** The status changes that the user may make next. */
+/** The next status changes, for a user who may change the current status. */
 export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
   const { t } = useTranslation("actions");
   const { store } = useWorkspace();
+  const style = useTheme().isPhone && styles.stretched;
   const owner = useOwnerName()(action);
-  const { id, status, canEdit, canVerify } = action;
+  const { id, status, canVerify } = action;
   const isVerifiable = status === "done" && canVerify;
-  const canReopen =
-    status === "verified" ? canVerify : status === "done" && canEdit;
   const reopenLabel = t(isVerifiable ? "steps.sendBack" : "steps.reopen");
 
   async function changeStatus(nextStatus: ActionStatus): Promise<void> {
@@ -38,19 +39,21 @@ export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
 
   return (
     <>
-      {status === "open" && canEdit && (
+      {status === "open" && (
         <Button
           variant="primary"
           icon="check"
           label={t("steps.markDone")}
           onPress={() => runTask(() => changeStatus("done"))}
+          style={style}
         />
       )}
-      {canReopen && (
+      {status !== "open" && (
         <Button
           icon="undo-variant"
           label={reopenLabel}
           onPress={() => runTask(confirmReopening)}
+          style={style}
         />
       )}
       {isVerifiable && (
@@ -59,8 +62,11 @@ export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
           icon="check-decagram"
           label={t("steps.verify")}
           onPress={() => runTask(() => changeStatus("verified"))}
+          style={style}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ stretched: { flexGrow: 1 } });

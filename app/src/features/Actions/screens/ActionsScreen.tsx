@@ -31,7 +31,7 @@ export function ActionsScreen(): ReactNode {
             <ActionList actions={actions} />
           ) : (
             <EmptyState
-              icon="wrench-outline"
+              icon="clipboard-check-outline"
               title={t("list.emptyTitle")}
               message={t("list.emptyMessage")}
             >

@@ -22,7 +22,7 @@ export function CorrectiveActionScreen({
   route,
 }: ScreenProps<"CorrectiveAction">): ReactNode {
   const { t } = useTranslation("actions");
-  const { isWide } = useTheme();
+  const { isWide, isPhone } = useTheme();
   const actionQuery = useAction(route.params.actionId);
   const action = actionQuery.data;
 
@@ -32,7 +32,7 @@ export function CorrectiveActionScreen({
         <QueryView query={actionQuery}>
           {() => (
             <EmptyState
-              icon="wrench-outline"
+              icon="clipboard-check-outline"
               tone="neutral"
               title={t("detail.unavailableTitle")}
               message={t("detail.unavailableMessage")}
@@ -45,13 +45,17 @@ export function CorrectiveActionScreen({
 
   const isReadOnly = !action.canEdit || action.status === "verified";
   const assignment = <AssignmentCard action={action} isReadOnly={isReadOnly} />;
+  const canChangeStatus =
+    action.status === "verified" ? action.canVerify : action.canEdit;
+  const statusButtons = canChangeStatus && <StatusButtons action={action} />;
   return (
     <Screen
       title={t("action")}
       eyebrow={`${action.audit.title} · ${action.audit.site}`}
       badge={<ActionStateBadge action={action} />}
       toolbar={<ActionMenu action={action} />}
-      actions={action.canEdit && <StatusButtons action={action} />}
+      actions={!isPhone && statusButtons}
+      footer={isPhone && statusButtons}
     >
       {isReadOnly && (
         <Banner

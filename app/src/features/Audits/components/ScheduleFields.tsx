@@ -10,13 +10,10 @@ import { FormTextField } from "@/common/components/FormTextField";
 import { Column, Row } from "@/common/components/Stack";
 import { matchesSearch } from "@/common/format/matchesSearch";
 import { useAudits } from "@/common/hooks/auditQueries";
+import { listSites } from "@/domain/previousAudit";
 import { TEXT_LIMITS } from "@/domain/text";
 
-import {
-  listSites,
-  moveDates,
-  type AuditFormValues,
-} from "../services/auditForm";
+import { moveDates, type AuditFormValues } from "../services/auditForm";
 
 const MAX_SITE_SUGGESTIONS = 5;
 

@@ -2,7 +2,6 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { addDays, countDays } from "@/common/format/calendarDate";
-import { normalizeSite } from "@/domain/previousAudit";
 import type { Audit } from "@/domain/records";
 
 /** The form's fields, without their rules: a draft may be incomplete. */
@@ -81,12 +80,4 @@ export function getCopiedValues(
     auditorIds,
     participants: "",
   };
-}
-
-/** The distinct sites of `audits`, which are sorted by date, latest first. */
-export function listSites(audits: Pick<Audit, "site">[]): string[] {
-  const sites = new Map(
-    [...audits].reverse().map(({ site }) => [normalizeSite(site), site]),
-  );
-  return [...sites.values()];
 }

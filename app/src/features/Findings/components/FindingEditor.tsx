@@ -15,7 +15,7 @@ import { severityTones } from "@/common/theme/appearances";
 import { useTheme } from "@/common/theme/theme";
 import type { ReferencedFinding } from "@/domain/findings";
 import { TEXT_LIMITS } from "@/domain/text";
-import { FindingActions } from "@/features/Actions";
+import { AddActionButton, FindingActions } from "@/features/Actions";
 import { DictateButton } from "@/features/Evidence";
 
 import {
@@ -87,6 +87,7 @@ export function FindingEditor({
           </Text>
         </Column>
         {isLarge && severityControl}
+        {finding && <AddActionButton finding={finding} isLabelHidden />}
         {finding && <FindingMenu finding={finding} isReadOnly={isReadOnly} />}
         {onDiscard && (
           <IconButton icon="close" label={t("discard")} onPress={onDiscard} />
@@ -125,7 +126,13 @@ export function FindingEditor({
           }
         />
       )}
-      {finding && <FindingActions finding={finding} style={styles.actions} />}
+      {finding && (
+        <FindingActions
+          finding={finding}
+          hasAddButton={false}
+          style={styles.actions}
+        />
+      )}
     </Card>
   );
 }
@@ -133,5 +140,5 @@ export function FindingEditor({
 const styles = StyleSheet.create({
   card: { padding: 16, paddingTop: 8 },
   header: { minHeight: 48 },
-  actions: { marginBottom: -12, marginTop: -2 },
+  actions: { marginBottom: -8 },
 });

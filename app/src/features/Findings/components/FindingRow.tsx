@@ -82,6 +82,7 @@ export function FindingRow({
       <FindingActions
         key={finding.id}
         finding={finding}
+        hasAddButton
         style={styles.actions}
       />
     </Card>

@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconTile } from "@/common/components/IconTile";
-import { Column } from "@/common/components/Stack";
-import { StyleSheet } from "react-native";
+import type { ChartSegment } from "@/common/components/ProgressBar";
+import { ProgressRing } from "@/common/components/ProgressRing";
+import { Column, Row } from "@/common/components/Stack";
+import { Text } from "@/common/components/Text";
 import { useSystems } from "@/common/hooks/companyQueries";
 import { categoryIcons } from "@/common/theme/appearances";
-import { calculateCompletion } from "@/domain/insights";
+import { calculateCompletion, type Completion } from "@/domain/insights";
 
 import { useOpenList } from "../hooks/useOpenList";
 import type { Insights } from "../services/loadInsights";
@@ -19,6 +21,10 @@ const STATES = [
   { name: "inProgress", tone: "primary" },
   { name: "overdue", tone: "warning" },
 ] as const;
+
+function toSegments(completion: Completion): ChartSegment[] {
+  return STATES.map(({ name, tone }) => ({ tone, value: completion[name] }));
+}
 
 export function CompletionCard({
   insights: { filter, audits, today },
@@ -39,7 +45,27 @@ export function CompletionCard({
     .filter(({ completion }) => completion.total > 0);
   return (
     <ChartCard title={t("completion.title")}>
-      <Column gap={20} style={styles.rows}>
+      <Row wrap gap={24}>
+        <ProgressRing
+          segments={toSegments(overall)}
+          total={overall.total}
+          size={112}
+        >
+          <Text variant="figure" allowFontScaling={false}>
+            {t("common:percent", {
+              value: Math.floor((overall.finished * 100) / overall.total),
+            })}
+          </Text>
+        </ProgressRing>
+        <Legend
+          entries={STATES.map(({ name, tone }) => ({
+            tone,
+            label: t(`completion.${name}`),
+            valueText: String(overall[name]),
+          }))}
+        />
+      </Row>
+      <Column gap={12}>
         {rows.map(({ system, completion }) => (
           <BarRow
             key={system.id}
@@ -53,10 +79,7 @@ export function CompletionCard({
               ...completion,
               system: system.name,
             })}
-            segments={STATES.map(({ name, tone }) => ({
-              tone,
-              value: completion[name],
-            }))}
+            segments={toSegments(completion)}
             total={completion.total}
             onPress={() =>
               openList(
@@ -68,15 +91,6 @@ export function CompletionCard({
           />
         ))}
       </Column>
-      <Legend
-        entries={STATES.map(({ name, tone }) => ({
-          tone,
-          label: t(`completion.${name}`),
-          valueText: String(overall[name]),
-        }))}
-      />
     </ChartCard>
   );
 }
-
-const styles = StyleSheet.create({ rows: { flexGrow: 1, paddingVertical: 8 } });

@@ -42,7 +42,7 @@ function FilterButton<Value extends string>({
   onChange,
 }: FilterButtonProps<Value>): ReactNode {
   const { t } = useTranslation("insights");
-  const { isPhone } = useTheme();
+  const { colors, isPhone } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -54,7 +54,10 @@ function FilterButton<Value extends string>({
         label={valueLabel}
         accessibilityLabel={t("filter.label", { name, value: valueLabel })}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
+        style={[
+          styles.button,
+          value !== null && { borderColor: colors.primary },
+        ]}
       />
       {isOpen && (
         <OptionDialog<Value | "">

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Row } from "@/common/components/Stack";
 import type { ToneName } from "@/common/theme/palettes";
@@ -37,7 +38,7 @@ export function OverdueActionsCard({
   }
   return (
     <ChartCard title={title}>
-      <Row align="flex-start">
+      <Row align="flex-start" style={styles.columns}>
         {DELAY_COLUMNS.map(({ delay, tone }) => {
           const value = filterByDelay(overdueActions, delay, today).length;
           const range = t(
@@ -63,3 +64,5 @@ export function OverdueActionsCard({
     </ChartCard>
   );
 }
+
+const styles = StyleSheet.create({ columns: { marginVertical: "auto" } });

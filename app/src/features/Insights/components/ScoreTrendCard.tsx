@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
@@ -63,16 +64,17 @@ export function ScoreTrendCard({
       />
       <Row wrap>
         {series.map(({ site, tone, averagePercent: percent }) => (
-          <LegendButton
-            key={site}
-            label={site}
-            tone={tone}
-            valueText={t("common:percent", { value: percent })}
-            summary={t("scores.siteSummary", { site, percent })}
-            onPress={() =>
-              openList(t("scores.list"), { kind: "scores" }, { site })
-            }
-          />
+          <View key={site} style={styles.legendEntry}>
+            <LegendButton
+              label={site}
+              tone={tone}
+              valueText={t("common:percent", { value: percent })}
+              summary={t("scores.siteSummary", { site, percent })}
+              onPress={() =>
+                openList(t("scores.list"), { kind: "scores" }, { site })
+              }
+            />
+          </View>
         ))}
       </Row>
       {hiddenCount > 0 && (
@@ -83,3 +85,7 @@ export function ScoreTrendCard({
     </ChartCard>
   );
 }
+
+const styles = StyleSheet.create({
+  legendEntry: { flexBasis: 190, flexGrow: 1 },
+});

@@ -21,12 +21,12 @@ import { isActionOverdue } from "@/domain/actions";
 import {
   filterAudits,
   isAuditFinished,
-  listSites,
   type DelayRange,
   type InsightFilter,
   type InsightSubject,
   type ScoredAudit,
 } from "@/domain/insights";
+import { listSites } from "@/domain/previousAudit";
 
 const MAX_REPEATED_FAILURES = 5;
 
@@ -94,7 +94,9 @@ export async function loadInsights(
   return {
     filter,
     today,
-    sites: listSites(allAudits),
+    sites: listSites(allAudits).sort((left, right) =>
+      left.localeCompare(right),
+    ),
     audits,
     scoredAudits: await listFinishedScores(store, audits),
     clauseCounts: await countFindingsByClause(store, auditIds),

@@ -50,7 +50,7 @@ export function PreviousResult({
         )}
         {openActionCount > 0 && (
           <Badge
-            icon="wrench-outline"
+            icon="clipboard-check-outline"
             tone="primary"
             label={t("previous.openActionCount", { count: openActionCount })}
           />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Row } from "@/common/components/Stack";
+import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import type { ToneName } from "@/common/theme/palettes";
@@ -23,9 +23,8 @@ function Swatch({ tone }: { tone: ToneName }): ReactNode {
 }
 
 export function Legend({ entries }: { entries: LegendEntry[] }): ReactNode {
-  const styles = useStyles();
   return (
-    <Row wrap style={styles.legend}>
+    <Column gap={6}>
       {entries.map(({ label, tone, valueText }) => (
         <Row key={tone} accessible gap={6}>
           <Swatch tone={tone} />
@@ -35,7 +34,7 @@ export function Legend({ entries }: { entries: LegendEntry[] }): ReactNode {
           <Text variant="captionStrong">{valueText}</Text>
         </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
@@ -67,16 +66,13 @@ export function LegendButton({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  legend: { columnGap: 16, rowGap: 4 },
   swatch: { borderRadius: radii.full, height: 10, width: 10 },
   button: {
     alignItems: "center",
     backgroundColor: colors.background,
     borderRadius: radii.field,
     flexDirection: "row",
-    flexGrow: 1,
     gap: 8,
-    maxWidth: "100%",
     minHeight: TOUCH_TARGET_SIZE,
     paddingEnd: 6,
     paddingStart: 12,
