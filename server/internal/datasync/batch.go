@@ -17,6 +17,9 @@ var flushOrder = []recordKind{
 	kindAction, kindEvidence, kindSignature, kindSnapshot, kindLateChange,
 }
 
+// companyWideKinds are read by every member, or decide who may read an audit.
+var companyWideKinds = []recordKind{kindSystem, kindTemplate, kindAudit, kindAction}
+
 // batch is the unit of work of one push. Commands edit its records in memory.
 // The few that need a query over a whole table call flush first.
 type batch struct {
@@ -113,7 +116,21 @@ func (b *batch) finish() error {
 			return err
 		}
 	}
+	b.tx.AnnouncedAuditIDs = b.listAnnouncedAuditIDs()
 	return outbox.Record(b.tx.DB, slices.Collect(maps.Keys(b.mail))...)
+}
+
+// listAnnouncedAuditIDs returns the edited audits, or nil if any member may have to pull.
+func (b *batch) listAnnouncedAuditIDs() []string {
+	var auditIDs []string
+	for kind, set := range b.setsByKind {
+		editedIDs := set.listEditedAuditIDs()
+		if len(editedIDs) > 0 && slices.Contains(companyWideKinds, kind) {
+			return nil
+		}
+		auditIDs = append(auditIDs, editedIDs...)
+	}
+	return auditIDs
 }
 
 func (b *batch) putAudit(record *auditstore.Audit) {

@@ -38,6 +38,8 @@ type recordSet[Model auditstore.Record] struct {
 	queried  keySet
 	unsaved  keySet
 	reported keySet
+	// editedAudits holds the audit id of each record that was put.
+	editedAudits keySet
 }
 
 // anyRecordSet is the part of a recordSet that does not depend on its model.
@@ -46,6 +48,7 @@ type anyRecordSet interface {
 	report(key string)
 	flush() error
 	listReported() ([]auditstore.Record, error)
+	listEditedAuditIDs() []string
 }
 
 func newRecordSet[Model auditstore.Record](tx *store.CompanyTx, table auditstore.Table[Model]) *recordSet[Model] {
@@ -102,7 +105,10 @@ func (s *recordSet[Model]) put(record Model) {
 	s.queried.add(key)
 	s.unsaved.add(key)
 	s.reported.add(key)
+	s.editedAudits.add(record.GetAuditID())
 }
+
+func (s *recordSet[Model]) listEditedAuditIDs() []string { return s.editedAudits.keys }
 
 // report adds the record with key, if it exists, to the response.
 func (s *recordSet[Model]) report(key string) { s.reported.add(key) }

@@ -56,9 +56,20 @@ func (a liveAuthorizer) CanReadAudit(ctx context.Context, credentials live.Crede
 	if err != nil {
 		return false, err
 	}
-	company := auditstore.Company{DB: a.store.DB.WithContext(ctx), ID: principal.CompanyID}
-	access, err := company.GetAccess(principal.UserID, principal.Role, auditID)
+	access, err := a.openCompany(ctx, principal).GetAccess(principal.UserID, principal.Role, auditID)
 	return access.CanRead(), err
+}
+
+func (a liveAuthorizer) ListReadableAuditIDs(ctx context.Context, credentials live.Credentials) ([]string, error) {
+	principal, err := a.resolvePrincipal(ctx, credentials)
+	if err != nil {
+		return nil, err
+	}
+	return a.openCompany(ctx, principal).ListVisibleAuditIDs(principal.UserID, principal.Role)
+}
+
+func (a liveAuthorizer) openCompany(ctx context.Context, principal auth.Principal) auditstore.Company {
+	return auditstore.Company{DB: a.store.DB.WithContext(ctx), ID: principal.CompanyID}
 }
 
 func (a liveAuthorizer) resolvePrincipal(ctx context.Context, credentials live.Credentials) (auth.Principal, error) {

@@ -80,6 +80,23 @@ func TestLiveAnnouncesPush(t *testing.T) {
 	f.expectMessage(socket, "changed")
 }
 
+func TestLiveAnnouncesContentAfterAssignment(t *testing.T) {
+	f := newLiveFixture(t)
+	socket, plannerSocket := f.openReadySocket(f.unassigned), f.openReadySocket(f.planner)
+	f.createVideo(videoContent)
+	f.expectMessage(plannerSocket, "changed")
+	f.applyUpsert("audit", f.auditID, gin.H{
+		"id":     f.auditID,
+		"base":   gin.H{"auditorIds": []string{f.auditor.UserID}},
+		"fields": gin.H{"auditorIds": []string{f.auditor.UserID, f.unassigned.UserID}},
+	})
+	f.expectMessage(socket, "changed")
+
+	f.createVideo(videoContent)
+
+	f.expectMessage(socket, "changed")
+}
+
 func TestLiveAnnouncesUpload(t *testing.T) {
 	f := newLiveFixture(t)
 	socket := f.openReadySocket(f.planner)
@@ -134,7 +151,7 @@ func TestLivePresenceListsOnlyReadersOfAudit(t *testing.T) {
 	expected := []api.Viewer{{UserID: f.auditor.UserID, AuditID: f.auditID, QuestionID: f.questionID}}
 	assert.Equal(t, &expected, f.expectMessage(planner, "presence").Viewers)
 	f.expectMessage(auditor, "presence")
-	f.createVideo(videoContent)
+	f.CreateAudit(f.planner, nil)
 	f.expectMessage(unassigned, "changed") // No presence message precedes it.
 }
 

@@ -20,9 +20,10 @@ type Credentials struct {
 	CompanyID string
 }
 
-// Authorizer checks credentials against the current state of the database. Both methods return
+// Authorizer checks credentials against the current state of the database. Each method returns
 // ErrSessionEnded or ErrMembershipEnded if the credentials no longer give access to the company.
 type Authorizer interface {
 	Authenticate(ctx context.Context, credentials Credentials) (userID string, err error)
 	CanReadAudit(ctx context.Context, credentials Credentials, auditID string) (bool, error)
+	ListReadableAuditIDs(ctx context.Context, credentials Credentials) ([]string, error)
 }

@@ -37,6 +37,7 @@ type connection struct {
 
 	credentialsReceived chan Credentials
 	readFailed          chan error
+	auditsChanged       chan []string
 	dataChanged         signal
 	accessChanged       signal
 	viewersChanged      signal
@@ -45,6 +46,8 @@ type connection struct {
 	// Only the event loop uses these.
 	isAnnounced bool
 	sentViewers []viewer
+	// readableAuditIDs is a cache, and nil until a change of an audit needs it.
+	readableAuditIDs []string
 }
 
 func newConnection(hub *Hub, transport *websocket.Conn) *connection {
@@ -54,6 +57,7 @@ func newConnection(hub *Hub, transport *websocket.Conn) *connection {
 		id:                  rand.Text(),
 		credentialsReceived: make(chan Credentials, 1),
 		readFailed:          make(chan error, 1),
+		auditsChanged:       make(chan []string, maxQueuedChangeCount),
 		dataChanged:         make(signal, 1),
 		accessChanged:       make(signal, 1),
 		viewersChanged:      make(signal, 1),
@@ -118,12 +122,15 @@ func (c *connection) runEventLoop(ctx context.Context) error {
 	for err == nil {
 		select {
 		case <-c.dataChanged:
-			err = c.socket.writeMessage(serverMessage{Type: typeChanged})
+			err = c.announceCompanyChange()
+		case auditIDs := <-c.auditsChanged:
+			err = c.announceAuditChange(ctx, auditIDs)
 		case <-c.viewersChanged:
 			err = c.updatePresence(ctx, false)
 		case <-c.announcementDue:
 			err = c.updatePresence(ctx, true)
 		case <-c.accessChanged:
+			c.readableAuditIDs = nil
 			_, err = c.checkAccess(ctx)
 			c.announcementDue.raise()
 		case <-heartbeat.C:

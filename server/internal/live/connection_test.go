@@ -39,6 +39,20 @@ func TestChangeReachesClientsOfEveryInstance(t *testing.T) {
 	assert.EqualValues(t, "changed", second.readMessage().Type)
 }
 
+func TestAuditChangeReachesOnlyItsReaders(t *testing.T) {
+	instance := newCluster(t).startInstance()
+	reader, outsider := instance.connectClient(), instance.connectClient()
+	instance.authorizer.auditIDsByUser.Store(reader.userID, []string{instance.auditID})
+
+	instance.sendNotification(store.ChangeChannel, instance.companyID+" "+uuid.NewString()+" "+instance.auditID)
+
+	assert.EqualValues(t, "changed", reader.readMessage().Type)
+	// A misrouted change would precede this message.
+	otherAuditID := uuid.NewString()
+	outsider.openQuestion(otherAuditID)
+	outsider.expectViewers(reader.openQuestion(otherAuditID))
+}
+
 func TestChangeSkipsOtherCompanies(t *testing.T) {
 	instance := newCluster(t).startInstance()
 	observer := instance.connectClient()

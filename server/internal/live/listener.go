@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -92,7 +93,9 @@ func (h *Hub) receiveNotification(ctx context.Context, listener *pgx.Conn) error
 func (h *Hub) dispatchNotification(ctx context.Context, notification *pgconn.Notification) {
 	switch notification.Channel {
 	case store.ChangeChannel:
-		h.visitCompany(notification.Payload, func(c *connection) { c.dataChanged.raise() })
+		companyID, auditList, _ := strings.Cut(notification.Payload, " ")
+		auditIDs := strings.Fields(auditList)
+		h.visitCompany(companyID, func(c *connection) { c.queueChange(auditIDs) })
 	case store.AccessChannel:
 		h.visitAll(func(c *connection) {
 			if c.userID == notification.Payload {

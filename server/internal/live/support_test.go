@@ -34,6 +34,7 @@ func TestMain(m *testing.M) { goleak.VerifyTestMain(m) }
 type fakeAuthorizer struct {
 	errorByUser     sync.Map
 	unassignedUsers sync.Map
+	auditIDsByUser  sync.Map
 }
 
 func (a *fakeAuthorizer) Authenticate(_ context.Context, credentials live.Credentials) (string, error) {
@@ -46,6 +47,11 @@ func (a *fakeAuthorizer) Authenticate(_ context.Context, credentials live.Creden
 func (a *fakeAuthorizer) CanReadAudit(_ context.Context, credentials live.Credentials, _ string) (bool, error) {
 	_, isUnassigned := a.unassignedUsers.Load(credentials.Token)
 	return !isUnassigned, nil
+}
+
+func (a *fakeAuthorizer) ListReadableAuditIDs(_ context.Context, credentials live.Credentials) ([]string, error) {
+	auditIDs, _ := a.auditIDsByUser.LoadOrStore(credentials.Token, []string{})
+	return auditIDs.([]string), nil
 }
 
 // cluster is the state that instances share. Its timing applies to instances started later.

@@ -3,14 +3,18 @@ package store
 import (
 	"context"
 	"log/slog"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
 )
 
 // ChangeChannel is the NOTIFY channel that announces a committed change. The
-// payload is the company id.
+// payload is the company id and then CompanyTx.AnnouncedAuditIDs, separated by spaces.
 const ChangeChannel = "company_changed"
+
+// maxAnnouncedAuditCount keeps a payload below the 8,000 bytes that NOTIFY allows.
+const maxAnnouncedAuditCount = 100
 
 // AccessChannel is the NOTIFY channel on which triggers announce an ended
 // session or a changed membership. The payload is the user id.
@@ -23,6 +27,9 @@ type CompanyTx struct {
 	Epoch     string
 	// Now is the time at which the lock was acquired, in UTC.
 	Now time.Time
+	// AnnouncedAuditIDs limits the notification to the readers of these audits.
+	// It must stay empty if the transaction can change who reads an audit.
+	AnnouncedAuditIDs []string
 
 	lastStamp time.Time
 	stamped   bool
@@ -56,7 +63,7 @@ func (s *Store) WriteCompany(ctx context.Context, companyID string, write func(t
 		return s.RunLocked(tx, write)
 	})
 	if err == nil && tx.stamped {
-		s.notifyChange(ctx, companyID)
+		s.notifyChange(ctx, companyID, tx.AnnouncedAuditIDs)
 	}
 	return err
 }
@@ -84,10 +91,14 @@ func (s *Store) RunLocked(tx *CompanyTx, write func(tx *CompanyTx) error) error 
 // notifyChange runs outside the write transaction, because NOTIFY inside it
 // would serialize the commits of all companies. The write is already durable,
 // so a failure is only logged.
-func (s *Store) notifyChange(ctx context.Context, companyID string) {
+func (s *Store) notifyChange(ctx context.Context, companyID string, auditIDs []string) {
+	payload := companyID
+	if len(auditIDs) > 0 && len(auditIDs) <= maxAnnouncedAuditCount {
+		payload += " " + strings.Join(auditIDs, " ")
+	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), connectTimeout)
 	defer cancel()
-	if err := s.DB.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", ChangeChannel, companyID).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", ChangeChannel, payload).Error; err != nil {
 		slog.WarnContext(ctx, "change notification failed", "companyId", companyID, "error", err)
 	}
 }
