@@ -11,14 +11,16 @@ import (
 	"clausemark/server/api"
 )
 
+// MaxPhotoSidePixels limits the long side of a photo.
+const MaxPhotoSidePixels = 2048
+
 // These limits add to those that the OpenAPI schema can express.
 const (
-	maxQuestionCount   = 5000
-	maxPhotoSidePixels = 2048
-	maxPhotoBytes      = 16 << 20
-	maxAudioBytes      = 64 << 20
-	maxVideoSeconds    = 120
-	maxAudioSeconds    = 600
+	maxQuestionCount = 5000
+	maxPhotoBytes    = 16 << 20
+	maxAudioBytes    = 64 << 20
+	maxVideoSeconds  = 120
+	maxAudioSeconds  = 600
 	// A recorder stops slightly after its time limit.
 	recordingToleranceSeconds = 10
 	maxSignatureSidePixels    = 4096
@@ -90,7 +92,7 @@ func IsValidEvidence(evidence api.EvidencePayload) bool {
 	switch evidence.Kind {
 	case api.EvidenceKindPhoto:
 		return file.MimeType == api.MediaTypeImageJpeg && file.ByteSize <= maxPhotoBytes &&
-			max(getOrZero(file.Width), getOrZero(file.Height)) <= maxPhotoSidePixels
+			max(getOrZero(file.Width), getOrZero(file.Height)) <= MaxPhotoSidePixels
 	case api.EvidenceKindVideo:
 		return strings.HasPrefix(string(file.MimeType), "video/") && isWithinDuration(evidence.DurationSec, maxVideoSeconds)
 	case api.EvidenceKindAudio:

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 
 	"clausemark/server/api"
 	"clausemark/server/internal/apierror"
@@ -26,7 +25,7 @@ var errFileNotFound = apierror.New(api.ErrorCodeNotFound, "no readable evidence 
 // needs none, because an auditor who was unassigned since has the only copy.
 func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error) {
 	for _, field := range []string{"auditId", "evidenceId"} {
-		if !isCanonicalID(c.PostForm(field)) {
+		if !api.IsValidID(c.PostForm(field)) {
 			return nil, apierror.New(api.ErrorCodeInvalidRequest, field+" must be a lower-case UUID", field)
 		}
 	}
@@ -45,7 +44,7 @@ func (h *handlers) uploadMedia(c *gin.Context, content io.Reader) (gin.H, error)
 	switch err := h.Media.Save(record.descriptor, content); {
 	case errors.Is(err, media.ErrHashMismatch):
 		return nil, apierror.New(api.ErrorCodeHashMismatch, err.Error(), "file")
-	case errors.Is(err, media.ErrTypeMismatch):
+	case errors.Is(err, media.ErrTypeMismatch), errors.Is(err, media.ErrPhotoTooLarge):
 		return nil, apierror.New(api.ErrorCodeUnsupportedMedia, err.Error(), "file")
 	case err != nil:
 		return nil, err
@@ -68,7 +67,7 @@ func (h *handlers) downloadMedia(c *gin.Context) {
 }
 
 func (h *handlers) serveFile(c *gin.Context, evidenceID string) error {
-	if !isCanonicalID(evidenceID) {
+	if !api.IsValidID(evidenceID) {
 		return errFileNotFound
 	}
 	record, err := h.findFile(c.Request.Context(), evidenceID)
@@ -125,9 +124,4 @@ func (h *handlers) findFile(ctx context.Context, evidenceID string) (*fileRecord
 		SHA256:     record.File.Sha256,
 	}
 	return &fileRecord{EvidenceFile: record, descriptor: descriptor, isReadable: access.CanRead()}, nil
-}
-
-func isCanonicalID(text string) bool {
-	id, err := uuid.Parse(text)
-	return err == nil && id.String() == text
 }

@@ -6,6 +6,7 @@ import (
 	"encoding/base64"
 	"fmt"
 	"image"
+	"image/jpeg"
 	"image/png"
 	"io"
 	"net/http"
@@ -97,6 +98,22 @@ func (f *mediaFixture) createUploadedVideo() string {
 	evidenceID := f.createVideo(videoContent)
 	apitest.RequireStatus(f.t, f.uploadFile(f.auditor, evidenceID, videoContent), http.StatusOK)
 	return evidenceID
+}
+
+// uploadPhoto declares a photo of 2,048 pixels and uploads one of width.
+func (f *mediaFixture) uploadPhoto(width int) *httptest.ResponseRecorder {
+	var photo bytes.Buffer
+	require.NoError(f.t, jpeg.Encode(&photo, image.NewGray(image.Rect(0, 0, width, 1)), nil))
+	evidenceID := f.Upsert(f.auditor, "evidence", gin.H{
+		"auditId": f.auditID, "questionId": f.questionID, "kind": "photo", "durationSec": nil,
+		"file": api.EvidenceFile{
+			MimeType: "image/jpeg", ByteSize: int64(photo.Len()), Sha256: fmt.Sprintf("%x", sha256.Sum256(photo.Bytes())),
+			Width: new(2048), Height: new(1),
+		},
+		"actionId": nil, "annotatedOf": nil, "findingId": nil, "text": nil, "caption": "",
+		"revisionId": uuid.NewString(), "updatedAt": f.timestamp,
+	})
+	return f.uploadFile(f.auditor, evidenceID, photo.String())
 }
 
 func (f *mediaFixture) closeAudit() {

@@ -141,6 +141,14 @@ func TestUploadRejectsOtherContainer(t *testing.T) {
 	apitest.RequireError(t, response, api.ErrorCodeUnsupportedMedia)
 }
 
+func TestUploadAcceptsPhotoAtTheSizeLimit(t *testing.T) {
+	apitest.RequireStatus(t, newMediaFixture(t).uploadPhoto(2048), http.StatusOK)
+}
+
+func TestUploadRejectsPhotoWiderThanItsRecordDeclares(t *testing.T) {
+	apitest.RequireError(t, newMediaFixture(t).uploadPhoto(2049), api.ErrorCodeUnsupportedMedia)
+}
+
 func TestUploadNamesInvalidField(t *testing.T) {
 	f := newMediaFixture(t)
 	evidenceID := f.createVideo(videoContent)

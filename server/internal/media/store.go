@@ -84,6 +84,9 @@ func (s *Store) Save(descriptor Descriptor, content io.Reader) error {
 	if err := checkContainer(io.NewSectionReader(temporaryFile, 0, descriptor.ByteSize), descriptor.MIMEType); err != nil {
 		return err
 	}
+	if err := checkPhotoSize(io.NewSectionReader(temporaryFile, 0, descriptor.ByteSize)); err != nil {
+		return err
+	}
 	if err := temporaryFile.Sync(); err != nil {
 		return fmt.Errorf("fsync temporary file: %w", err)
 	}
