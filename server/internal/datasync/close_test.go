@@ -114,16 +114,42 @@ func TestContentAfterCloseBecomesLateChanges(t *testing.T) {
 	require.Equal(t, *f.readAudit().ContentHash, f.computeHash())
 }
 
-func TestReopeningRecordsTheReasonAndAllowsWork(t *testing.T) {
+func TestReopeningRecordsTheReason(t *testing.T) {
 	f := newFixture(t)
 	f.completeAndClose()
 
 	f.planner.apply(f.reopen())
-	f.lead.apply(f.finding(nil))
+
+	require.Equal(t, "Late photos", f.readAudit().Reopenings[0].Reason)
+}
+
+func TestReopeningUndoesClose(t *testing.T) {
+	f := newFixture(t)
+	f.completeAndClose()
+
+	f.planner.apply(f.reopen())
 
 	reopened := f.readAudit()
-	require.Equal(t, []any{api.AuditStatusCompleted, (*string)(nil)}, []any{reopened.Status, reopened.ContentHash})
-	require.Equal(t, "Late photos", reopened.Reopenings[0].Reason)
+	require.Equal(t, api.AuditStatusCompleted, reopened.Status)
+	require.Nil(t, reopened.ContentHash)
+}
+
+func TestAReopenedAuditAcceptsContent(t *testing.T) {
+	f := newFixture(t)
+	f.completeAndClose()
+	f.planner.apply(f.reopen())
+
+	require.Len(t, f.lead.apply(f.finding(nil)).Findings, 1)
+}
+
+func TestALateChangeOmitsPropertiesOutsideTheContract(t *testing.T) {
+	f := newFixture(t)
+	f.completeAndClose()
+	late := f.finding(object{"unknown": "value"}).with(object{"unknown": "value"})
+
+	records := f.lead.requireRejected(api.RejectionReasonAuditClosed, late)
+
+	require.NotContains(t, records.LateChanges[0].ChangeJSON, "unknown")
 }
 
 func TestALateChangeCannotBeAppliedWhileTheAuditIsClosed(t *testing.T) {

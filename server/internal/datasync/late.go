@@ -15,7 +15,7 @@ func (run *execution) rejectAsLate(auditID string) error {
 			return err
 		}
 	}
-	changeJSON, err := json.Marshal(run.change.properties)
+	changeJSON, err := run.change.encodeKnownFields()
 	if err != nil {
 		return err
 	}
@@ -24,6 +24,19 @@ func (run *execution) rejectAsLate(auditID string) error {
 		CreatedBy: run.author.userID, ClientID: run.author.clientID, ReceivedAt: run.author.receivedAt,
 	})
 	return errAuditClosed
+}
+
+// encodeKnownFields returns a valid change without the properties that the
+// contract does not name. Their size and nesting have no limit, and every
+// reader of the audit receives a late change.
+func (c change) encodeKnownFields() ([]byte, error) {
+	var payload any = c.command
+	if target, isDelete := c.command.(deleteRecord); isDelete {
+		payload = api.DeletePayload{AuditID: &target.auditID}
+	}
+	return json.Marshal(map[string]any{
+		"id": c.id, "entity": c.properties["entity"], "entityId": c.properties["entityId"], "op": c.properties["op"], "payload": payload,
+	})
 }
 
 // addLateFile lets the device upload the file of evidence that has no record.
