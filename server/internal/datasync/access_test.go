@@ -96,12 +96,26 @@ func TestTwoCompaniesMayUseTheSameIDs(t *testing.T) {
 	findItem(t, other.planner.pullAll().Answers, func(answer api.Answer) bool { return answer.Note == "theirs" })
 }
 
-func TestARemovedMemberIsRefusedAndMayStayAssigned(t *testing.T) {
+func (f *fixture) removeMember(member *device) {
+	f.t.Helper()
+	apitest.RequireStatus(f.t, f.server.Send(f.planner.Member, http.MethodDelete, "/team/members/"+member.UserID, nil), http.StatusNoContent)
+}
+
+func TestARemovedMemberIsRefused(t *testing.T) {
 	f := newFixture(t)
-	apitest.RequireStatus(t, f.server.Send(f.planner.Member, http.MethodDelete, "/team/members/"+f.second.UserID, nil), http.StatusNoContent)
+
+	f.removeMember(f.second)
 
 	apitest.RequireError(t, f.server.Serve(f.second.newPushRequest(f.start())), api.ErrorCodeNotAMember)
-	f.planner.apply(f.editAudit("title", "Annual audit", "Renamed"))
+}
+
+func TestARemovedMemberMayStayAssigned(t *testing.T) {
+	f := newFixture(t)
+	f.removeMember(f.second)
+
+	records := f.planner.apply(f.editAudit("title", "Annual audit", "Renamed"))
+
+	require.Contains(t, records.Audits[0].AuditorIds, f.second.UserID)
 }
 
 func TestGainingAccessDeliversTheRowsBehindTheCursor(t *testing.T) {

@@ -59,8 +59,6 @@ func newChangeDecoder() (*changeDecoder, error) {
 	return &changeDecoder{schemas: spec.Components.Schemas}, nil
 }
 
-func (d *changeDecoder) isValidID(id string) bool { return d.schemas["Id"].Value.IsMatching(id) }
-
 // decode never fails: whatever rawJSON holds, the result is a change, and an
 // invalid one has no command.
 func (d *changeDecoder) decode(rawJSON []byte) change {
@@ -73,7 +71,7 @@ func (d *changeDecoder) decode(rawJSON []byte) change {
 		return decoded
 	}
 	decoded.id, _ = properties["id"].(string)
-	decoded.hasValidID = d.isValidID(decoded.id)
+	decoded.hasValidID = api.IsValidID(decoded.id)
 
 	entity, _ := properties["entity"].(string)
 	changeType, isKnown := upsertTypes[entity]

@@ -82,14 +82,22 @@ func TestANewAuditLinksToTheLastClosedOneOfItsSite(t *testing.T) {
 	require.Nil(t, elsewhere.readAudit().PreviousAuditID)
 }
 
-func TestCloseAndReopenRelinkTheOpenAudits(t *testing.T) {
+func TestCloseLinksTheOpenAudits(t *testing.T) {
 	f := newFixture(t)
 	next := f.scheduleAnother(nil)
 
 	f.completeAndClose()
+
 	require.Equal(t, &f.auditID, next.readAudit().PreviousAuditID)
+}
+
+func TestReopeningUnlinksTheOpenAudits(t *testing.T) {
+	f := newFixture(t)
+	next := f.scheduleAnother(nil)
+	f.completeAndClose()
 
 	f.planner.apply(f.reopen())
+
 	require.Nil(t, next.readAudit().PreviousAuditID)
 }
 

@@ -35,7 +35,7 @@ func (s *Service) Push(ctx context.Context, caller auth.Principal, deviceEpoch *
 // decodeRequest runs before the company is locked, so that validation does not
 // delay other writers.
 func (s *Service) decodeRequest(request api.PushRequest) ([]change, error) {
-	if !s.decoder.isValidID(request.ClientID) {
+	if !api.IsValidID(request.ClientID) {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "clientId must be a UUID in lower case", "clientId")
 	}
 	if request.Changes == nil {
@@ -151,33 +151,4 @@ func attachWinningAnswers(results []api.ChangeResult, changes []change, readable
 			results[index].Answer = answersByID[change.command.getTarget().key]
 		}
 	}
-}
-
-// changeLog holds the stored results of a push's change ids, and the new ones.
-type changeLog struct {
-	entries    map[string]auditstore.LogEntry
-	newEntries []auditstore.LogEntry
-}
-
-func loadChangeLog(company auditstore.Company, changes []change) (*changeLog, error) {
-	var changeIDs []string
-	for _, change := range changes {
-		if change.hasValidID {
-			changeIDs = append(changeIDs, change.id)
-		}
-	}
-	entries, err := company.FindLogEntries(changeIDs)
-	if err != nil {
-		return nil, fmt.Errorf("read the change log: %w", err)
-	}
-	log := &changeLog{entries: make(map[string]auditstore.LogEntry, len(changes))}
-	for _, entry := range entries {
-		log.entries[entry.ID] = entry
-	}
-	return log, nil
-}
-
-func (l *changeLog) add(entry auditstore.LogEntry) {
-	l.entries[entry.ID] = entry
-	l.newEntries = append(l.newEntries, entry)
 }

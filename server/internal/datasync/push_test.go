@@ -35,19 +35,27 @@ func TestEveryEntityReachesASecondDeviceAsThePushReturnedIt(t *testing.T) {
 	})
 }
 
-func TestARepeatedPushChangesNothingAndReturnsTheRecords(t *testing.T) {
+func TestARepeatedPushWritesNothing(t *testing.T) {
+	f := newFixture(t)
+	changes := []any{f.answer(0, nil), f.finding(nil), f.photo(nil)}
+	f.lead.push(changes...)
+	cursor := f.second.pullChanges().Cursor
+
+	f.lead.push(changes...)
+
+	require.Equal(t, cursor, f.second.pullChanges().Cursor)
+}
+
+func TestARepeatedPushReplacesALostResponse(t *testing.T) {
 	f := newFixture(t)
 	changes := []any{f.answer(0, nil), f.finding(nil), f.photo(nil)}
 	first := f.lead.push(changes...)
-	f.second.pullChanges()
-	cursor := f.second.cursor
 
 	repeated := f.lead.push(changes...)
 
 	require.Equal(t, first.Results, repeated.Results)
 	require.Equal(t, first.Records.Findings, repeated.Records.Findings)
 	require.Equal(t, first.Records.Audits, repeated.Records.Audits)
-	require.Equal(t, cursor, f.second.pullChanges().Cursor)
 }
 
 func TestAnIDRepeatedWithinOnePushAppliesOnce(t *testing.T) {

@@ -55,16 +55,23 @@ func TestADeletedTemplateOrSystemNeverReturns(t *testing.T) {
 	f.planner.requireRejected(api.RejectionReasonNotFound, f.createAudit(newID(), nil))
 }
 
-func TestStartFreezesTheDisplayedVersionAndCreatesBlanks(t *testing.T) {
+func TestStartFreezesTheDisplayedVersion(t *testing.T) {
 	f := newFixture(t)
 	f.planner.apply(newTemplateChange(f.newVersion()))
 
 	f.lead.apply(f.start())
 
-	page := f.second.pullAll()
-	require.Equal(t, new(1), page.Audits[0].TemplateVersion)
-	require.Len(t, page.Answers, 3)
-	require.Zero(t, page.Answers[0].Rev)
+	require.Equal(t, new(1), f.readAudit().TemplateVersion)
+}
+
+func TestStartCreatesABlankAnswerPerQuestion(t *testing.T) {
+	f := newFixture(t)
+
+	f.lead.apply(f.start())
+
+	answers := f.second.pullAll().Answers
+	require.Len(t, answers, 3)
+	require.Zero(t, answers[0].Rev)
 }
 
 func TestASecondStartErasesNoAnswer(t *testing.T) {

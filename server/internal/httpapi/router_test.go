@@ -121,17 +121,37 @@ func TestOtherOriginFailsThePreflight(t *testing.T) {
 	require.Empty(t, response.Header().Get("Access-Control-Allow-Origin"))
 }
 
-func TestLogHasTheRequestIDAndNoPersonalData(t *testing.T) {
+func TestLogHasTheRequestID(t *testing.T) {
+	server, log := newServerWithLog(t)
+
+	response := sendGetUser(server, anonymous)
+
+	require.Contains(t, log.String(), response.Header().Get("X-Request-Id"))
+}
+
+func TestLogHasNoPersonalData(t *testing.T) {
 	server, log := newServerWithLog(t)
 	planner := server.CreateMember(server.CreateCompany(), api.RolePlanner)
 
-	response := sendSignIn(server, planner.Email, apitest.Password)
+	sendSignIn(server, planner.Email, apitest.Password)
 	sendChangePassword(server, planner, apitest.Password, "short")
 
-	require.Contains(t, log.String(), response.Header().Get("X-Request-Id"))
 	for _, secret := range []string{planner.Email, planner.SessionToken, apitest.Password, "short"} {
 		require.NotContains(t, log.String(), secret)
 	}
+}
+
+func TestLogHasNoAuditText(t *testing.T) {
+	const name = "Confidential system"
+	server, log := newServerWithLog(t)
+	planner := server.CreateMember(server.CreateCompany(), api.RolePlanner)
+	// PostgreSQL's report of a violated constraint quotes the row.
+	require.NoError(t, server.Store.DB.Exec("ALTER TABLE management_systems ADD CHECK (false)").Error)
+
+	response := server.PushChange(planner, "upsert", "system", planner.UserID, jsonObject{"id": planner.UserID, "name": name, "category": "quality"})
+
+	apitest.RequireError(t, response, api.ErrorCodeInternal)
+	require.NotContains(t, log.String(), name)
 }
 
 func TestPanicIsLoggedAndNotSent(t *testing.T) {
@@ -164,13 +184,24 @@ func TestDatabaseFailureDoesNotLookLikeAnEndedSession(t *testing.T) {
 	apitest.RequireError(t, sendRefresh(server, planner.RefreshToken), api.ErrorCodeInternal)
 }
 
-func TestMetricsCountRequestsAndPendingMail(t *testing.T) {
-	server, planner := newServerWithPlanner(t)
-	createInvitation(t, server, planner, invitedEmail)
+func scrapeMetrics(server *apitest.Server) string {
 	response := httptest.NewRecorder()
-
 	server.Dependencies.Metrics.NewHandler().ServeHTTP(response, server.NewRequest(anonymous, http.MethodGet, "/metrics", http.NoBody))
+	return response.Body.String()
+}
 
-	require.Contains(t, response.Body.String(), `clausemark_http_request_duration_seconds_count{operation="inviteMember",status="200"} 1`)
-	require.Contains(t, response.Body.String(), "clausemark_outbox_pending 1\n")
+func TestMetricsCountRequests(t *testing.T) {
+	server, planner := newServerWithPlanner(t)
+
+	sendGetUser(server, planner)
+
+	require.Contains(t, scrapeMetrics(server), `clausemark_http_request_duration_seconds_count{operation="getCurrentUser",status="200"} 1`)
+}
+
+func TestMetricsCountPendingMail(t *testing.T) {
+	server, planner := newServerWithPlanner(t)
+
+	createInvitation(t, server, planner, invitedEmail)
+
+	require.Contains(t, scrapeMetrics(server), "clausemark_outbox_pending 1\n")
 }
