@@ -34,6 +34,7 @@ const createNativeProject = (platform) => ({
   setupFilesAfterEnv: [
     "<rootDir>/tests/support/setupNative.ts",
     "<rootDir>/tests/support/setupNativeMedia.ts",
+    "<rootDir>/tests/support/setupLibraryTimers.ts",
   ],
   moduleNameMapper,
   transformIgnorePatterns,

@@ -16,6 +16,7 @@ import { createTestDocumentPlatform } from "./testDocumentPlatform";
 const WINDOW_SIZES = {
   tablet: { width: 1194, height: 834 },
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
 };
 
 type Route = {
@@ -37,8 +38,8 @@ beforeEach(() => {
   usePromptStore.setState({ prompt: null });
 });
 
-export function setWindowSize(size: keyof typeof WINDOW_SIZES) {
-  const window = { ...WINDOW_SIZES[size], scale: 2, fontScale: 1 };
+export function setWindowSize(size: keyof typeof WINDOW_SIZES, fontScale = 1) {
+  const window = { ...WINDOW_SIZES[size], scale: 2, fontScale };
   Dimensions.set({ window, screen: window });
 }
 

@@ -57,6 +57,7 @@ export function createTestCorePlatform() {
   const onlineState = createStore(() => true);
   const foregroundState = createStore(() => true);
   const playedHaptics: HapticFeedback[] = [];
+  const systemThemes: string[] = [];
   const reportedErrors: { error: unknown; source: ErrorSource }[] = [];
 
   const platform = {
@@ -86,12 +87,14 @@ export function createTestCorePlatform() {
         void reportedErrors.push({ error, source }),
     },
     device: { getLocale: () => "en-US", getAppVersion: () => "1.2.3" },
+    appearance: { setTheme: (theme) => void systemThemes.push(theme) },
   } satisfies CorePlatform;
 
   return {
     ...platform,
     server,
     playedHaptics,
+    systemThemes,
     reportedErrors,
     setOnline: (isOnline: boolean) => onlineState.setState(isOnline),
     setForeground: (isForeground: boolean) =>

@@ -21,4 +21,10 @@ export const createPreviewCorePlatform = (): CorePlatform => ({
   haptics: expoHaptics,
   crashReporter: consoleCrashReporter,
   device: expoDeviceInfo,
+  appearance: {
+    setTheme(theme) {
+      document.documentElement.style.colorScheme =
+        theme === "system" ? "light dark" : theme;
+    },
+  },
 });

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { DialogLayer } from "@/common/components/DialogLayer";
 import { MessageHost, PromptHost } from "@/common/feedback/FeedbackHost";
 import type { Routes, StackScreens } from "@/common/navigation/routes";
 import { createNavigationTheme } from "@/common/theme/libraryThemes";
@@ -40,21 +41,25 @@ export function StackNavigator({
     >
       {/* Dialogs render here, inside the workspace and navigation contexts. */}
       <Portal.Host>
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? "none" : "default",
-            animationDuration: TRANSITION_DURATION_MS,
-          }}
-        >
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-            />
-          ))}
-        </Stack.Navigator>
+        <DialogLayer>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              animation: isMotionReduced ? "none" : "default",
+              animationDuration: TRANSITION_DURATION_MS,
+              // From iOS 26, any drag to the right goes back, a pen stroke too.
+              fullScreenGestureEnabled: false,
+            }}
+          >
+            {Object.entries(screens).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+        </DialogLayer>
         <PromptHost />
       </Portal.Host>
       <MessageHost />

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/common/components/Icon";
 import { Text } from "@/common/components/Text";
@@ -22,16 +23,23 @@ const TAB_ICONS: Record<TabName, { selected: IconName; idle: IconName }> = {
   Settings: { selected: "cog", idle: "cog-outline" },
 };
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
         const isSelected = index === state.index;
@@ -39,7 +47,7 @@ export function TabBar({
           <Touchable
             key={route.key}
             role="tab"
- aria-label={t(`tabs.${name}`)}
+            aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

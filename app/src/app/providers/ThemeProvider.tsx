@@ -1,9 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { useMemo, type ReactNode } from "react";
+import { useLayoutEffect, useMemo, type ReactNode } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
-import { usePreference } from "@/common/hooks/useServices";
+import { usePreference, useServices } from "@/common/hooks/useServices";
 import { createPaperTheme } from "@/common/theme/libraryThemes";
 import { createTheme, getSizeClass, ThemeContext } from "@/common/theme/theme";
 
@@ -13,6 +13,11 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactNode {
   const preference = usePreference("theme");
+  const { appearance } = useServices().core;
+  useLayoutEffect(
+    () => appearance.setTheme(preference),
+    [appearance, preference],
+  );
   const systemScheme = useColorScheme();
   const isDark =
     (preference === "system" ? systemScheme : preference) === "dark";

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ToneName } from "@/common/theme/palettes";
+import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 import { useTheme } from "@/common/theme/theme";
 import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 
@@ -24,6 +25,7 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { text, container } = useTheme().colors.tones[tone];
+  useAnnouncement(tone === "negative" ? message : undefined);
   return (
     <Row
       role={tone === "negative" ? "alert" : undefined}

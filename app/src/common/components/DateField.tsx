@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DatePickerModal } from "react-native-paper-dates";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
@@ -25,6 +26,7 @@ export function DateField({
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
+  const isMotionReduced = useReducedMotion();
 
   function selectDate({ date }: { date: Date | undefined }): void {
     setIsOpen(false);
@@ -47,6 +49,7 @@ export function DateField({
           locale={i18n.language}
           label={fieldProps.label}
           presentationStyle="pageSheet"
+          animationType={isMotionReduced ? "none" : undefined}
           startWeekOnMonday
           date={value ? parseCalendarDate(value) : undefined}
           onConfirm={selectDate}

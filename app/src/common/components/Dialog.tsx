@@ -1,16 +1,25 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, ScrollView } from "react-native";
+import { Animated, Keyboard, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { TRANSITION_DURATION_MS } from "@/common/theme/tokens";
 
+import { DialogLayer } from "./DialogLayer";
 import { IconButton } from "./IconButton";
+import { PaneScrollView } from "./PaneScrollView";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+
+/**
+ * In a lower window, the keyboard, the title and the buttons would leave no room
+ * for the content, so all of them scroll. It grows with the font size.
+ */
+const FIXED_FRAME_MIN_HEIGHT = 560;
 
 interface DialogProps {
   title: string;
@@ -50,55 +59,69 @@ export function Dialog({
       useNativeDriver: true,
     }).start();
   }, [translateY]);
+  // The field that has the keyboard is behind the dialog.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isFrameFixed =
+    isFullHeight || height / fontScale >= FIXED_FRAME_MIN_HEIGHT;
+
+  const header = (
+    <Row style={styles.header}>
+      <Column fill>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </Column>
+      <IconButton icon="close" label={t("close")} onPress={onDismiss} />
+    </Row>
+  );
+  const footer = actions && (
+    <Column gap={8} style={styles.actions}>
+      {actions}
+    </Column>
+  );
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t("dismiss")}
-        contentContainerStyle={styles.modal}
-      >
-        <KeyboardAvoidingView
-          automaticOffset
-          behavior="padding"
-          style={styles.frame}
+      <DialogLayer>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t("dismiss")}
+          contentContainerStyle={styles.modal}
+          // The modal itself applies the top and bottom insets.
+          style={{ marginLeft: insets.left, marginRight: insets.right }}
         >
-          <Animated.View
-            role="dialog"
-            aria-label={title}
-            style={[
-              styles.dialog,
-              isFullHeight && styles.fullHeight,
-              { maxWidth, transform: [{ translateY }] },
-            ]}
+          <KeyboardAvoidingView
+            automaticOffset
+            behavior="padding"
+            style={styles.frame}
           >
-            <Row style={styles.header}>
-              <Column fill>
-                <Text role="heading" variant="title">
-                  {title}
-                </Text>
-              </Column>
-              <IconButton icon="close" label={t("close")} onPress={onDismiss} />
-            </Row>
-            {isFullHeight ? (
-              <Column fill>{children}</Column>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={!isFlush && styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {actions && (
-              <Column gap={8} style={styles.actions}>
-                {actions}
-              </Column>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </Modal>
+            <Animated.View
+              role="dialog"
+              aria-label={title}
+              style={[
+                styles.dialog,
+                isFullHeight && styles.fullHeight,
+                { maxWidth, transform: [{ translateY }] },
+              ]}
+            >
+              {isFrameFixed && header}
+              {isFullHeight ? (
+                <Column fill>{children}</Column>
+              ) : (
+                <PaneScrollView>
+                  {!isFrameFixed && header}
+                  <View style={!isFlush && styles.content}>{children}</View>
+                  {!isFrameFixed && footer}
+                </PaneScrollView>
+              )}
+              {isFrameFixed && footer}
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </Modal>
+      </DialogLayer>
     </Portal>
   );
 }

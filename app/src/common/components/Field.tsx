@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { LiveRegion } from "./LiveRegion";
 import { Column } from "./Stack";
 import { Text } from "./Text";
 
@@ -21,9 +22,11 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="negative">
-          {error}
-        </Text>
+        <LiveRegion message={error}>
+          <Text role="alert" variant="caption" tone="negative">
+            {error}
+          </Text>
+        </LiveRegion>
       ) : (
         hint !== undefined && (
           <Text variant="caption" tone="muted">

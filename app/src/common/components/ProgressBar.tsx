@@ -27,6 +27,7 @@ export function ProgressBar({
   const filledValue = segments.reduce((sum, { value }) => sum + value, 0);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

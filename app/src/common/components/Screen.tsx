@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-} from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 
+import { FormScrollView } from "./FormScrollView";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { Row } from "./Stack";
 
@@ -50,41 +48,39 @@ export function Screen({
     ...sideInsets,
     paddingBottom: footer ? 0 : bottomInset,
   };
+  const footerBar = footer && (
+    <View style={[styles.footer, sideInsets]}>
+      <Row
+        wrap
+        gap={12}
+        justify="flex-end"
+        style={[styles.footerRow, { maxWidth }]}
+      >
+        {footer}
+      </Row>
+    </View>
+  );
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.shape} />
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        enabled={Boolean(footer) || !isScrollable}
-        style={styles.fill}
-      >
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={footer ? 104 : 24}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, contentInsets]}
-          >
-            {page}
-          </KeyboardAwareScrollView>
-        ) : (
+      {isScrollable ? (
+        <FormScrollView
+          footer={footerBar}
+          contentContainerStyle={[styles.scrollContent, contentInsets]}
+        >
+          {page}
+        </FormScrollView>
+      ) : (
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={styles.fill}
+        >
           <View style={[styles.fill, contentInsets]}>{page}</View>
-        )}
-        {footer && (
-          <View
-            style={[styles.footer, sideInsets, { paddingBottom: bottomInset }]}
-          >
-            <Row
-              wrap
-              gap={12}
-              justify="flex-end"
-              style={[styles.footerRow, { maxWidth }]}
-            >
-              {footer}
-            </Row>
-          </View>
-        )}
-      </KeyboardAvoidingView>
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
+      {footer && <View style={[styles.footerInset, { height: bottomInset }]} />}
     </View>
   );
 }
@@ -112,6 +108,7 @@ const useStyles = createStyleHook(({ colors, isPhone, pagePadding }) => ({
     width: "100%",
   },
   scrolled: { flexGrow: 1, paddingBottom: 32 },
+  footerInset: { backgroundColor: colors.surface },
   footer: {
     backgroundColor: colors.surface,
     borderTopColor: colors.border,

@@ -1,10 +1,11 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { use, useRef, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
   TextInput,
   View,
   type TextInputInstance,
   type TextInputProps,
+  type ViewInstance,
 } from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
@@ -13,6 +14,7 @@ import { fonts, radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 
 import { Field } from "./Field";
 import { Icon, type IconName } from "./Icon";
+import { FocusedFieldContext } from "./PaneScrollView";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -47,6 +49,8 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<ViewInstance>(null);
+  const setFocusedField = use(FocusedFieldContext);
   const { value = "", maxLength, multiline } = inputProps;
   const isAtLimit = isFocused && value.length === maxLength;
   const minHeight = minLines * LINE_HEIGHT + 2 * VERTICAL_PADDING;
@@ -57,6 +61,7 @@ export function TextField({
       error={error}
     >
       <View
+        ref={boxRef}
         style={[
           styles.box,
           isRounded && styles.rounded,
@@ -79,10 +84,12 @@ export function TextField({
           }
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(boxRef.current);
             inputProps.onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             inputProps.onBlur?.(event);
           }}
           style={[styles.input, multiline && [styles.multiline, { minHeight }]]}

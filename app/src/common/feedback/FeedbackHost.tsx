@@ -1,15 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 
 import { Button } from "@/common/components/Button";
 import { Dialog } from "@/common/components/Dialog";
 import { Text } from "@/common/components/Text";
+import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 import { radii } from "@/common/theme/tokens";
 
 import { useMessageStore } from "./messages";
 import { usePromptStore } from "./prompts";
+
+/** Keeps the tab bar and a screen's footer reachable. */
+const MESSAGE_OFFSET = 76;
 
 export function PromptHost(): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +50,8 @@ export function PromptHost(): ReactNode {
 
 export function MessageHost(): ReactNode {
   const message = useMessageStore((state) => state.message);
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  useAnnouncement(message?.text);
   if (!message) return null;
   return (
     <Snackbar
@@ -53,7 +60,10 @@ export function MessageHost(): ReactNode {
       duration={message.action ? 8000 : 5000}
       action={message.action}
       onDismiss={() => useMessageStore.setState({ message: null })}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[
+        styles.wrapper,
+        { bottom: keyboardHeight + MESSAGE_OFFSET },
+      ]}
       style={styles.snackbar}
     >
       {message.text}
@@ -62,7 +72,6 @@ export function MessageHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The offset keeps the tab bar and a screen's footer reachable.
-  wrapper: { alignSelf: "center", bottom: 76, maxWidth: 560 },
+  wrapper: { alignSelf: "center", maxWidth: 560 },
   snackbar: { borderRadius: radii.button },
 });

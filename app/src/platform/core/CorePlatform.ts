@@ -6,6 +6,7 @@ import type { Haptics } from "./Haptics";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { Network } from "./Network";
 import type { Random } from "./Random";
+import type { SystemAppearance } from "./SystemAppearance";
 
 /** The device capabilities that sessions, storage and sync depend on. */
 export interface CorePlatform {
@@ -20,4 +21,5 @@ export interface CorePlatform {
   haptics: Haptics;
   crashReporter: CrashReporter;
   device: DeviceInfo;
+  appearance: SystemAppearance;
 }

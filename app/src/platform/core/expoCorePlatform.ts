@@ -11,6 +11,7 @@ import { expoDeviceInfo } from "./expoDeviceInfo";
 import { expoHaptics } from "./expoHaptics";
 import { createExpoNetwork } from "./expoNetwork";
 import { expoSecureStore } from "./expoSecureStore";
+import { expoSystemAppearance } from "./expoSystemAppearance";
 import { secureRandom } from "./secureRandom";
 
 export const createExpoCorePlatform = (): CorePlatform => ({
@@ -25,4 +26,5 @@ export const createExpoCorePlatform = (): CorePlatform => ({
     Constants.expoConfig?.extra?.hasFirebase === true,
   ),
   device: expoDeviceInfo,
+  appearance: expoSystemAppearance,
 });

@@ -5,6 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { Dialog } from "@/common/components/Dialog";
+import { LiveRegion } from "@/common/components/LiveRegion";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useTheme } from "@/common/theme/theme";
@@ -78,9 +79,9 @@ export function DictationDialog({
         <>
           <Text tone="muted">{t("dictation.confirm")}</Text>
           <Card>
-            <Text selectable aria-live="polite">
-              {step.transcript}
-            </Text>
+            <LiveRegion message={step.transcript}>
+              <Text selectable>{step.transcript}</Text>
+            </LiveRegion>
           </Card>
         </>
       )}

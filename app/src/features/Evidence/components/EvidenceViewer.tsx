@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-} from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { PaneScrollView } from "@/common/components/PaneScrollView";
 import { useAudit } from "@/common/hooks/auditQueries";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
@@ -58,16 +56,12 @@ export function EvidenceViewer({
           </View>
         )}
         <View style={hasSidePane ? styles.sidePane : styles.fill}>
-          <KeyboardAwareScrollView
-            bottomOffset={24}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.details}
-          >
+          <PaneScrollView contentStyle={styles.details}>
             <EvidenceDetails
               evidence={evidence}
               readOnly={readOnly || !isEditable}
             />
-          </KeyboardAwareScrollView>
+          </PaneScrollView>
         </View>
       </KeyboardAvoidingView>
     </SafeAreaView>

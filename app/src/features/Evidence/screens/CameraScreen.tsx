@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/common/components/Button";
 import { Chip } from "@/common/components/Chip";
 import { IconButton } from "@/common/components/IconButton";
+import { LiveRegion } from "@/common/components/LiveRegion";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
@@ -99,9 +100,11 @@ export function CameraScreen({
           {isRecording ? (
             <VideoTimer />
           ) : (
-            <Text role="heading" variant="heading" aria-live="polite">
-              {getStatusText()}
-            </Text>
+            <LiveRegion message={getStatusText()}>
+              <Text role="heading" variant="heading">
+                {getStatusText()}
+              </Text>
+            </LiveRegion>
           )}
         </Column>
         <Button

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import { FormScrollView } from "@/common/components/FormScrollView";
 import { QueryView } from "@/common/components/QueryView";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
@@ -11,9 +11,6 @@ import type { ReferencedFinding } from "@/domain/findings";
 import { useAnswer } from "../hooks/useAnswer";
 import { AnswerEditor } from "./AnswerEditor";
 
-/** Keeps a focused field clear of the footer, which rides on the keyboard. */
-const KEYBOARD_CLEARANCE = 104;
-
 interface QuestionPaneProps {
   audit: AuditDetail;
   questionId: string;
@@ -21,6 +18,7 @@ interface QuestionPaneProps {
   findings: ReferencedFinding[] | undefined;
   conflicts: Conflict[];
   blockedCount: number;
+  footer: ReactNode;
 }
 
 export function QuestionPane({
@@ -29,6 +27,7 @@ export function QuestionPane({
   findings,
   conflicts,
   blockedCount,
+  footer,
 }: QuestionPaneProps): ReactNode {
   const styles = useStyles();
   const answerQuery = useAnswer(audit.id, questionId);
@@ -39,11 +38,7 @@ export function QuestionPane({
   const isOfQuestion = (item: { questionId: string | null }) =>
     item.questionId === question?.id;
   return (
-    <KeyboardAwareScrollView
-      key={question?.id}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-    >
+    <FormScrollView contentKey={question?.id} footer={footer}>
       <View style={styles.content}>
         <QueryView query={answerQuery}>
           {(answer) =>
@@ -61,7 +56,7 @@ export function QuestionPane({
           }
         </QueryView>
       </View>
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 

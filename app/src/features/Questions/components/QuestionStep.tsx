@@ -71,34 +71,34 @@ export function QuestionStep({
         findingCount={findings?.length ?? 0}
         onOpenJumpList={() => setIsJumpListOpen(true)}
       />
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        style={styles.fill}
-      >
-        <Row fill gap={0} align="stretch">
-          {isWide && (
-            <View style={styles.sidePane}>
-              <JumpList {...jumpListProps} onSelect={openQuestion} />
-            </View>
-          )}
-          <View style={styles.mainPane}>
-            <QuestionPane
-              audit={audit}
-              questionId={question.id}
-              findings={findings}
-              conflicts={conflicts ?? []}
-              blockedCount={blockedCount}
-            />
-            <StepFooter
-              audit={audit}
-              question={question}
-              nextToDo={findNextToDo(checklist, answers, question)}
-              onOpenQuestion={openQuestion}
-            />
-          </View>
-        </Row>
-      </KeyboardAvoidingView>
+      <Row fill gap={0} align="stretch">
+        {isWide && (
+          <KeyboardAvoidingView
+            automaticOffset
+            behavior="padding"
+            style={styles.sidePane}
+          >
+            <JumpList {...jumpListProps} onSelect={openQuestion} />
+          </KeyboardAvoidingView>
+        )}
+        <View style={styles.mainPane}>
+          <QuestionPane
+            audit={audit}
+            questionId={question.id}
+            findings={findings}
+            conflicts={conflicts ?? []}
+            blockedCount={blockedCount}
+            footer={
+              <StepFooter
+                audit={audit}
+                question={question}
+                nextToDo={findNextToDo(checklist, answers, question)}
+                onOpenQuestion={openQuestion}
+              />
+            }
+          />
+        </View>
+      </Row>
       {isJumpListOpen && !isWide && (
         <Dialog
           title={t("jumpList.title")}
@@ -120,7 +120,6 @@ export function QuestionStep({
 
 const useStyles = createStyleHook(({ colors, isLarge }) => ({
   screen: { backgroundColor: colors.surface, flex: 1 },
-  fill: { flex: 1 },
   sidePane: {
     borderEndColor: colors.border,
     borderEndWidth: 1,

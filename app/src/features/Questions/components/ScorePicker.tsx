@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/common/components/IconButton";
+import { LiveRegion } from "@/common/components/LiveRegion";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useTheme } from "@/common/theme/theme";
@@ -63,17 +64,14 @@ export function ScorePicker({
         isDisabled={isDisabled || score === maxScore}
         onPress={() => onChange(position + 1)}
       />
-      <Text
-        aria-live="polite"
-        variant="title"
-        maxFontSizeMultiplier={1.3}
-        style={styles.value}
-      >
-        {score ?? t("noScore")}
-        <Text variant="bodyStrong" tone="muted" maxFontSizeMultiplier={1.3}>
-          {t("common:outOf", { max: maxScore })}
+      <LiveRegion message={score?.toString()}>
+        <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.value}>
+          {score ?? t("noScore")}
+          <Text variant="bodyStrong" tone="muted" maxFontSizeMultiplier={1.3}>
+            {t("common:outOf", { max: maxScore })}
+          </Text>
         </Text>
-      </Text>
+      </LiveRegion>
     </Row>
   );
 }

@@ -6,8 +6,9 @@ import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import type { IconName } from "@/common/components/Icon";
 import { IconTile } from "@/common/components/IconTile";
+import { LiveRegion } from "@/common/components/LiveRegion";
 import { ProgressBar } from "@/common/components/ProgressBar";
-import { Column, Row } from "@/common/components/Stack";
+import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
 import { useFormatter } from "@/common/hooks/useFormatter";
@@ -84,7 +85,7 @@ export function SyncStatusCard(): ReactNode {
     <Card>
       <Row wrap gap={16}>
         <IconTile icon={icon} tone={tone} size={56} />
-        <Column aria-live="polite" gap={2} style={styles.text}>
+        <LiveRegion message={title} style={styles.text}>
           <Text variant="title">{title}</Text>
           {detail !== undefined && <Text tone="muted">{detail}</Text>}
           <Text variant="caption" tone="muted">
@@ -92,7 +93,7 @@ export function SyncStatusCard(): ReactNode {
               ? t("lastSync.never")
               : t("lastSync.at", { time: formatRecentTime(lastSyncAt) })}
           </Text>
-        </Column>
+        </LiveRegion>
         <Button
           variant="primary"
           icon="sync"
@@ -116,6 +117,6 @@ export function SyncStatusCard(): ReactNode {
 
 const styles = StyleSheet.create({
   // The text takes nearly all spare width; a wrapped button takes its own row.
-  text: { flexBasis: 200, flexGrow: 1000 },
+  text: { gap: 2, flexBasis: 200, flexGrow: 1000 },
   button: { flexGrow: 1 },
 });

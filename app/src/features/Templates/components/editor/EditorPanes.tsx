@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
+import type Animated from "react-native-reanimated";
+import { useAnimatedRef } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { Dialog } from "@/common/components/Dialog";
+import { PaneScrollView } from "@/common/components/PaneScrollView";
 import { Column, Row } from "@/common/components/Stack";
 import { TextField } from "@/common/components/TextField";
 import { useTheme } from "@/common/theme/theme";
@@ -40,13 +42,9 @@ function FormPane({ editor }: { editor: Editor }): ReactNode {
   const styles = usePaneStyles();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   return (
-    <Animated.ScrollView
-      ref={scrollView}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
-    >
+    <PaneScrollView scrollRef={scrollView} contentStyle={styles.scrollContent}>
       <SelectionForm editor={editor} scrollView={scrollView} />
-    </Animated.ScrollView>
+    </PaneScrollView>
   );
 }
 

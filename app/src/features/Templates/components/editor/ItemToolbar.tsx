@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/common/components/IconButton";
+import { LiveRegion } from "@/common/components/LiveRegion";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 
@@ -24,9 +25,11 @@ export function ItemToolbar({
   const { t } = useTranslation(["templates", "common"]);
   return (
     <Row wrap gap={0} justify="space-between">
-      <Text variant="overline" tone="muted" aria-live="polite">
-        {position}
-      </Text>
+      <LiveRegion message={position}>
+        <Text variant="overline" tone="muted">
+          {position}
+        </Text>
+      </LiveRegion>
       <Row gap={0}>
         <IconButton
           icon="arrow-up"
