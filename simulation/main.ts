@@ -11,6 +11,7 @@ const USAGE = `Usage: npm run simulate -- [--seeds COUNT | --seed SEED] [--jobs 
   --seed   Runs one seed and prints its steps.
   --jobs   The number of processes, each with its own server (default 2).`;
 const MAX_SUMMARY_LENGTH = 200;
+const PROGRESS_INTERVAL = 50;
 
 interface Options {
   seeds: number[];
@@ -57,6 +58,7 @@ function printResult({ seed, trace, failure }: SeedResult, isReplay: boolean) {
 
 async function runWorkers({ seeds, jobCount, isReplay }: Options) {
   let passedCount = 0;
+  let completedCount = 0;
   const exits = Array.from({ length: jobCount }, (_, jobIndex) => {
     const jobSeeds = seeds.filter((_, index) => index % jobCount === jobIndex);
     const worker = fork(
@@ -66,6 +68,10 @@ async function runWorkers({ seeds, jobCount, isReplay }: Options) {
     worker.on("message", (result: SeedResult) => {
       if (result.failure === null) passedCount += 1;
       printResult(result, isReplay);
+      completedCount += 1;
+      if (completedCount % PROGRESS_INTERVAL === 0) {
+        console.log(`${completedCount} of ${seeds.length} seeds run`);
+      }
     });
     return once(worker, "close");
   });

@@ -25,7 +25,7 @@ import {
 } from "./steps";
 import { buildMemberDraft } from "./support/testData";
 
-const STEP_COUNT = 100;
+const STEP_COUNTS = [30, 40, 60, 120];
 const STEP_WEIGHTS = [
   ["operation", 66],
   ["sync", 29],
@@ -123,8 +123,9 @@ async function runScenario(simulation: Simulation): Promise<void> {
   await syncAllDevices(simulation);
 
   const incident = random.pickWeighted(INCIDENT_WEIGHTS);
-  const backupIndex = random.nextInteger(0, STEP_COUNT);
-  const incidentIndex = random.nextInteger(backupIndex, STEP_COUNT);
+  const stepCount = random.pickItem(STEP_COUNTS);
+  const backupIndex = random.nextInteger(0, stepCount);
+  const incidentIndex = random.nextInteger(backupIndex, stepCount);
   await runRandomSteps(simulation, backupIndex);
   const restore = incident === "restore" && (await server.createBackup());
   if (restore) log("server: backup");
@@ -139,7 +140,7 @@ async function runScenario(simulation: Simulation): Promise<void> {
       "removed",
     );
   }
-  await runRandomSteps(simulation, STEP_COUNT - incidentIndex);
+  await runRandomSteps(simulation, stepCount - incidentIndex);
 
   // A file that has used up its attempts waits for Retry.
   for (const { app } of devices) {

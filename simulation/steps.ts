@@ -11,38 +11,40 @@ import { NoCandidateError } from "./Random";
 import type { SimulatedDevice } from "./SimulatedDevice";
 import type { Simulation } from "./Simulation";
 
+const MAX_OPERATION_ATTEMPTS = 4;
 const CRASH_PERCENT = 8;
 const INTERLEAVING_PERCENT = 12;
 const MAX_STATEMENTS_BEFORE_CRASH = { operation: 15, sync: 50 };
 
+/** Resolves to false if the device has no record for `operation`, or refuses it. */
 export async function runOperation(
   simulation: Simulation,
   device: SimulatedDevice,
   operation: Operation,
-): Promise<void> {
+): Promise<boolean> {
   simulation.log(`device ${device.index}: ${operation.name}`);
   try {
     await operation(new OperationContext(simulation, device));
   } catch (error) {
-    if (error instanceof RuleError) {
-      simulation.log(`  refused as ${error.code}`);
-    } else if (!(
-      error instanceof NoCandidateError || device.database.hasCrashed
-    )) {
-      throw error;
+    if (error instanceof RuleError || error instanceof NoCandidateError) {
+      simulation.log(`  skipped: ${error.message}`);
+      return false;
     }
+    if (!device.database.hasCrashed) throw error;
   }
+  return true;
 }
 
-function runRandomOperation(
+async function runRandomOperation(
   simulation: Simulation,
   device: SimulatedDevice,
 ): Promise<void> {
   const isPlanner = device.app.store.getRole() === "planner";
-  const operation = simulation.random.pickWeighted(
-    isPlanner ? PLANNER_OPERATIONS : AUDITOR_OPERATIONS,
-  );
-  return runOperation(simulation, device, operation);
+  const weights = isPlanner ? PLANNER_OPERATIONS : AUDITOR_OPERATIONS;
+  for (let attempt = 0; attempt < MAX_OPERATION_ATTEMPTS; attempt++) {
+    const operation = simulation.random.pickWeighted(weights);
+    if (await runOperation(simulation, device, operation)) return;
+  }
 }
 
 /** An edit or another device's sync, while a response is in flight. */

@@ -46,7 +46,8 @@ export async function startTestServer(
       databaseUrl,
       dataDirectory,
       previewPort: settings.metroPort,
-      env,
+      // Uploads spool to TMPDIR, and a kill leaves their files there.
+      env: { TMPDIR: dataDirectory, ...env },
     });
   let child = await startProcess();
   cleanup.defer(() => stopProcess(child));
