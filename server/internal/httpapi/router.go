@@ -2,7 +2,6 @@
 package httpapi
 
 import (
-	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -10,7 +9,6 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	gingzip "github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"clausemark/server/api"
@@ -86,8 +84,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	authenticated := router.Group("", h.authenticate(operations))
 	h.registerStreamingRoutes(authenticated)
 
-	jsonRoutes := authenticated.Group("", limitRequest, limitChangeCount, validateRequest(operations),
-		gingzip.Gzip(gzip.BestSpeed, gingzip.WithMinLength(1024)))
+	jsonRoutes := authenticated.Group("", limitRequest, limitChangeCount, validateRequest(operations), compressResponse)
 	strictHandler := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		HandlerErrorFunc:         writeError,
