@@ -156,7 +156,8 @@ describe("the action screen", () => {
     const confirmButton = screen
       .getAllByRole("button", { name: "Send back" })
       .at(-1);
-    await fireEvent.press(confirmButton!);
+    if (!confirmButton) throw new Error("The prompt has no Send back button.");
+    await fireEvent.press(confirmButton);
 
     await expectStored([{ status: "open", doneBy: null }]);
   });

@@ -65,7 +65,7 @@ test("the site filter narrows the figures", async () => {
 
   await pressButton("Site: All sites");
   await fireEvent.press(
-    await screen.findByRole("radio", { name: "South plant" }),
+    await screen.findByRole("radio", { name: /^South plant/ }),
   );
 
   expect(

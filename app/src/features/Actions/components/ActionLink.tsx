@@ -13,6 +13,8 @@ import type { CorrectiveAction } from "@/domain/records";
 import { useOwnerName } from "../hooks/actionQueries";
 import { ActionStateBadge, DueLabel } from "./ActionBadges";
 
+const SEPARATOR = " · ";
+
 interface ActionLinkProps {
   action: CorrectiveAction;
   onPress: () => void;
@@ -32,7 +34,8 @@ export function ActionLink({ action, onPress }: ActionLinkProps): ReactNode {
             {action.action.trim() || t("action")}
           </Text>
           <Text variant="caption" tone="muted">
-            {`${getOwnerName(action)} · `}
+            {getOwnerName(action)}
+            {SEPARATOR}
             <DueLabel action={action} />
           </Text>
         </Column>

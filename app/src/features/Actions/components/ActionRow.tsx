@@ -46,7 +46,7 @@ export function ActionRow({ action }: { action: ActionItem }): ReactNode {
           <Row style={styles.source}>
             <SeverityBadge severity={finding.severity} />
             <Text variant="caption" tone="muted" numberOfLines={1}>
-              {`${audit.title} · ${audit.site}`}
+              {[audit.title, audit.site].join(" · ")}
             </Text>
           </Row>
         </Column>

@@ -49,7 +49,10 @@ export function SourceFindingCard({
       </Text>
       {question && (
         <Text variant="caption" tone="muted">
-          {`${t("common:questionNumber", { number: question.number })} · ${question.text}`}
+          {[
+            t("common:questionNumber", { number: question.number }),
+            question.text,
+          ].join(" · ")}
         </Text>
       )}
     </Card>

@@ -114,7 +114,8 @@ export function InsightRow({ item }: { item: InsightItem }): ReactNode {
       return (
         <AuditRecordRow audit={item}>
           <Text variant="caption" tone="muted">
-            {`${item.score.total}${t("outOf", { max: item.score.max })}`}
+            {item.score.total}
+            {t("outOf", { max: item.score.max })}
           </Text>
           <Badge
             tone="information"

@@ -36,7 +36,7 @@ export function PreviousAnswerDialog({
     <Dialog title={t("previous.title")} maxWidth={600} onDismiss={onDismiss}>
       <Column gap={4}>
         <Text variant="caption" tone="muted">
-          {`${audit.title} · ${formatDate(audit.startDate)}`}
+          {[audit.title, formatDate(audit.startDate)].join(" · ")}
         </Text>
         <Text variant="heading">{question.text}</Text>
       </Column>

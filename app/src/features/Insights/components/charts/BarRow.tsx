@@ -12,6 +12,8 @@ import { Touchable } from "@/common/components/Touchable";
 import { useTheme } from "@/common/theme/theme";
 import { TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 
+const CAPTION_GAP = "\u2002";
+
 interface BarRowProps {
   title: string;
   caption?: string;
@@ -46,7 +48,9 @@ export function BarRow({
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
               {caption ? (
-                <Text variant="caption" tone="muted">{`  ${caption}`}</Text>
+                <Text variant="caption" tone="muted">
+                  {CAPTION_GAP + caption}
+                </Text>
               ) : null}
             </Text>
           </Column>

@@ -42,7 +42,7 @@ export function ChartColumn({
         <Rect width={WIDTH} height={HEIGHT} rx={RADIUS} fill={colors.inset} />
         {value > 0 && (
           <Rect
-            y={HEIGHT - height}
+            transform={`translate(0 ${HEIGHT - height})`}
             width={WIDTH}
             height={height}
             rx={RADIUS}

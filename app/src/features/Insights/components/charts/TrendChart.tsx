@@ -47,6 +47,26 @@ function buildCurve(points: Point[]): string {
     .join(" ");
 }
 
+interface AxisLabelProps extends Point {
+  anchor: "middle" | "end";
+  children: string | number;
+}
+
+function AxisLabel({ x, y, anchor, children }: AxisLabelProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <SvgText
+      transform={`translate(${x} ${y})`}
+      textAnchor={anchor}
+      fill={colors.mutedText}
+      fontFamily={fonts.regular}
+      fontSize={11}
+    >
+      {children}
+    </SvgText>
+  );
+}
+
 function SeriesLine({
   points,
   tone,
@@ -110,11 +130,6 @@ function Plot({
   const getY = (percent: number) =>
     MARGIN.top + scalePercent(percent) * (baselineY - MARGIN.top);
   const getYear = (monthIndex = 0) => Math.floor(monthIndex / 12);
-  const labelStyle = {
-    fill: colors.mutedText,
-    fontFamily: fonts.regular,
-    fontSize: 11,
-  };
 
   return (
     <Svg width={width} height={HEIGHT} style={styles.plot}>
@@ -128,35 +143,20 @@ function Plot({
             stroke={colors.border}
             strokeDasharray={[3, 4]}
           />
-          <SvgText
-            {...labelStyle}
-            x={AXIS_LABEL_WIDTH}
-            y={getY(percent) + 4}
-            textAnchor="end"
-          >
+          <AxisLabel x={AXIS_LABEL_WIDTH} y={getY(percent) + 4} anchor="end">
             {t("percent", { value: percent })}
-          </SvgText>
+          </AxisLabel>
         </G>
       ))}
       {monthTicks.map((monthIndex, index) => (
         <G key={monthIndex}>
-          <SvgText
-            {...labelStyle}
-            x={getX(monthIndex)}
-            y={baselineY + 20}
-            textAnchor="middle"
-          >
+          <AxisLabel x={getX(monthIndex)} y={baselineY + 20} anchor="middle">
             {formatMonth(fromMonthIndex(monthIndex))}
-          </SvgText>
+          </AxisLabel>
           {getYear(monthIndex) !== getYear(monthTicks[index - 1]) && (
-            <SvgText
-              {...labelStyle}
-              x={getX(monthIndex)}
-              y={baselineY + 34}
-              textAnchor="middle"
-            >
+            <AxisLabel x={getX(monthIndex)} y={baselineY + 34} anchor="middle">
               {getYear(monthIndex)}
-            </SvgText>
+            </AxisLabel>
           )}
         </G>
       ))}
