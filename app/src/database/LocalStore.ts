@@ -92,7 +92,11 @@ async function loadMemory(db: SqliteRemoteDatabase): Promise<StoreMemory> {
     .select({ sequence: max(changes.sequence) })
     .from(changes)
     .get();
-  return { checklists: new Map(), sentSequence: last?.sequence ?? 0 };
+  return {
+    checklists: new Map(),
+    answerMarks: new Map(),
+    sentSequence: last?.sequence ?? 0,
+  };
 }
 
 export async function openLocalStore(
@@ -130,7 +134,13 @@ export async function openLocalStore(
 
   async function commitTask<Result>(task: Task<Result>): Promise<Result> {
     const tx = createTransaction();
-    const result = await runTransaction(connection, () => task(tx));
+    const result = await runTransaction(connection, () => task(tx)).catch(
+      (error: unknown) => {
+        // The task may have cached answers that were then rolled back.
+        memory.answerMarks.clear();
+        throw error;
+      },
+    );
     state = tx.syncState;
     if (tx.commit.entities.size > 0) {
       listeners.forEach((listener) => listener(tx.commit));

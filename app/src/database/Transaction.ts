@@ -2,6 +2,7 @@ import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { Actor } from "@/domain/access";
+import type { AnswerMarks } from "@/domain/answers";
 import type { Checklist } from "@/domain/checklist";
 import type { Collection } from "@/domain/records";
 
@@ -31,6 +32,11 @@ export interface Commit {
 export interface StoreMemory {
   /** By template version id. A version's sections never change. */
   checklists: Map<string, Checklist>;
+  /** By audit id. `markChanged` records what a write makes stale. */
+  answerMarks: Map<
+    string,
+    { marks: AnswerMarks; staleQuestionIds: Set<string> }
+  >;
   /** Changes up to this sequence may have reached the server. */
   sentSequence: number;
 }
@@ -45,15 +51,29 @@ export interface Transaction extends Actor {
   syncState: StoredSyncState;
 }
 
-/** Tells the store's listeners, after the commit, that `entity` changed. */
+/**
+ * Tells the store's listeners, after the commit, that `entity` changed. For
+ * answers, `questionId` names the one that was upserted; without it, all of
+ * the audit's answers are read again.
+ */
 export function markChanged(
   tx: Transaction,
   entity: Entity,
   auditId: string | null = null,
+  questionId: string | null = null,
 ): void {
   tx.commit.entities.add(entity);
-  if (auditId !== null) {
-    tx.commit.auditIds.add(auditId);
+  if (auditId === null) {
+    return;
+  }
+  tx.commit.auditIds.add(auditId);
+  if (entity !== "answers") {
+    return;
+  }
+  if (questionId === null) {
+    tx.memory.answerMarks.delete(auditId);
+  } else {
+    tx.memory.answerMarks.get(auditId)?.staleQuestionIds.add(questionId);
   }
 }
 

@@ -7,6 +7,15 @@ export type AnswerContent = Pick<
   "result" | "score" | "note" | "flagged"
 >;
 
+/** What progress, scores and lists need of an answer: all but its note. */
+export type AnswerMark = Pick<
+  Answer,
+  "questionId" | "result" | "score" | "flagged"
+>;
+
+/** By question id. A question without a stored answer has no entry. */
+export type AnswerMarks = ReadonlyMap<string, AnswerMark>;
+
 export interface AnswerChange {
   questionId: string;
   before: AnswerContent;
@@ -51,6 +60,19 @@ export function hasSameContent(
     left.result === right.result &&
     left.score === right.score &&
     left.note === right.note &&
+    left.flagged === right.flagged
+  );
+}
+
+export function getAnswerMark(answer: AnswerMark): AnswerMark {
+  const { questionId, result, score, flagged } = answer;
+  return { questionId, result, score, flagged };
+}
+
+export function isSameMark(left: AnswerMark, right?: AnswerMark): boolean {
+  return (
+    left.result === right?.result &&
+    left.score === right.score &&
     left.flagged === right.flagged
   );
 }

@@ -1,5 +1,5 @@
 import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 
 import { type AnswerContent, isBlankAnswer } from "./answers";
 import type { Evidence, EvidenceFile, Finding } from "./records";
@@ -25,6 +25,13 @@ export interface HashedContent {
   > & { file: Pick<EvidenceFile, "sha256"> | null })[];
   conclusion: string;
   disagreements: string;
+}
+
+const encoder = new TextEncoder();
+
+/** Most fields are ids and results, and encoding each is slow. */
+function getByteLength(text: string): number {
+  return /^[ -~]*$/.test(text) ? text.length : encoder.encode(text).length;
 }
 
 function listCanonicalFields(content: HashedContent): (string | null)[] {
@@ -79,10 +86,9 @@ function listCanonicalFields(content: HashedContent): (string | null)[] {
  * `<UTF-8 byte length>:<bytes>`, and null as the empty string.
  */
 export function computeContentHash(content: HashedContent): string {
-  const hash = sha256.create();
-  for (const field of listCanonicalFields(content)) {
-    const bytes = utf8ToBytes(field ?? "");
-    hash.update(utf8ToBytes(`${bytes.length}:`)).update(bytes);
-  }
-  return bytesToHex(hash.digest());
+  const text = listCanonicalFields(content)
+    .map((field) => field ?? "")
+    .map((field) => `${getByteLength(field)}:${field}`)
+    .join("");
+  return bytesToHex(sha256(encoder.encode(text)));
 }

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { getAnswerMarks } from "@/database/repositories/answerMarks";
 import { listAnswers } from "@/database/repositories/answers";
 import {
   getAudit,
@@ -11,6 +12,7 @@ import { listUnreviewedConflicts } from "@/database/repositories/conflicts";
 import { listFindings } from "@/database/repositories/findings";
 import { listSignatures } from "@/database/repositories/signatures";
 import type { Entity } from "@/database/Transaction";
+import type { AnswerMarks } from "@/domain/answers";
 import type { Conflict } from "@/domain/conflicts";
 import type { ReferencedFinding } from "@/domain/findings";
 import type { Answer, Signature } from "@/domain/records";
@@ -29,6 +31,8 @@ const SUMMARY_ENTITIES: Entity[] = [
   "media",
   "hasAllRecords",
 ];
+
+const NO_MARKS: AnswerMarks = new Map();
 
 export function useAudits(): UseQueryResult<AuditSummary[]> {
   return useStoreQuery({
@@ -54,6 +58,17 @@ export function useAnswers(auditId: string): UseQueryResult<Answer[]> {
     entities: [...CHECKLIST_ENTITIES, "answers"],
     read: (store) => listAnswers(store, auditId),
   });
+}
+
+/** Empty until it is read. Saving a note keeps the same map. */
+export function useAnswerMarks(auditId: string): AnswerMarks {
+  const { data = NO_MARKS } = useStoreQuery({
+    key: ["answerMarks"],
+    auditId,
+    entities: ["answers"],
+    read: (store) => getAnswerMarks(store, auditId),
+  });
+  return data;
 }
 
 export function useFindings(

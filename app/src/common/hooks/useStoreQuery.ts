@@ -29,27 +29,31 @@ interface QueryScope {
   auditId?: string;
 }
 
-interface StoreQueryOptions<Data> extends QueryScope {
+interface StoreQueryOptions<Data, Selected> extends QueryScope {
   /** A name followed by every parameter of `read` other than `auditId`. */
   key: readonly unknown[];
   /** Resolves to null, not undefined, for a missing record. */
   read: (store: LocalStore) => Promise<Data>;
   /** Returns the previous key's data while a new key is being read. */
   keepsPreviousData?: boolean;
+  /** The caller then re-renders only when the selected part changes. */
+  select?: (data: Data) => Selected;
 }
 
 /** Reads from the local database, and keeps current while its screen shows. */
-export function useStoreQuery<Data>({
+export function useStoreQuery<Data, Selected = Data>({
   key,
   read,
   entities,
   auditId,
   keepsPreviousData = false,
-}: StoreQueryOptions<Data>): UseQueryResult<Data> {
+  select,
+}: StoreQueryOptions<Data, Selected>): UseQueryResult<Selected> {
   const { store } = useWorkspace();
   return useQuery({
     queryKey: [...key, auditId],
     queryFn: () => read(store),
+    select,
     meta: { entities, auditId },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),

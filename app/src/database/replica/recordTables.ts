@@ -126,7 +126,8 @@ export async function upsertRecords(
     set ${joinColumns((name) => `"${name}" = excluded."${name}"`)}`);
 
   for (const record of records) {
-    markChanged(tx, collection, getRecordAuditId(record));
+    const questionId = "questionId" in record ? record.questionId : null;
+    markChanged(tx, collection, getRecordAuditId(record), questionId);
   }
 }
 

@@ -24,7 +24,6 @@ import type { Audit } from "@/domain/records";
 import type { LocalStore } from "../LocalStore";
 import { answerCounts, baseRecords, lastQuestions } from "../schema/local";
 import {
-  answers,
   audits,
   evidence,
   findings,
@@ -32,6 +31,7 @@ import {
   templates,
 } from "../schema/records";
 import { markChanged, type Transaction } from "../Transaction";
+import { selectAnswerMarks } from "./answerMarks";
 import { isDownloadablePhoto } from "./media";
 import { getLatestVersionIdSql, selectChecklist } from "./templates";
 
@@ -155,15 +155,11 @@ export async function selectAuditDetail(
     tx,
     summary.template?.versionId ?? null,
   );
-  const { questionId, result, score } = answers;
-  const scoredAnswers = await tx.db
-    .select({ questionId, result, score })
-    .from(answers)
-    .where(eq(answers.auditId, auditId));
+  const marks = await selectAnswerMarks(tx, auditId);
   return {
     ...summary,
     checklist,
-    score: calculateStatistics(checklist, scoredAnswers).score,
+    score: calculateStatistics(checklist, [...marks.values()]).score,
     previousAuditId: await selectPreviousAuditId(tx, summary),
   };
 }

@@ -6,7 +6,7 @@ import { ChipGroup } from "@/common/components/ChipGroup";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ScreenList } from "@/common/components/ScreenList";
 import {
-  useAnswers,
+  useAnswerMarks,
   useUnreviewedConflicts,
 } from "@/common/hooks/auditQueries";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
@@ -32,7 +32,7 @@ export function FindingList({ audit, findings }: FindingListProps): ReactNode {
   const { t } = useTranslation(["findings", "common"]);
   const auditId = audit.id;
   const [filter, setFilter] = useState<SeverityFilter>("all");
-  const answers = useAnswers(auditId).data ?? [];
+  const marks = useAnswerMarks(auditId);
   const conflicts = useUnreviewedConflicts(auditId).data ?? [];
   const evidence =
     useStoreQuery({
@@ -49,7 +49,7 @@ export function FindingList({ audit, findings }: FindingListProps): ReactNode {
     const question = audit.checklist.questionsById.get(
       finding.questionId ?? "",
     );
-    const answer = question && answers[question.number - 1];
+    const answer = question && marks.get(question.id);
     return (
       <FindingRow
         finding={finding}

@@ -1,24 +1,17 @@
-import { useRef, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactNode } from "react";
 
-import {
-  AutosaveTextField,
-  type AutosaveTextFieldHandle,
-} from "@/common/components/AutosaveTextField";
 import { runTask } from "@/common/feedback/messages";
 import { useTheme } from "@/common/theme/theme";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
+import type { AnswerMark } from "@/domain/answers";
 import type { NumberedQuestion } from "@/domain/checklist";
 import { hasDisplacedNegative, type Conflict } from "@/domain/conflicts";
 import type { ReferencedFinding } from "@/domain/findings";
-import type { Answer } from "@/domain/records";
-import { TEXT_LIMITS } from "@/domain/text";
-import { EvidencePanel } from "@/features/Evidence";
 import { FindingEditors } from "@/features/Findings";
-import { ConflictBanner } from "@/features/History";
 
 import { useAnswerActions } from "../hooks/useAnswerActions";
+import { NoteAndEvidence } from "./NoteAndEvidence";
+import { QuestionConflict } from "./QuestionConflict";
 import { QuestionHeading } from "./QuestionHeading";
 import { ResultButtons } from "./ResultButtons";
 import { SavedLabel } from "./SavedLabel";
@@ -27,38 +20,37 @@ import { ScorePicker } from "./ScorePicker";
 interface AnswerEditorProps {
   audit: AuditDetail;
   question: NumberedQuestion;
-  answer: Answer;
-  findings: ReferencedFinding[];
-  conflicts: Conflict[];
+  answer: AnswerMark;
+  auditFindings: ReferencedFinding[];
+  auditConflicts: Conflict[];
   blockedCount: number;
 }
 
-export function AnswerEditor({
+export const AnswerEditor = memo(function AnswerEditor({
   audit,
   question,
   answer,
-  findings,
-  conflicts,
+  auditFindings,
+  auditConflicts,
   blockedCount,
 }: AnswerEditorProps): ReactNode {
-  const { t } = useTranslation("questions");
   const { isLarge } = useTheme();
-  const noteRef = useRef<AutosaveTextFieldHandle>(null);
-  const { save, changeResult } = useAnswerActions(answer);
+  const { save, changeResult } = useAnswerActions(audit.id, answer);
   const answerKey = { auditId: audit.id, questionId: question.id };
+  const isOfQuestion = ({ questionId }: { questionId: string | null }) =>
+    questionId === question.id;
+  const findings = auditFindings.filter(isOfQuestion);
+  const conflicts = auditConflicts.filter(isOfQuestion);
   const [conflict] = conflicts;
   const isReadOnly = !audit.isEditable;
   return (
     <>
       {conflict && (
-        <View style={styles.conflict}>
-          <ConflictBanner
-            question={question}
-            answer={answer}
-            conflict={conflict}
-            isReadOnly={isReadOnly}
-          />
-        </View>
+        <QuestionConflict
+          question={question}
+          conflict={conflict}
+          isReadOnly={isReadOnly}
+        />
       )}
       <QuestionHeading
         audit={audit}
@@ -89,30 +81,12 @@ export function AnswerEditor({
         blockedCount={blockedCount}
         needsReview={hasDisplacedNegative(answer, conflicts)}
       />
-      {(!isReadOnly || answer.note !== "") && (
-        <AutosaveTextField
-          ref={noteRef}
-          label={t("note")}
-          isLabelHidden={!isReadOnly}
-          placeholder={t("notePlaceholder")}
-          multiline
-          readOnly={isReadOnly}
-          maxLength={TEXT_LIMITS.longText}
-          value={answer.note}
-          onSave={(note) => save({ note })}
-        />
-      )}
-      <EvidencePanel
+      <NoteAndEvidence
         {...answerKey}
         findingId={findings.at(-1)?.id}
-        readOnly={isReadOnly}
-        onDictated={(transcript) => noteRef.current?.appendText(transcript)}
+        isReadOnly={isReadOnly}
       />
       {!isLarge && <SavedLabel {...answerKey} />}
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  conflict: { marginBottom: -12, marginTop: 8 },
 });

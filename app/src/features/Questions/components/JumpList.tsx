@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
+  memo,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -15,13 +16,12 @@ import { IconButton } from "@/common/components/IconButton";
 import { SearchField } from "@/common/components/SearchField";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
-import { isFlagged } from "@/domain/answers";
+import { isFlagged, type AnswerMarks } from "@/domain/answers";
 import type { Checklist, NumberedQuestion } from "@/domain/checklist";
 
 import {
   buildJumpListItems,
   filterQuestions,
-  type AnswersByQuestionId,
   type JumpListFilter,
   type JumpListItem,
 } from "../services/jumpListItems";
@@ -29,13 +29,13 @@ import { QuestionRow, SectionRow } from "./JumpListRows";
 
 interface JumpListProps {
   checklist: Checklist;
-  answers: AnswersByQuestionId;
+  answers: AnswerMarks;
   conflictQuestionIds: ReadonlySet<string>;
   currentQuestion: NumberedQuestion;
   onSelect: (questionId: string) => void;
 }
 
-export function JumpList({
+export const JumpList = memo(function JumpList({
   checklist,
   answers,
   conflictQuestionIds,
@@ -174,7 +174,7 @@ export function JumpList({
       />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

@@ -11,9 +11,8 @@ import { useMemberName } from "@/common/hooks/companyQueries";
 import { useTheme } from "@/common/theme/theme";
 import { TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
-import { isFlagged } from "@/domain/answers";
+import { isFlagged, type AnswerMark } from "@/domain/answers";
 import type { NumberedQuestion } from "@/domain/checklist";
-import type { Answer } from "@/domain/records";
 
 import { usePresence } from "../hooks/usePresence";
 import { Guidance } from "./Guidance";
@@ -22,7 +21,7 @@ import { PreviousResult } from "./PreviousResult";
 interface QuestionHeadingProps {
   audit: AuditDetail;
   question: NumberedQuestion;
-  answer: Answer;
+  answer: AnswerMark;
   onReset: () => void;
   onToggleFlag: () => void;
 }

@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { FormScrollView } from "@/common/components/FormScrollView";
 import { QueryView } from "@/common/components/QueryView";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
+import { getAnswerMark } from "@/domain/answers";
 import type { Conflict } from "@/domain/conflicts";
 import type { ReferencedFinding } from "@/domain/findings";
 
@@ -14,14 +15,14 @@ import { AnswerEditor } from "./AnswerEditor";
 interface QuestionPaneProps {
   audit: AuditDetail;
   questionId: string;
-  /** The audit's findings; undefined until they are read. */
+  /** The audit's findings and conflicts; undefined until they are read. */
   findings: ReferencedFinding[] | undefined;
-  conflicts: Conflict[];
+  conflicts: Conflict[] | undefined;
   blockedCount: number;
   footer: ReactNode;
 }
 
-export function QuestionPane({
+export const QuestionPane = memo(function QuestionPane({
   audit,
   questionId,
   findings,
@@ -30,26 +31,28 @@ export function QuestionPane({
   footer,
 }: QuestionPaneProps): ReactNode {
   const styles = useStyles();
-  const answerQuery = useAnswer(audit.id, questionId);
+  const answerQuery = useAnswer(
+    { auditId: audit.id, questionId },
+    getAnswerMark,
+  );
   // The question follows the answer, so text never shows under another question.
   const question = audit.checklist.questionsById.get(
     answerQuery.data?.questionId ?? "",
   );
-  const isOfQuestion = (item: { questionId: string | null }) =>
-    item.questionId === question?.id;
   return (
     <FormScrollView contentKey={question?.id} footer={footer}>
       <View style={styles.content}>
         <QueryView query={answerQuery}>
           {(answer) =>
             question &&
-            findings && (
+            findings &&
+            conflicts && (
               <AnswerEditor
                 audit={audit}
                 question={question}
                 answer={answer}
-                findings={findings.filter(isOfQuestion)}
-                conflicts={conflicts.filter(isOfQuestion)}
+                auditFindings={findings}
+                auditConflicts={conflicts}
                 blockedCount={blockedCount}
               />
             )
@@ -58,7 +61,7 @@ export function QuestionPane({
       </View>
     </FormScrollView>
   );
-}
+});
 
 const useStyles = createStyleHook(({ isLarge }) => ({
   content: {

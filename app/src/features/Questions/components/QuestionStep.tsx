@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -7,6 +7,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Dialog } from "@/common/components/Dialog";
 import { Row } from "@/common/components/Stack";
 import {
+  useAnswerMarks,
   useFindings,
   useUnreviewedConflicts,
 } from "@/common/hooks/auditQueries";
@@ -14,7 +15,6 @@ import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { calculateStatistics } from "@/domain/progress";
 
-import { useAnswerMarks } from "../hooks/useAnswerMarks";
 import { useStepNavigation, type StepSource } from "../hooks/useStepNavigation";
 import { findNextToDo } from "../services/jumpListItems";
 import { JumpList } from "./JumpList";
@@ -53,13 +53,16 @@ export function QuestionStep({
       !findings?.some((finding) => finding.questionId === questionId),
   );
 
+  const conflictQuestionIds = useMemo(
+    () => new Set(conflicts?.map(({ questionId }) => questionId)),
+    [conflicts],
+  );
+  // Deferred, so that a tap in the question does not wait for the list.
   const jumpListProps = {
     checklist,
-    answers,
-    conflictQuestionIds: new Set(
-      conflicts?.map(({ questionId }) => questionId),
-    ),
-    currentQuestion: question,
+    conflictQuestionIds,
+    answers: useDeferredValue(answers),
+    currentQuestion: useDeferredValue(question),
   };
 
   return (
@@ -86,7 +89,7 @@ export function QuestionStep({
             audit={audit}
             questionId={question.id}
             findings={findings}
-            conflicts={conflicts ?? []}
+            conflicts={conflicts}
             blockedCount={blockedCount}
             footer={
               <StepFooter

@@ -45,7 +45,7 @@ export function ResultButtons({
           <Touchable
             key={result}
             role="radio"
- aria-label={t(`common:result.${result}`)}
+            aria-label={t(`common:result.${result}`)}
             aria-checked={isSelected}
             disabled={isReadOnly}
             onPress={() => onChange(result)}

@@ -9,12 +9,15 @@ import type { AnswerKey } from "@/database/repositories/answers";
 
 import { useAnswer } from "../hooks/useAnswer";
 
-export function SavedLabel({ auditId, questionId }: AnswerKey): ReactNode {
+export function SavedLabel(answerKey: AnswerKey): ReactNode {
   const { t } = useTranslation("questions");
   const { formatRecentTime } = useFormatter();
   const { user } = useWorkspace();
   const getMemberName = useMemberName();
-  const answer = useAnswer(auditId, questionId).data;
+  const answer = useAnswer(answerKey, ({ updatedAt, updatedBy }) => ({
+    updatedAt,
+    updatedBy,
+  })).data;
   if (!answer?.updatedBy) return null;
   const time = formatRecentTime(answer.updatedAt);
   return (

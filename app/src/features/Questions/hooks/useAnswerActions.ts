@@ -6,8 +6,8 @@ import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { saveAnswer } from "@/database/repositories/answers";
 import { deleteFinding, listFindings } from "@/database/repositories/findings";
-import type { AnswerContent } from "@/domain/answers";
-import type { Answer, AnswerResult } from "@/domain/records";
+import type { AnswerContent, AnswerMark } from "@/domain/answers";
+import type { AnswerResult } from "@/domain/records";
 
 interface AnswerActions {
   save: (patch: Partial<AnswerContent>) => Promise<void>;
@@ -15,11 +15,14 @@ interface AnswerActions {
   changeResult: (result: AnswerResult) => Promise<void>;
 }
 
-export function useAnswerActions(answer: Answer): AnswerActions {
+export function useAnswerActions(
+  auditId: string,
+  answer: AnswerMark,
+): AnswerActions {
   const { t } = useTranslation("questions");
   const { store } = useWorkspace();
   const { haptics } = useServices().core;
-  const { auditId, questionId } = answer;
+  const { questionId } = answer;
 
   function save(patch: Partial<AnswerContent>): Promise<void> {
     return saveAnswer(store, { auditId, questionId, patch });

@@ -1,5 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { flushAutosaves } from "@/common/feedback/autosave";
 import { runTask } from "@/common/feedback/messages";
@@ -45,35 +46,28 @@ export function useStepNavigation(
   const { id: auditId, isEditable } = audit;
   const questionId = question.id;
 
-  const leaveQuestion = useCallback(
-    (leave: () => void) =>
-      runTask(async () => {
-        await flushAutosaves();
-        if (
-          isEditable &&
-          (await isFindingOwed(store, { auditId, questionId }))
-        ) {
-          haptics.play("warning");
-          setPosition(({ blockedCount }) => ({
-            questionId,
-            blockedCount: blockedCount + 1,
-          }));
-          return;
-        }
-        leave();
-      }),
-    [auditId, haptics, isEditable, questionId, store],
-  );
+  function leaveQuestion(leave: () => void): void {
+    runTask(async () => {
+      await flushAutosaves();
+      if (isEditable && (await isFindingOwed(store, { auditId, questionId }))) {
+        haptics.play("warning");
+        setPosition(({ blockedCount }) => ({
+          questionId,
+          blockedCount: blockedCount + 1,
+        }));
+        return;
+      }
+      leave();
+    });
+  }
 
-  const openQuestion = useCallback(
-    (targetId: string) => {
-      if (targetId !== questionId)
-        leaveQuestion(() =>
-          setPosition({ questionId: targetId, blockedCount: 0 }),
-        );
-    },
-    [leaveQuestion, questionId],
-  );
+  // One identity for all questions, so that memoized rows do not re-render.
+  const openQuestion = useLatestCallback((targetId: string) => {
+    if (targetId !== questionId)
+      leaveQuestion(() =>
+        setPosition({ questionId: targetId, blockedCount: 0 }),
+      );
+  });
 
   usePreventRemove(isEditable && isRemovalGuarded(questionId), ({ data }) =>
     leaveQuestion(() => navigation.dispatch(data.action)),

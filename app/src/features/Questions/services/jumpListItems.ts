@@ -1,6 +1,5 @@
 import { matchesSearch } from "@/common/format/matchesSearch";
-import type { AnswerMark } from "@/database/repositories/answerMarks";
-import { isFlagged } from "@/domain/answers";
+import { isFlagged, type AnswerMarks } from "@/domain/answers";
 import type {
   Checklist,
   ChecklistSection,
@@ -8,8 +7,6 @@ import type {
 } from "@/domain/checklist";
 
 export type JumpListFilter = "all" | "toDo" | "flagged";
-
-export type AnswersByQuestionId = ReadonlyMap<string, AnswerMark>;
 
 export type JumpListItem =
   | {
@@ -22,7 +19,7 @@ export type JumpListItem =
 
 export function filterQuestions(
   questions: NumberedQuestion[],
-  answers: AnswersByQuestionId,
+  answers: AnswerMarks,
   filter: JumpListFilter,
 ): NumberedQuestion[] {
   if (filter === "all") return questions;
@@ -35,7 +32,7 @@ export function filterQuestions(
 /** Returns the first question to do after `current`, wrapping around. */
 export function findNextToDo(
   checklist: Checklist,
-  answers: AnswersByQuestionId,
+  answers: AnswerMarks,
   current: NumberedQuestion,
 ): NumberedQuestion | undefined {
   const toDo = filterQuestions(checklist.questions, answers, "toDo");
@@ -54,7 +51,7 @@ interface JumpListOptions {
 /** Leaves out the sections in which no question matches. */
 export function buildJumpListItems(
   checklist: Checklist,
-  answers: AnswersByQuestionId,
+  answers: AnswerMarks,
   { filter, search, isExpanded }: JumpListOptions,
 ): JumpListItem[] {
   return checklist.sections.flatMap((section): JumpListItem[] => {
