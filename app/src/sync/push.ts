@@ -6,6 +6,7 @@ import {
   settleBatch,
   takeBatch,
 } from "@/database/replica/outgoing";
+import { resetVisibilityForUnknownAudits } from "@/database/replica/reset";
 import { updateSyncState } from "@/database/Transaction";
 
 import { sendAndMeasureClock } from "./clockOffset";
@@ -26,6 +27,7 @@ async function sendBatch(
     transport.push(request, store.getSyncState().epoch),
   );
   await store.write(async (tx) => {
+    await resetVisibilityForUnknownAudits(tx, batch);
     await settleBatch(tx, batch, response.results, response.records);
     await updateSyncState(tx, { epoch: response.epoch, clockOffsetMs });
   });

@@ -1,4 +1,5 @@
 import { ApiError } from "@/api/ApiError";
+import { dropHiddenAudits } from "@/database/replica/reset";
 import { getAudit, listAudits } from "@/database/repositories/auditQueries";
 import { createAudit } from "@/database/repositories/audits";
 import { listFindings } from "@/database/repositories/findings";
@@ -64,6 +65,18 @@ describe("paging", () => {
       { since: "end", visibilityHash: "abc" },
       EPOCH,
     );
+  });
+
+  test("omits the visibility hash after a push for a hidden audit", async () => {
+    const { engine, pull, store, saveAnswerAt } = await openSyncFixture();
+    pull.mockResolvedValue(buildPage({ cursor: "end", visibilityHash: "abc" }));
+    await engine.sync();
+    await saveAnswerAt(0, { result: "positive" });
+    await store.write((tx) => dropHiddenAudits(tx, []));
+
+    await engine.sync();
+
+    expect(pull).toHaveBeenLastCalledWith({ since: "end" }, EPOCH);
   });
 });
 

@@ -36,6 +36,21 @@ func ReviseEvidence(evidence *api.Evidence, revision api.EvidenceRevision) bool 
 	return ok
 }
 
+// HasNewerFindingSave reports whether finding holds a save of revisionID from
+// after deviceTime. A late change can arrive after one, and must not replace it.
+func HasNewerFindingSave(finding *api.Finding, revisionID string, deviceTime api.Timestamp) bool {
+	return slices.ContainsFunc(finding.Revisions, func(revision api.FindingRevision) bool {
+		return revision.ID == revisionID && revision.CreatedAt > deviceTime
+	})
+}
+
+// HasNewerEvidenceSave is HasNewerFindingSave for evidence.
+func HasNewerEvidenceSave(evidence *api.Evidence, revisionID string, deviceTime api.Timestamp) bool {
+	return slices.ContainsFunc(evidence.Revisions, func(revision api.EvidenceRevision) bool {
+		return revision.ID == revisionID && revision.CreatedAt > deviceTime
+	})
+}
+
 type revisionHeader struct {
 	id, authorID string
 	createdAt    *api.Timestamp

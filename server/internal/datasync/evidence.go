@@ -41,6 +41,9 @@ func (c saveEvidence) apply(run *execution) error {
 		ID: c.RevisionID, Text: c.Text, Caption: c.Caption, FindingID: c.FindingID,
 		CreatedBy: run.author.userID, CreatedAt: run.author.clampTime(c.UpdatedAt),
 	}
+	if audit.HasNewerEvidenceSave((*api.Evidence)(evidence), c.RevisionID, c.UpdatedAt) {
+		revision.ID = run.change.id
+	}
 	if !c.keepsImmutableFields(evidence) || !audit.ReviseEvidence((*api.Evidence)(evidence), revision) {
 		return errInvalidChange
 	}

@@ -37,6 +37,9 @@ func (c saveFinding) apply(run *execution) error {
 			ID: c.ID, AuditID: c.AuditID, QuestionID: c.QuestionID, CreatedBy: revision.CreatedBy, CreatedAt: revision.CreatedAt,
 		}
 	}
+	if audit.HasNewerFindingSave((*api.Finding)(finding), c.RevisionID, c.UpdatedAt) {
+		revision.ID = run.change.id
+	}
 	if getOrZero(finding.QuestionID) != getOrZero(c.QuestionID) || !audit.ReviseFinding((*api.Finding)(finding), revision) {
 		return errInvalidChange
 	}

@@ -33,6 +33,34 @@ func TestAnAutosaveReplacesItsOwnRevision(t *testing.T) {
 	require.Len(t, stored.Revisions, 1)
 }
 
+func TestALateAutosaveLeavesTheNewerFindingTextShown(t *testing.T) {
+	f := newFixture(t)
+	f.completeAndClose()
+	late := f.finding(object{"description": "Label", "updatedAt": minutesAgo(5)})
+	f.lead.push(late)
+	f.planner.apply(f.reopen())
+	f.lead.apply(revise(late, object{"description": "Label missing", "updatedAt": minutesAgo(1)}))
+
+	f.planner.apply(f.applyLate(late))
+
+	stored := f.lead.pullAll().Findings[0]
+	require.Equal(t, []string{"Label", "Label missing"}, []string{stored.Revisions[0].Description, stored.Description})
+}
+
+func TestALateAutosaveLeavesTheNewerEvidenceTextShown(t *testing.T) {
+	f := newFixture(t)
+	f.completeAndClose()
+	late := f.textEvidence(object{"caption": "Drum", "updatedAt": minutesAgo(5)})
+	f.lead.push(late)
+	f.planner.apply(f.reopen())
+	f.lead.apply(revise(late, object{"caption": "Drum 4", "updatedAt": minutesAgo(1)}))
+
+	f.planner.apply(f.applyLate(late))
+
+	stored := f.lead.pullAll().Evidence[0]
+	require.Equal(t, []string{"Drum", "Drum 4"}, []string{stored.Revisions[0].Caption, stored.Caption})
+}
+
 func TestARevisionOfADeletedFindingIsStoredAndLeavesItDeleted(t *testing.T) {
 	f := newFixture(t)
 	finding := f.finding(nil)

@@ -11,7 +11,7 @@ import {
   historySnapshots,
   mediaFiles,
 } from "../schema/local";
-import { answers } from "../schema/records";
+import { answers, audits } from "../schema/records";
 import {
   isIn,
   markChanged,
@@ -83,6 +83,22 @@ export async function dropHiddenAudits(
       const stale = await clearBases(tx, collection, isHidden);
       await storeServerRecords(tx, {}, stale);
     }
+  }
+}
+
+/**
+ * A push response can bring records of an audit that the last pull did not
+ * list. The next pull must then list the audits even if they are the same
+ * again, or those records would stay after access has ended.
+ */
+export async function resetVisibilityForUnknownAudits(
+  tx: Transaction,
+  sentChanges: readonly { auditId: string | null }[],
+): Promise<void> {
+  const auditIds = new Set(sentChanges.flatMap(({ auditId }) => auditId ?? []));
+  const knownCount = await tx.db.$count(audits, isIn(audits.id, [...auditIds]));
+  if (knownCount < auditIds.size) {
+    await updateSyncState(tx, { visibilityHash: null });
   }
 }
 
