@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
   QueryClient,
@@ -10,6 +9,7 @@ import {
 import type { LocalStore } from "@/database/LocalStore";
 import type { Commit, Entity } from "@/database/Transaction";
 
+import { useIsScreenShown } from "./useIsScreenShown";
 import { useWorkspace } from "./useWorkspace";
 
 /** These belong to no single audit, so a query's `auditId` does not narrow them. */
@@ -56,7 +56,7 @@ export function useStoreQuery<Data, Selected = Data>({
     select,
     meta: { entities, auditId },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenShown(),
   });
 }
 

@@ -10,6 +10,7 @@ import {
 } from "drizzle-orm";
 
 import { canWorkOnAudit } from "@/domain/access";
+import type { AnswerMarks } from "@/domain/answers";
 import { deriveStatus } from "@/domain/auditStatus";
 import type { Checklist } from "@/domain/checklist";
 import { findPreviousAuditId } from "@/domain/previousAudit";
@@ -51,6 +52,7 @@ export interface AuditSummary extends Audit {
 export interface AuditDetail extends AuditSummary {
   /** Empty while `template` is null, that is, not yet on the device. */
   checklist: Checklist;
+  marks: AnswerMarks;
   score: Score;
 }
 
@@ -159,6 +161,7 @@ export async function selectAuditDetail(
   return {
     ...summary,
     checklist,
+    marks,
     score: calculateStatistics(checklist, [...marks.values()]).score,
     previousAuditId: await selectPreviousAuditId(tx, summary),
   };

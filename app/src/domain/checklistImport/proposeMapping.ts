@@ -77,6 +77,7 @@ function scoreSheet(sheet: Sheet): number {
 
 /** Returns the sheet that most resembles a checklist. */
 export function proposeSheet({ sheets }: Workbook): Sheet {
+  if (sheets.length === 1 && sheets[0]) return sheets[0];
   return sheets
     .map((sheet) => ({ sheet, score: scoreSheet(sheet) }))
     .reduce((best, other) => (other.score > best.score ? other : best)).sheet;

@@ -9,7 +9,6 @@ import { DoneCount, ResultBar } from "@/common/components/ResultProgress";
 import { Column } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
-import { useAnswerMarks } from "@/common/hooks/auditQueries";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
@@ -23,10 +22,9 @@ export function SectionList({ audit }: { audit: AuditDetail }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const marks = useAnswerMarks(audit.id);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const sections = calculateSectionStatistics(audit.checklist, [
-    ...marks.values(),
+    ...audit.marks.values(),
   ]);
   return (
     <Card title={t("detail.sections")} style={styles.card}>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { FormScrollView } from "@/common/components/FormScrollView";
@@ -22,7 +22,7 @@ interface QuestionPaneProps {
   footer: ReactNode;
 }
 
-export const QuestionPane = memo(function QuestionPane({
+export function QuestionPane({
   audit,
   questionId,
   findings,
@@ -61,7 +61,7 @@ export const QuestionPane = memo(function QuestionPane({
       </View>
     </FormScrollView>
   );
-});
+}
 
 const useStyles = createStyleHook(({ isLarge }) => ({
   content: {
