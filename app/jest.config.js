@@ -34,7 +34,6 @@ const createNativeProject = (platform) => ({
   setupFilesAfterEnv: [
     "<rootDir>/tests/support/setupNative.ts",
     "<rootDir>/tests/support/setupNativeMedia.ts",
-    "<rootDir>/tests/support/setupLibraryTimers.ts",
   ],
   moduleNameMapper,
   transformIgnorePatterns,

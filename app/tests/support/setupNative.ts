@@ -1,5 +1,6 @@
 // Replaces native modules with the mocks that their packages publish.
 // Capabilities behind `platform/` are injected instead and need no mock.
+import { cleanup } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-worklets", () =>
@@ -30,3 +31,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 setUpTests();
+
+// The automatic cleanup first yields to the event loop, where the timers of
+// React Query and FlashList would update the tree outside `act`.
+afterEach(cleanup);

@@ -56,7 +56,7 @@ export function AvatarGroup({ names }: { names: string[] }): ReactNode {
   const styles = useStyles();
   const hiddenCount = names.length - MAX_VISIBLE_AVATARS;
   return (
-    <Row accessible role="img" aria-label={names.join(", ")} gap={0}>
+    <Row role="img" aria-label={names.join(", ")} gap={0}>
       {names.slice(0, MAX_VISIBLE_AVATARS).map((name, index) => (
         <View key={index} style={styles.overlapped}>
           <Avatar

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type { ToneName } from "@/common/theme/palettes";
@@ -27,7 +27,8 @@ export function ProgressBar({
   const filledValue = segments.reduce((sum, { value }) => sum + value, 0);
   return (
     <View
-      accessible
+      // On Android it would become a separate stop inside a pressable row.
+      accessible={Platform.OS === "ios"}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
