@@ -1,6 +1,7 @@
 // Giving up server records: after lost access, and after a server restore.
 // Pending changes always stay.
 import { and, eq, gte, isNull, not, type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Collection } from "@/domain/records";
 
@@ -60,6 +61,21 @@ export async function dropUnconfirmedRecords(tx: Transaction): Promise<void> {
   await storeServerRecords(tx, {}, stale);
 }
 
+/**
+ * Like `not in`, but steps through the index of `column` one audit at a time
+ * instead of reading every row.
+ */
+function matchOtherAudits(column: SQLiteColumn, auditIds: string[]): SQL {
+  return sql`${column} in (
+    with recursive stored (storedId) as (
+      select min(${column}) from ${column.table}
+      union all
+      select (select min(${column}) from ${column.table} where ${column} > storedId)
+      from stored where storedId is not null
+    )
+    select storedId from stored where not ${isIn(sql`storedId`, auditIds)})`;
+}
+
 /** Drops the server records and History of all but `visibleAuditIds`. */
 export async function dropHiddenAudits(
   tx: Transaction,
@@ -79,7 +95,7 @@ export async function dropHiddenAudits(
   for (const collection of COLLECTIONS) {
     const { auditIdColumn } = RECORD_TABLES[collection];
     if (auditIdColumn) {
-      const isHidden = not(isIn(auditIdColumn, keptIds));
+      const isHidden = matchOtherAudits(auditIdColumn, keptIds);
       const stale = await clearBases(tx, collection, isHidden);
       await storeServerRecords(tx, {}, stale);
     }
