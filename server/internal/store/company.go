@@ -57,15 +57,19 @@ func (tx *CompanyTx) ReserveStamps(count int) time.Time {
 // WriteCompany runs write in a transaction that excludes the company's other
 // writers. If write took a stamp, listeners are notified after the commit.
 func (s *Store) WriteCompany(ctx context.Context, companyID string, write func(tx *CompanyTx) error) error {
-	tx := &CompanyTx{CompanyID: companyID}
-	err := s.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		tx.DB = db
-		return s.RunLocked(tx, write)
+	// The notification reuses the connection. Waiting for another one could
+	// time out while the pool is exhausted.
+	return s.DB.WithContext(ctx).Connection(func(connection *gorm.DB) error {
+		tx := &CompanyTx{CompanyID: companyID}
+		err := connection.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+			tx.DB = db
+			return s.RunLocked(tx, write)
+		})
+		if err == nil && tx.stamped {
+			notifyChange(ctx, connection, companyID, tx.AnnouncedAuditIDs)
+		}
+		return err
 	})
-	if err == nil && tx.stamped {
-		s.notifyChange(ctx, companyID, tx.AnnouncedAuditIDs)
-	}
-	return err
 }
 
 // RunLocked locks the clock row inside the open transaction tx.DB and runs
@@ -91,14 +95,14 @@ func (s *Store) RunLocked(tx *CompanyTx, write func(tx *CompanyTx) error) error 
 // notifyChange runs outside the write transaction, because NOTIFY inside it
 // would serialize the commits of all companies. The write is already durable,
 // so a failure is only logged.
-func (s *Store) notifyChange(ctx context.Context, companyID string, auditIDs []string) {
+func notifyChange(ctx context.Context, connection *gorm.DB, companyID string, auditIDs []string) {
 	payload := companyID
 	if len(auditIDs) > 0 && len(auditIDs) <= maxAnnouncedAuditCount {
 		payload += " " + strings.Join(auditIDs, " ")
 	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), connectTimeout)
 	defer cancel()
-	if err := s.DB.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", ChangeChannel, payload).Error; err != nil {
+	if err := connection.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", ChangeChannel, payload).Error; err != nil {
 		slog.WarnContext(ctx, "change notification failed", "companyId", companyID, "error", err)
 	}
 }
