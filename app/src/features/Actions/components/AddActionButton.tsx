@@ -40,7 +40,7 @@ export function AddActionButton({
       <Button
         {...buttonProps}
         variant="text"
-        icon="clipboard-plus-outline"
+        icon="checkbox-marked-circle-plus-outline"
         label={t("add")}
         onPress={() => runTask(openDialog)}
       />
