@@ -29,7 +29,7 @@ test("a negative result blocks Next until its finding is saved", async ({
     .getByRole("textbox", { name: "Finding description" })
     .pressSequentially("Gauge 7 is past its due date", { delay: 40 });
   await goToNextQuestion(page, "Are work instructions current?");
-  await getButton(page, "Findings").click();
+  await getButton(page, "Findings 1").click();
 
   const finding = page.getByRole("button", { name: "F-1.1" });
   await expect(finding).toContainText("Gauge 7 is past its due date");

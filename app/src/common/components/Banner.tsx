@@ -7,7 +7,7 @@ import { useTheme } from "@/common/theme/theme";
 import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
-import { Column, Row } from "./Stack";
+import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -30,13 +30,15 @@ export function Banner({
     <Row
       role={tone === "negative" ? "alert" : undefined}
       aria-live="polite"
+      wrap
       gap={12}
+      justify="flex-end"
       style={[styles.banner, { backgroundColor: container }]}
     >
-      <Icon name={icon} color={text} />
-      <Column fill style={styles.message}>
+      <Row gap={12} style={styles.message}>
+        <Icon name={icon} color={text} />
         <Text tone={tone}>{message}</Text>
-      </Column>
+      </Row>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="label" tone={tone}>
@@ -49,11 +51,12 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.button, paddingHorizontal: 14 },
-  message: { paddingVertical: 12 },
+  banner: { borderRadius: radii.button, paddingHorizontal: 14, rowGap: 0 },
+  // A long action wraps below the message instead of squeezing it.
+  message: { flexBasis: 225, flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
   action: {
     justifyContent: "center",
-    maxWidth: "40%",
+    flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
   },

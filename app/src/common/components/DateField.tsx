@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DatePickerModal } from "react-native-paper-dates";
-import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
+import { Calendar } from "react-native-paper-dates";
 
 import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { toCalendarDate } from "@/domain/time";
 
+import { Dialog } from "./Dialog";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
 interface DateFieldProps extends Pick<
@@ -26,7 +27,6 @@ export function DateField({
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const isMotionReduced = useReducedMotion();
 
   function selectDate({ date }: { date: Date | undefined }): void {
     setIsOpen(false);
@@ -43,19 +43,26 @@ export function DateField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={i18n.language}
-          label={fieldProps.label}
-          presentationStyle="pageSheet"
-          animationType={isMotionReduced ? "none" : undefined}
-          startWeekOnMonday
-          date={value ? parseCalendarDate(value) : undefined}
-          onConfirm={selectDate}
+        <Dialog
+          title={fieldProps.label}
+          isFlush
+          maxWidth={400}
           onDismiss={() => setIsOpen(false)}
-        />
+        >
+          <View style={styles.calendar}>
+            <Calendar
+              mode="single"
+              locale={i18n.language}
+              startWeekOnMonday
+              date={value ? parseCalendarDate(value) : undefined}
+              onChange={selectDate}
+            />
+          </View>
+        </Dialog>
       )}
     </>
   );
 }
+
+// The calendar fills its parent. This height fits a month of six weeks.
+const styles = StyleSheet.create({ calendar: { height: 424 } });

@@ -11,7 +11,7 @@ import { Card } from "./Card";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { ResultRing } from "./ResultProgress";
-import { Column, Row } from "./Stack";
+import { Column } from "./Stack";
 import { Text } from "./Text";
 
 interface StatisticProps {
@@ -69,65 +69,85 @@ export function StatisticsCard({
       <View style={styles.ring}>
         <ResultRing progress={progress} />
       </View>
-      <Row wrap gap={10} align="stretch" style={styles.grid}>
-        <Statistic
-          label={t("result.none")}
-          icon="circle-outline"
-          tone="primary"
-          value={progress.toDo}
-        />
-        <Statistic
-          label={t("result.positive")}
-          icon="check"
-          tone="positive"
-          value={progress.positive}
-        />
-        <Statistic
-          label={t("findings")}
-          icon="flag"
-          tone="warning"
-          value={findingCount}
-        />
-        <Statistic
-          label={t("result.na")}
-          icon="minus"
-          tone="neutral"
-          value={progress.na}
-        />
-        <Statistic
-          label={t("result.negative")}
-          icon="close"
-          tone="negative"
-          value={progress.negative}
-        />
-        <Statistic
-          label={t("score")}
-          icon="star"
-          tone="information"
-          value={score.total}
-          suffix={t("outOf", { max: score.max })}
-        />
-      </Row>
+      <View style={styles.grid}>
+        <View style={styles.pair}>
+          {" "}
+          <Statistic
+            label={t("result.none")}
+            icon="circle-outline"
+            tone="primary"
+            value={progress.toDo}
+          />
+          <Statistic
+            label={t("result.na")}
+            icon="minus"
+            tone="neutral"
+            value={progress.na}
+          />
+        </View>
+        <View style={styles.pair}>
+          {" "}
+          <Statistic
+            label={t("result.positive")}
+            icon="check"
+            tone="positive"
+            value={progress.positive}
+          />
+          <Statistic
+            label={t("result.negative")}
+            icon="close"
+            tone="negative"
+            value={progress.negative}
+          />
+        </View>
+        <View style={styles.pair}>
+          {" "}
+          <Statistic
+            label={t("findings")}
+            icon="flag"
+            tone="warning"
+            value={findingCount}
+          />
+          <Statistic
+            label={t("score")}
+            icon="star"
+            tone="information"
+            value={score.total}
+            suffix={t("outOf", { max: score.max })}
+          />
+        </View>
+      </View>
     </Card>
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone }) => ({
-  card: {
-    alignItems: "center",
-    flexDirection: isPhone ? "column" : "row",
-    gap: isPhone ? 12 : 24,
-  },
-  ring: { padding: 8 },
-  grid: isPhone ? { alignSelf: "stretch" } : { flex: 1 },
-  statistic: {
-    alignItems: "center",
-    backgroundColor: colors.background,
-    borderRadius: radii.button,
-    flexBasis: 150,
-    flexDirection: "row",
-    flexGrow: 1,
-    gap: 12,
-    padding: 12,
-  },
-}));
+const useStyles = createStyleHook(({ colors, isPhone, isWide, isLarge }) => {
+  // Beside the ring and a side pane, only a large screen fits three columns.
+  const hasThreeColumns = isLarge || !(isPhone || isWide);
+  return {
+    card: {
+      alignItems: "center",
+      flexDirection: isPhone ? "column" : "row",
+      gap: isPhone ? 12 : 24,
+    },
+    ring: { padding: 8 },
+    grid: {
+      ...(isPhone ? { alignSelf: "stretch" } : { flex: 1 }),
+      flexDirection: hasThreeColumns ? "row" : "column",
+      gap: 10,
+    },
+    pair: hasThreeColumns
+      ? { flex: 1, gap: 10 }
+      : { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+    statistic: {
+      alignItems: "center",
+      backgroundColor: colors.background,
+      borderRadius: radii.button,
+      flexBasis: hasThreeColumns ? "auto" : 120,
+      flexDirection: "row",
+      flexGrow: 1,
+      gap: isPhone ? 8 : 12,
+      padding: isPhone ? 10 : 12,
+    },
+  };
+});

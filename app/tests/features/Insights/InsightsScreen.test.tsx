@@ -39,7 +39,7 @@ test("a company without audits is invited to schedule one", async () => {
   await renderInsights();
 
   expect(
-    await screen.findByRole("button", { name: "Schedule an audit" }),
+    await screen.findByRole("button", { name: "Create audit" }),
   ).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ export const checklistImport = {
   intro: {
     title: "Start from your spreadsheet",
     message:
-      "Choose an Excel (.xlsx), CSV or TSV file of up to 10 MB and 5,000 questions. You check the result before anything is saved.",
+      "Choose an Excel (.xlsx), CSV or TSV file of up to 10\u00a0MB and 5,000 questions. You check the result before anything is saved.",
   },
   chooseFile: "Choose file",
   chooseOtherFile: "Choose another file",

@@ -18,7 +18,7 @@ export const insights = {
   emptyTitle: "Trends start with your first audit",
   emptyMessage:
     "Completion, scores, findings and overdue actions appear here as audits are planned and carried out.",
-  createAudit: "Schedule an audit",
+  createAudit: "Create audit",
   noMatchTitle: "No audits match these filters",
   noMatchMessage: "Choose a longer period, or another system or site.",
   emptyList: "Nothing to list here now",

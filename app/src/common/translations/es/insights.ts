@@ -16,12 +16,12 @@ export const insights: Translation<typeof english> = {
       thisYear: "Este año",
       lastYear: "El año pasado",
     },
-    showAll: "Mostrar todas las auditorías",
+    showAll: "Ver todas las auditorías",
   },
   emptyTitle: "Las tendencias empiezan con tu primera auditoría",
   emptyMessage:
     "El cumplimiento, las puntuaciones, los hallazgos y las acciones vencidas aparecen aquí a medida que se planifican y realizan auditorías.",
-  createAudit: "Programar una auditoría",
+  createAudit: "Crear auditoría",
   noMatchTitle: "Ninguna auditoría coincide con estos filtros",
   noMatchMessage: "Elige un periodo más largo, u otro sistema o centro.",
   emptyList: "Ahora no hay nada que mostrar aquí",
@@ -62,7 +62,7 @@ export const insights: Translation<typeof english> = {
     },
     clauseSummary:
       "Cláusula {{clause}}, {{system}}. Mayores: {{major}}, menores: {{minor}}, observaciones: {{observation}}",
-    showMore: "Mostrar más",
+    showMore: "Ver más",
     empty: "Estas auditorías no tienen hallazgos.",
     emptyClauses: "Ningún hallazgo está en una pregunta con cláusula.",
   },

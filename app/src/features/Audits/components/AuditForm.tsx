@@ -3,7 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
+import { FooterButton } from "@/common/components/FooterButton";
 import { Card } from "@/common/components/Card";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Screen } from "@/common/components/Screen";
@@ -38,7 +38,7 @@ export function AuditForm({ source }: { source: AuditFormSource }): ReactNode {
                 {t("form.hasErrors")}
               </Text>
             )}
-            <Button
+            <FooterButton
               variant="primary"
               icon="check"
               label={t(editedAudit ? "form.save" : "form.schedule")}

@@ -10,18 +10,22 @@ import { Touchable } from "@/common/components/Touchable";
 import { useFindings } from "@/common/hooks/auditQueries";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
+import type { AuditDetail } from "@/database/repositories/auditQueries";
 
 const VISIBLE_COUNT = 3;
 
-export function RecentFindings({ auditId }: { auditId: string }): ReactNode {
+export function RecentFindings({ audit }: { audit: AuditDetail }): ReactNode {
   const { t } = useTranslation(["audits", "common"]);
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const auditId = audit.id;
   const findings = useFindings(auditId).data ?? [];
   const openFindings = () => navigation.navigate("Findings", { auditId });
   return (
     <Card
-      title={t("detail.findingsSoFar")}
+      title={t(
+        audit.status === "closed" ? "common:findings" : "detail.findingsSoFar",
+      )}
       action={
         findings.length > 0 && (
           <Button

@@ -136,7 +136,7 @@ export function AuditDetailScreen({
         side={
           <>
             <AuditFacts audit={audit} />
-            <RecentFindings auditId={auditId} />
+            <RecentFindings audit={audit} />
           </>
         }
       />

@@ -64,6 +64,9 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
         </Text>
         <Slider
           accessibilityLabel={t("viewer.position")}
+          aria-valuemin={0}
+          aria-valuemax={Math.round(durationSec)}
+          aria-valuenow={Math.round(currentTime)}
           value={draggedTime ?? currentTime}
           maximumValue={durationSec}
           minimumTrackTintColor={colors.primary}

@@ -53,7 +53,7 @@ export function DrawingCanvas(props: DrawingCanvasProps): ReactNode {
         collapsable={false}
         style={size}
       >
-        <View style={styles.photo}>
+        <View aria-hidden style={styles.photo}>
           <Image source={{ uri }} cachePolicy="none" style={size} />
         </View>
         <MarkLayer marks={marks} photo={photo} size={size}>

@@ -72,6 +72,13 @@ function PanelContent({
           ))}
         </Row>
       )}
+      {!readOnly && (
+        <CaptureButtons
+          target={target}
+          onAddText={() => setDraftIds([...draftIds, store.createId()])}
+          onDictated={onDictated ?? addTextEvidence}
+        />
+      )}
       {textIds.map((id) => (
         <TextEvidenceField
           key={id}
@@ -83,13 +90,6 @@ function PanelContent({
           onDiscard={() => setDraftIds(draftIds.filter((it) => it !== id))}
         />
       ))}
-      {!readOnly && (
-        <CaptureButtons
-          target={target}
-          onAddText={() => setDraftIds([...draftIds, store.createId()])}
-          onDictated={onDictated ?? addTextEvidence}
-        />
-      )}
     </Column>
   );
 }

@@ -75,6 +75,7 @@ export function TextEvidenceField({
       label={t("text.label")}
       placeholder={t("text.placeholder")}
       multiline
+      minLines={1}
       autoFocus={evidence === undefined}
       readOnly={readOnly}
       maxLength={TEXT_LIMITS.longText}

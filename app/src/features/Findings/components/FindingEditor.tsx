@@ -106,6 +106,7 @@ export function FindingEditor({
           isLabelHidden
           placeholder={t("descriptionPlaceholder")}
           multiline
+          minLines={1}
           autoFocus={autoFocus}
           maxLength={TEXT_LIMITS.longText}
           value={description}

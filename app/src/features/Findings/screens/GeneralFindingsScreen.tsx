@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AuditFallback } from "@/common/components/AuditFallback";
-import { Button } from "@/common/components/Button";
+import { FooterButton } from "@/common/components/FooterButton";
 import { QueryView } from "@/common/components/QueryView";
 import { Screen } from "@/common/components/Screen";
 import { Text } from "@/common/components/Text";
@@ -29,7 +29,7 @@ export function GeneralFindingsScreen({
       eyebrow={audit.title}
       maxWidth={READING_MAX_WIDTH}
       footer={
-        <Button
+        <FooterButton
           variant="primary"
           label={t("common:done")}
           onPress={() => navigation.goBack()}

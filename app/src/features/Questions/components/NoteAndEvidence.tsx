@@ -37,6 +37,7 @@ function NoteField({
       isLabelHidden={!isReadOnly}
       placeholder={t("notePlaceholder")}
       multiline
+      minLines={1}
       readOnly={isReadOnly}
       maxLength={TEXT_LIMITS.longText}
       value={storedNote}

@@ -86,6 +86,11 @@ export function StepHeader({
         <Button
           icon="flag-outline"
           label={t("common:findings")}
+          accessibilityLabel={
+            findingCount > 0
+              ? `${t("common:findings")} ${findingCount}`
+              : undefined
+          }
           isLabelHidden={!isWide}
           onPress={() => navigation.navigate("Findings", { auditId: audit.id })}
         >

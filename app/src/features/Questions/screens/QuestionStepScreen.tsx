@@ -5,13 +5,29 @@ import { CHECKLIST_ENTITIES } from "@/common/hooks/auditQueries";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import type { ScreenProps } from "@/common/navigation/routes";
 import type { LocalStore } from "@/database/LocalStore";
+import { listAnswers } from "@/database/repositories/answers";
 import {
+  type AuditDetail,
   getAudit,
   getLastQuestionId,
 } from "@/database/repositories/auditQueries";
+import type { NumberedQuestion } from "@/domain/checklist";
 
 import { QuestionStep } from "../components/QuestionStep";
 import type { StepSource } from "../hooks/useStepNavigation";
+
+async function findFirstQuestionToDo(
+  store: LocalStore,
+  { id, checklist }: AuditDetail,
+): Promise<NumberedQuestion | undefined> {
+  const answers = await listAnswers(store, id);
+  const answeredIds = new Set(
+    answers
+      .filter(({ result }) => result !== "none")
+      .map(({ questionId }) => questionId),
+  );
+  return checklist.questions.find((question) => !answeredIds.has(question.id));
+}
 
 /** Null when the audit or its checklist is not on the device. */
 async function loadStepSource(
@@ -23,7 +39,9 @@ async function loadStepSource(
   if (!audit || !firstQuestion) return null;
   const lastQuestionId = await getLastQuestionId(store, auditId);
   const resumedQuestion =
-    audit.checklist.questionsById.get(lastQuestionId ?? "") ?? firstQuestion;
+    audit.checklist.questionsById.get(lastQuestionId ?? "") ??
+    (await findFirstQuestionToDo(store, audit)) ??
+    firstQuestion;
   return { audit, resumedQuestion };
 }
 

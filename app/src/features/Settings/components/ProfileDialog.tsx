@@ -52,7 +52,11 @@ export function ProfileDialog({
       onDismiss={onDismiss}
       actions={
         <>
-          <Button label={t("common:cancel")} onPress={onDismiss} />
+          <Button
+            variant="text"
+            label={t("common:cancel")}
+            onPress={onDismiss}
+          />
           <Button
             variant="primary"
             label={t("common:save")}

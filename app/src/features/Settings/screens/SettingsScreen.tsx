@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Screen } from "@/common/components/Screen";
-import { Column, Row } from "@/common/components/Stack";
+import { Column } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { LogoutButton } from "@/features/Auth";
 
@@ -17,9 +19,9 @@ import { SyncSettingsCard } from "../components/SyncSettingsCard";
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(["settings", "common"]);
   const { isWide } = useTheme();
+  const styles = useStyles();
   const { core } = useServices();
   const { company } = useWorkspace();
-  const Panes = isWide ? Row : Column;
   return (
     <Screen
       title={t("common:tabs.Settings")}
@@ -27,7 +29,7 @@ export function SettingsScreen(): ReactNode {
       isTab
       actions={<LogoutButton />}
     >
-      <Panes gap={16} align="stretch">
+      <View style={styles.panes}>
         <Column fill={isWide} gap={16}>
           <AccountCard />
           <CompanyCard />
@@ -36,10 +38,14 @@ export function SettingsScreen(): ReactNode {
           <SyncSettingsCard />
           <DisplaySettingsCard />
         </Column>
-      </Panes>
+      </View>
       <Text variant="caption" tone="muted" isCentered>
         {t("version", { version: core.device.getAppVersion() })}
       </Text>
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ isWide }) => ({
+  panes: { flexDirection: isWide ? "row" : "column", gap: 16 },
+}));

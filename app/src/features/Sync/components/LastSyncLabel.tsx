@@ -37,11 +37,11 @@ export function LastSyncLabel(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ isWide }) => ({
+const useStyles = createStyleHook(({ isWide, isLarge }) => ({
   target: {
     flexShrink: 1,
     justifyContent: "center",
-    maxWidth: isWide ? 150 : undefined,
+    maxWidth: isWide && !isLarge ? 180 : undefined,
     minHeight: TOUCH_TARGET_SIZE,
   },
   text: { textAlign: isWide ? "right" : "left" },

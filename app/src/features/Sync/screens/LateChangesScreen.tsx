@@ -105,7 +105,7 @@ export function LateChangesScreen({
             renderItem={renderItem}
             ListEmptyComponent={
               <EmptyState
-                icon="tray"
+                icon="inbox-outline"
                 title={t("late.emptyTitle")}
                 message={t("late.emptyMessage")}
               />

@@ -101,7 +101,7 @@ export function SyncScreen(): ReactNode {
             ListHeaderComponent={SyncStatusCard}
             ListEmptyComponent={
               <EmptyState
-                icon="tray"
+                icon="inbox-outline"
                 title={t("queue.emptyTitle")}
                 message={t("queue.emptyMessage")}
               />

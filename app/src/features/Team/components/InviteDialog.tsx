@@ -52,7 +52,11 @@ export function InviteDialog({
       onDismiss={onDismiss}
       actions={
         <>
-          <Button label={t("common:cancel")} onPress={onDismiss} />
+          <Button
+            variant="text"
+            label={t("common:cancel")}
+            onPress={onDismiss}
+          />
           <Button
             variant="primary"
             icon="send-outline"

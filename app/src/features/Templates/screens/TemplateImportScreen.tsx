@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
+import { FooterButton } from "@/common/components/FooterButton";
 import { Screen } from "@/common/components/Screen";
 import { TextField } from "@/common/components/TextField";
 import { showError, showMessage } from "@/common/feedback/messages";
@@ -86,7 +87,7 @@ export function TemplateImportScreen({
     </MappingForm>
   );
   const saveButton = (
-    <Button
+    <FooterButton
       variant="primary"
       icon="check"
       label={t("import.save", { count: questionCount })}

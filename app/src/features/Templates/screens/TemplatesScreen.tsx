@@ -119,13 +119,12 @@ export function TemplatesScreen(): ReactNode {
             {(entries) => <TemplateList entries={entries} />}
           </QueryView>
         </Column>
-        {isLarge && (
-          <Column style={styles.sidePane}>
-            <ScrollView contentContainerStyle={styles.panes}>
-              <SystemList title={t("systems.title")} />
-            </ScrollView>
-          </Column>
-        )}
+        {/* Hidden, not unmounted: rotation must not close its dialog. */}
+        <Column style={[styles.sidePane, !isLarge && styles.hidden]}>
+          <ScrollView contentContainerStyle={styles.panes}>
+            <SystemList title={t("systems.title")} />
+          </ScrollView>
+        </Column>
       </Row>
     </Screen>
   );

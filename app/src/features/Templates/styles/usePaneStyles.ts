@@ -4,6 +4,7 @@ import { createStyleHook } from "@/common/theme/createStyleHook";
 export const usePaneStyles = createStyleHook(({ isLarge }) => ({
   panes: { paddingBottom: 16 },
   sidePane: { width: isLarge ? 400 : 320 },
+  hidden: { display: "none" },
   fill: { flex: 1 },
   paneContent: { gap: 16, padding: 16 },
   scrollContent: { flexGrow: 1, padding: 20, paddingTop: 8 },
