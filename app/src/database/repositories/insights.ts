@@ -67,7 +67,10 @@ function defineQuestions({ db }: Transaction, auditIds: readonly string[]) {
     db
       .selectDistinct({
         versionId: templates.versionId,
-        id: readField<string>("id"),
+        // Without the cast, SQLite cannot index this column for the join.
+        id: sql<string>`cast(question.value ->> 'id' as text)`.as(
+          "question_id",
+        ),
         key: readField<string>("key"),
         clause: readField<string>("clause"),
         text: readField<string>("text"),
@@ -75,8 +78,8 @@ function defineQuestions({ db }: Transaction, auditIds: readonly string[]) {
         maxScore: readField<number>("maxScore"),
       })
       .from(templates)
-      .crossJoin(sql`json_each(${templates.sections}) as section`)
-      .crossJoin(sql`json_each(section.value, '$.questions') as question`)
+      .crossJoin(sql`jsonb_each(${templates.sections}) as section`)
+      .crossJoin(sql`jsonb_each(section.value, '$.questions') as question`)
       .where(inArray(templates.versionId, versionIds)),
   );
   return {

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
   memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
@@ -35,7 +36,7 @@ interface JumpListProps {
   onSelect: (questionId: string) => void;
 }
 
-export const JumpList = memo(function JumpList({
+const JumpListContent = memo(function JumpListContent({
   checklist,
   answers,
   conflictQuestionIds,
@@ -175,6 +176,19 @@ export const JumpList = memo(function JumpList({
     </Column>
   );
 });
+
+export function JumpList(props: JumpListProps): ReactNode {
+  // Deferred, so that a tap in the question does not wait for the list.
+  const answers = useDeferredValue(props.answers);
+  const currentQuestion = useDeferredValue(props.currentQuestion);
+  return (
+    <JumpListContent
+      {...props}
+      answers={answers}
+      currentQuestion={currentQuestion}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   controls: {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -57,12 +57,11 @@ export function QuestionStep({
     () => new Set(conflicts?.map(({ questionId }) => questionId)),
     [conflicts],
   );
-  // Deferred, so that a tap in the question does not wait for the list.
   const jumpListProps = {
     checklist,
     conflictQuestionIds,
-    answers: useDeferredValue(answers),
-    currentQuestion: useDeferredValue(question),
+    answers,
+    currentQuestion: question,
   };
 
   return (
