@@ -1,6 +1,13 @@
 import type { Checklist } from "./checklist";
-import type { Finding } from "./records";
+import type { Finding, Severity } from "./records";
 import { compareStrings } from "./text";
+
+/** From the most to the least severe. */
+export const SEVERITIES: readonly Severity[] = [
+  "major",
+  "minor",
+  "observation",
+];
 
 export interface ReferencedFinding extends Finding {
   ordinal: number;

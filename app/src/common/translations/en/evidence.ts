@@ -138,7 +138,6 @@ export const evidence = {
     captionPlaceholder: "What does this show?",
     finding: "Finding",
     noFinding: "Not linked to a finding",
-    byline: "{{author}} · {{time}}",
     transcribe: "Transcribe",
     transcript: "Transcript",
     saveTranscript: "Save transcript",

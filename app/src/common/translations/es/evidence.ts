@@ -147,7 +147,6 @@ export const evidence: Translation<typeof english> = {
     captionPlaceholder: "¿Qué muestra?",
     finding: "Hallazgo",
     noFinding: "Sin vincular a un hallazgo",
-    byline: "{{author}} · {{time}}",
     transcribe: "Transcribir",
     transcript: "Transcripción",
     saveTranscript: "Guardar transcripción",

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Byline } from "@/common/components/Byline";
 import { Card } from "@/common/components/Card";
 import { Column } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import type { Evidence } from "@/domain/records";
-
-import { useByline } from "../hooks/useByline";
 
 function getWording({ text, caption }: Pick<Evidence, "text" | "caption">) {
   return [text, caption].filter(Boolean).join("\n");
@@ -19,7 +18,6 @@ export function EarlierVersions({
   evidence: Evidence;
 }): ReactNode {
   const { t } = useTranslation("evidence");
-  const formatByline = useByline();
   const replacedRevisions = revisions.filter((revision, index) => {
     const next = revisions[index + 1];
     const wording = getWording(revision);
@@ -30,9 +28,7 @@ export function EarlierVersions({
     <Card title={t("text.earlierVersions")}>
       {replacedRevisions.reverse().map((revision) => (
         <Column key={revision.id} gap={2}>
-          <Text variant="caption" tone="muted">
-            {formatByline(revision)}
-          </Text>
+          <Byline userId={revision.createdBy} timestamp={revision.createdAt} />
           <Text selectable>{getWording(revision)}</Text>
         </Column>
       ))}

@@ -1,5 +1,4 @@
-import { usePreventRemove } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewInstance } from "react-native";
 
@@ -9,7 +8,7 @@ import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { fitSize, type Point } from "@/common/drawing/geometry";
 import { showError, showMessage } from "@/common/feedback/messages";
-import { askConfirmation } from "@/common/feedback/prompts";
+import { useDiscardGuard } from "@/common/hooks/useDiscardGuard";
 import { useMeasuredSize } from "@/common/hooks/useMeasuredSize";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
@@ -47,21 +46,16 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
   const [phase, setPhase] = useState<"editing" | "saving" | "saved">("editing");
   const color = markColors[colorName];
 
-  usePreventRemove(marks.length > 0 && phase !== "saved", ({ data }) => {
-    if (phase === "saving") return;
-    void askConfirmation({
+  useDiscardGuard({
+    hasEdits: marks.length > 0,
+    phase,
+    prompt: {
       title: t("editor.discardTitle"),
       message: t("editor.discardMessage"),
       confirmLabel: t("editor.discard"),
       cancelLabel: t("editor.keepEditing"),
-      isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
+    },
   });
-  useEffect(() => {
-    if (phase === "saved") navigation.goBack();
-  }, [phase, navigation]);
 
   function addMark(mark: Mark): void {
     if (phase === "editing") setMarks((previous) => [...previous, mark]);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Byline } from "@/common/components/Byline";
 import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
@@ -9,7 +10,6 @@ import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import type { Evidence } from "@/domain/records";
 
-import { useByline } from "../hooks/useByline";
 import { getKindKey } from "../services/evidenceKinds";
 
 interface ViewerHeaderProps {
@@ -28,7 +28,6 @@ export function ViewerHeader({
   const { isPhone } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const formatByline = useByline();
   const index = siblings.findIndex(({ id }) => id === evidence.id);
   const previous = siblings[index - 1];
   const next = siblings[index + 1];
@@ -43,9 +42,7 @@ export function ViewerHeader({
         <Text role="heading" variant="heading">
           {t(getKindKey(evidence))}
         </Text>
-        <Text variant="caption" tone="muted">
-          {formatByline(evidence)}
-        </Text>
+        <Byline userId={evidence.createdBy} timestamp={evidence.createdAt} />
       </Column>
       {siblings.length > 1 && (
         <Row gap={isPhone ? 0 : 12}>

@@ -6,11 +6,11 @@ import { ProgressRing } from "@/common/components/ProgressRing";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { severityTones } from "@/common/theme/appearances";
+import { SEVERITIES } from "@/domain/findings";
 
 import { useOpenList } from "../hooks/useOpenList";
 import type { Insights } from "../services/loadInsights";
 import {
-  SEVERITIES,
   sumClauseCounts,
   toSeveritySegments,
 } from "../services/severityCounts";

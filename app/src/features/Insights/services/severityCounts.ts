@@ -4,8 +4,7 @@ import type {
   ClauseCount,
   SeverityCounts,
 } from "@/database/repositories/insights";
-
-export const SEVERITIES = ["major", "minor", "observation"] as const;
+import { SEVERITIES } from "@/domain/findings";
 
 export function sumClauseCounts(
   clauseCounts: readonly ClauseCount[],

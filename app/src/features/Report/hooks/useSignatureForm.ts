@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { usePreventRemove } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import { type RefObject, useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
@@ -8,7 +7,7 @@ import type { ViewInstance } from "react-native";
 import { z } from "zod";
 
 import { showMessage } from "@/common/feedback/messages";
-import { askConfirmation } from "@/common/feedback/prompts";
+import { useDiscardGuard } from "@/common/hooks/useDiscardGuard";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
@@ -48,25 +47,21 @@ export function useSignatureForm(
   });
   const { isDirty, isSubmitting } = form.formState;
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
-    if (isSubmitting) return;
-    void askConfirmation({
+  const unsavedPhase = isSubmitting ? "saving" : "editing";
+  useDiscardGuard({
+    hasEdits: isDirty,
+    phase: isSaved ? "saved" : unsavedPhase,
+    prompt: {
       title: t("signing.discardTitle"),
       message: t("signing.discardMessage"),
       confirmLabel: t("signing.discard"),
       cancelLabel: t("signing.keep"),
-      isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
+    },
   });
   useEffect(() => {
     // On iOS, a stroke to the right would otherwise compete with swipe-back.
     navigation.setOptions({ gestureEnabled: false });
   }, [navigation]);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   async function saveSignature(values: SignatureValues): Promise<void> {
     if (!inkRef.current) return;

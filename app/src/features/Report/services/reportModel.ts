@@ -15,7 +15,6 @@ import type {
 } from "@/domain/records";
 
 export const ANSWERED_RESULTS = ["positive", "negative", "na"] as const;
-export const SEVERITIES: Severity[] = ["major", "minor", "observation"];
 
 export interface ReportSource extends AuditContent {
   systemName: string;

@@ -8,13 +8,12 @@ import { QueryView } from "@/common/components/QueryView";
 import { Screen } from "@/common/components/Screen";
 import { useIsOnline } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
+import { READING_MAX_WIDTH } from "@/common/theme/tokens";
 
 import { InvitationsCard } from "../components/InvitationsCard";
 import { InviteDialog } from "../components/InviteDialog";
 import { MembersCard } from "../components/MembersCard";
 import { useTeam } from "../hooks/useTeam";
-
-const PAGE_MAX_WIDTH = 900;
 
 function TeamContent({ isOnline }: { isOnline: boolean }): ReactNode {
   const { t } = useTranslation("team");
@@ -57,7 +56,7 @@ export function TeamScreen(): ReactNode {
     <Screen
       title={t("title")}
       eyebrow={company.name}
-      maxWidth={PAGE_MAX_WIDTH}
+      maxWidth={READING_MAX_WIDTH}
       actions={
         <Button
           variant="primary"

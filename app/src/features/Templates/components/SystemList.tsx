@@ -7,12 +7,9 @@ import { IconTile } from "@/common/components/IconTile";
 import { ListRow } from "@/common/components/ListRow";
 import { QueryView } from "@/common/components/QueryView";
 import { Column } from "@/common/components/Stack";
-import { useStoreQuery } from "@/common/hooks/useStoreQuery";
+import { useSystems } from "@/common/hooks/companyQueries";
 import { categoryIcons } from "@/common/theme/appearances";
-import {
-  listSystems,
-  type SystemSummary,
-} from "@/database/repositories/systems";
+import { type SystemSummary } from "@/database/repositories/systems";
 
 import { usePaneStyles } from "../styles/usePaneStyles";
 import { SystemDialog } from "./SystemDialog";
@@ -23,11 +20,7 @@ export function SystemList({ title }: { title?: string }): ReactNode {
   const [editedSystem, setEditedSystem] = useState<
     SystemSummary | "new" | null
   >(null);
-  const query = useStoreQuery({
-    key: ["systemSummaries"],
-    entities: ["systems", "audits"],
-    read: listSystems,
-  });
+  const query = useSystems();
 
   return (
     <QueryView query={query}>

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createAutosaver } from "@/common/feedback/autosave";
 import { runTask, showError, showMessage } from "@/common/feedback/messages";
+import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
@@ -33,7 +33,7 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
   const { haptics } = useServices().core;
   const { isWide } = useTheme();
   const navigation = useAppNavigation();
-  const [autosaver] = useState(() => createAutosaver());
+  const autosaver = useAutosaver();
   const [editor] = useState(() =>
     createEditor({
       ...template,
@@ -46,7 +46,6 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
       onLimitReached: () => showMessage(t("editor.limitReached")),
     }),
   );
-  useEffect(() => () => void autosaver.flush(), [autosaver]);
 
   const publication = useMutation({
     async mutationFn() {

@@ -11,13 +11,13 @@ import { Screen } from "@/common/components/Screen";
 import { SelectField } from "@/common/components/SelectField";
 import { Column, Row } from "@/common/components/Stack";
 import { runTask } from "@/common/feedback/messages";
+import { useMemberName } from "@/common/hooks/companyQueries";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { useTheme } from "@/common/theme/theme";
 import type { LocalStore } from "@/database/LocalStore";
-import { listMembers } from "@/database/repositories/members";
 import {
   getTemplateDraft,
   saveTemplateDraft,
@@ -38,14 +38,8 @@ import { confirmDiscard } from "../services/confirmDiscard";
 import { usePaneStyles } from "../styles/usePaneStyles";
 
 async function readVersions(store: LocalStore, templateId: string) {
-  const members = await listMembers(store);
   const versions = await listTemplateVersions(store, templateId);
-  return versions
-    .filter(({ deleted }) => !deleted)
-    .map((version) => ({
-      ...version,
-      author: members.find(({ id }) => id === version.createdBy)?.displayName,
-    }));
+  return versions.filter(({ deleted }) => !deleted);
 }
 
 async function readChecklist(store: LocalStore, versionId: string) {
@@ -60,7 +54,7 @@ export function TemplateVersionsScreen({
   navigation,
 }: ScreenProps<"TemplateVersions">): ReactNode {
   const { t } = useTranslation("templates");
-  const { t: tCommon } = useTranslation();
+  const getMemberName = useMemberName();
   const { isWide } = useTheme();
   const styles = usePaneStyles();
   const { store } = useWorkspace();
@@ -70,7 +64,7 @@ export function TemplateVersionsScreen({
   const [chosenId, setChosenId] = useState<string>();
   const versionsQuery = useStoreQuery({
     key: ["templateVersions", templateId],
-    entities: ["templates", "audits", "members"],
+    entities: ["templates", "audits"],
     read: () => readVersions(store, templateId),
   });
   const latest = versionsQuery.data?.[0];
@@ -112,7 +106,7 @@ export function TemplateVersionsScreen({
     }),
     description: t("versions.details", {
       date: formatDateTime(version.createdAt),
-      author: version.author ?? tCommon("formerMember"),
+      author: getMemberName(version.createdBy),
       questions: t("questionCount", { count: version.questionCount }),
       usage: t("versions.usage", { count: version.auditCount }),
     }),

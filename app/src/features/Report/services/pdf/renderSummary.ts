@@ -1,12 +1,12 @@
 import { resultAppearances, severityTones } from "@/common/theme/appearances";
 import { lightPalette } from "@/common/theme/palettes";
+import { SEVERITIES } from "@/domain/findings";
 import type { Progress } from "@/domain/progress";
 
 import {
   ANSWERED_RESULTS,
   type Report,
   type ReportSection,
-  SEVERITIES,
 } from "../reportModel";
 import {
   describeClosing,
