@@ -28,13 +28,18 @@ export async function backUpCompany(
     [ACCOUNT_TABLES],
   );
   const selects = tables.map(
-    ({ name }) => `(SELECT json_agg(item)::text FROM ${name} item WHERE company_id = $1)`,
+    ({ name }) =>
+      `(SELECT json_agg(item)::text FROM ${name} item WHERE company_id = $1)`,
   );
   const deletes = tables.map(
-    ({ name }, index) => `step${index} AS (DELETE FROM ${name} WHERE company_id = $1)`,
+    ({ name }, index) =>
+      `step${index} AS (DELETE FROM ${name} WHERE company_id = $1)`,
   );
   const inserts = tables.map(
-    ({ name, columns }, index) => `step${index} AS (INSERT INTO ${name} (${columns})
+    (
+      { name, columns },
+      index,
+    ) => `step${index} AS (INSERT INTO ${name} (${columns})
       SELECT ${columns} FROM json_populate_recordset(NULL::${name}, $${index + 1}))`,
   );
   const backup = await database.query<string[]>({

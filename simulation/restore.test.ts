@@ -19,7 +19,11 @@ const runCommand = promisify(execFile);
 async function backUpServer(server: TestServer) {
   const { databaseUrl, dataDirectory } = server;
   const getPath = (name: string) => path.join(dataDirectory, name);
-  await runCommand("pg_dump", ["--format=custom", `--file=${getPath("dump")}`, databaseUrl]);
+  await runCommand("pg_dump", [
+    "--format=custom",
+    `--file=${getPath("dump")}`,
+    databaseUrl,
+  ]);
   await cp(getPath("media"), getPath("media-backup"), { recursive: true });
 
   return async () => {
@@ -28,7 +32,12 @@ async function backUpServer(server: TestServer) {
     await rm(getPath("media"), { recursive: true });
 
     await createDatabase(databaseUrl);
-    await runCommand("pg_restore", ["--no-owner", "--exit-on-error", `--dbname=${databaseUrl}`, getPath("dump")]);
+    await runCommand("pg_restore", [
+      "--no-owner",
+      "--exit-on-error",
+      `--dbname=${databaseUrl}`,
+      getPath("dump"),
+    ]);
     await rename(getPath("media-backup"), getPath("media"));
     await buildGoPackage("./cmd/clausemark", getPath("clausemark"));
     const env = { ...process.env, DATABASE_URL: databaseUrl };
@@ -48,7 +57,12 @@ void test("acknowledged changes and uploaded media return after pg_restore", asy
   await device.sync();
   const restoreServer = await backUpServer(server);
   await fixture.answerAllQuestions("After the backup");
-  await saveFinding(device.store, { auditId, questionId: null, description: "No guard", severity: "major" });
+  await saveFinding(device.store, {
+    auditId,
+    questionId: null,
+    description: "No guard",
+    severity: "major",
+  });
   const laterPhoto = await fixture.takePhoto();
   await device.sync();
   const expected = await observer.pull();
@@ -67,10 +81,10 @@ void test("acknowledged changes and uploaded media return after pg_restore", asy
     actual.findings.map(({ id, description }) => [id, description]),
     expected.findings.map(({ id }) => [id, "No guard"]),
   );
-  assert.deepEqual(
-    actual.evidence.map(({ remoteKey }) => remoteKey).sort(),
-    [earlierPhoto.id, laterPhoto.id],
-  );
+  assert.deepEqual(actual.evidence.map(({ remoteKey }) => remoteKey).sort(), [
+    earlierPhoto.id,
+    laterPhoto.id,
+  ]);
   for (const { id, content } of [earlierPhoto, laterPhoto]) {
     assert.ok((await observer.downloadFile(id))?.equals(content));
   }

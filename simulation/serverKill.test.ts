@@ -60,7 +60,9 @@ async function killAtWrite(table: string, start: () => Promise<void>) {
 /** Sends all but the end of the form, and kills the server as it spools it. */
 async function killDuringUpload(upload: UploadRequest, content: Buffer) {
   const form = new FormData();
-  Object.entries(upload.fields).forEach(([name, text]) => form.append(name, text));
+  Object.entries(upload.fields).forEach(([name, text]) =>
+    form.append(name, text),
+  );
   form.append("file", new Blob([new Uint8Array(content)]));
   const encoded = new Response(form);
   const request = createRequest(upload.url, {
@@ -69,9 +71,11 @@ async function killDuringUpload(upload: UploadRequest, content: Buffer) {
   });
   const failure = once(request, "error");
   request.write((await encoded.bytes()).subarray(0, content.length / 2));
-  await waitUntil(async () => (await readdir(server.dataDirectory)).some(
-    (name) => name.startsWith("multipart-"),
-  ));
+  await waitUntil(async () =>
+    (await readdir(server.dataDirectory)).some((name) =>
+      name.startsWith("multipart-"),
+    ),
+  );
   await server.kill();
   await failure;
 }
@@ -98,7 +102,10 @@ async function assertPhotoStoredOnce(
   photo: { id: string; content: Buffer },
 ) {
   const { evidence } = await observer.pull();
-  assert.deepEqual(evidence.map(({ remoteKey }) => remoteKey), [photo.id]);
+  assert.deepEqual(
+    evidence.map(({ remoteKey }) => remoteKey),
+    [photo.id],
+  );
   assert.ok((await observer.downloadFile(photo.id))?.equals(photo.content));
   assert.equal(await countStoredFiles(), 1);
 }

@@ -69,9 +69,9 @@ function checkAnswers(
     lateChanges.some(({ id, appliedAt }) => id === changeId && appliedAt);
 
   for (const { id, rev } of answers) {
-    const edits = journal.edits.filter(
-      (edit) => edit.recordKey === `answer/${id}` && isAccepted(edit),
-    ).sort((left, right) => left.timeMs - right.timeMs);
+    const edits = journal.edits
+      .filter((edit) => edit.recordKey === `answer/${id}` && isAccepted(edit))
+      .sort((left, right) => left.timeMs - right.timeMs);
     const changeCount = new Set(edits.map(({ changeId }) => changeId)).size;
     const message = `answer ${id} has rev=${rev} after ${changeCount} changes`;
     assertInvariant(3, rev <= changeCount, message);

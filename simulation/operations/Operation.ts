@@ -64,7 +64,10 @@ export class OperationContext {
   }
 
   /** Runs one save, and records the values that its user meant to set. */
-  async recordEdit(save: () => Promise<Entry[] | void>, timeMs = this.simulation.server.timeMs): Promise<void> {
+  async recordEdit(
+    save: () => Promise<Entry[] | void>,
+    timeMs = this.simulation.server.timeMs,
+  ): Promise<void> {
     const { device } = this;
     const { journal, log } = this.simulation;
     const previousRecords = device.records;

@@ -50,7 +50,10 @@ export const finishAudit: Operation = async (context) => {
   await context.recordEdit(async () => {
     await closeAudit(store, { auditId, contentHash });
     const content = listReviewedContent(device.records, auditId);
-    simulation.journal.reviewedContents.set(`${auditId}:${contentHash}`, content);
+    simulation.journal.reviewedContents.set(
+      `${auditId}:${contentHash}`,
+      content,
+    );
   });
 };
 

@@ -10,10 +10,17 @@ export const retryRejectedChange: Operation = (context) => {
   );
   // A retried answer is a new edit of the displayed one. With none displayed,
   // it keeps the time of the original edit.
-  const isDisplayed = device.records.answers.some((it) => it.id === change.entityId);
-  const original = simulation.journal.edits.findLast((it) => it.changeId === id);
-  return context.recordEdit(async () => {
-    await retryChanges(store, [id]);
-    return listChangeEntries(change);
-  }, isDisplayed ? undefined : original?.timeMs);
+  const isDisplayed = device.records.answers.some(
+    (it) => it.id === change.entityId,
+  );
+  const original = simulation.journal.edits.findLast(
+    (it) => it.changeId === id,
+  );
+  return context.recordEdit(
+    async () => {
+      await retryChanges(store, [id]);
+      return listChangeEntries(change);
+    },
+    isDisplayed ? undefined : original?.timeMs,
+  );
 };

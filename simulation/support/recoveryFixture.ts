@@ -30,7 +30,11 @@ export async function openRecoveryFixture(
 ) {
   const member = buildMemberDraft("planner");
   const code = randomBytes(6).toString("hex");
-  const company = await createCompany(apiUrl, { name: code, code, members: [member] });
+  const company = await createCompany(apiUrl, {
+    name: code,
+    code,
+    members: [member],
+  });
   const platform = createTestMediaPlatform();
   const device = await openHeadlessDevice({
     apiUrl,
@@ -46,7 +50,10 @@ export async function openRecoveryFixture(
   const { store, media } = device;
   const sections = buildSections(QUESTION_COUNT);
   const auditId = await createAudit(store, {
-    systemId: await saveSystem(store, { name: "ISO 9001", category: "quality" }),
+    systemId: await saveSystem(store, {
+      name: "ISO 9001",
+      category: "quality",
+    }),
     templateId: (await saveTemplate(store, { name: "Checklist", sections })).id,
     title: "Audit",
     site: "Plant",
@@ -69,9 +76,19 @@ export async function openRecoveryFixture(
       }
     },
     takePhoto: async () => {
-      const content = buildPhotoContent(randomBytes(PHOTO_BYTE_COUNT / 2).toString("hex"));
-      const target = { auditId, questionId: null, findingId: null, actionId: null };
-      const id = await media.savePhoto(target, platform.files.addCacheFile(content));
+      const content = buildPhotoContent(
+        randomBytes(PHOTO_BYTE_COUNT / 2).toString("hex"),
+      );
+      const target = {
+        auditId,
+        questionId: null,
+        findingId: null,
+        actionId: null,
+      };
+      const id = await media.savePhoto(
+        target,
+        platform.files.addCacheFile(content),
+      );
       return { id, content };
     },
     /** The number of the company's files in the server's media directory. */
