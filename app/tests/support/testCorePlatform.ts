@@ -24,7 +24,7 @@ function createMemoryStore() {
 }
 
 /** In-memory databases that keep their content when closed, as files do. */
-function createMemoryDatabases(): DatabaseFiles {
+function createMemoryDatabases(returnedRowCounts: number[]): DatabaseFiles {
   const files = new Map<string, { keyHex: string; sql: SqlConnection }>();
   return {
     open(name, keyHex) {
@@ -38,8 +38,11 @@ function createMemoryDatabases(): DatabaseFiles {
       };
       return Promise.resolve<SqlConnection>({
         execute: async (script) => getConnection().execute(script),
-        query: async (sql, parameters) =>
-          getConnection().query(sql, parameters),
+        async query(sql, parameters) {
+          const rows = await getConnection().query(sql, parameters);
+          returnedRowCounts.push(rows.length);
+          return rows;
+        },
         close: () => Promise.resolve(void (isOpen = false)),
       });
     },
@@ -56,12 +59,14 @@ export function createTestCorePlatform() {
   const server = new FakeHttpServer();
   const onlineState = createStore(() => true);
   const foregroundState = createStore(() => true);
+  /** One entry for each SQL query. */
+  const returnedRowCounts: number[] = [];
   const playedHaptics: HapticFeedback[] = [];
   const systemThemes: string[] = [];
   const reportedErrors: { error: unknown; source: ErrorSource }[] = [];
 
   const platform = {
-    databases: createMemoryDatabases(),
+    databases: createMemoryDatabases(returnedRowCounts),
     secureStore: createMemoryStore(),
     preferenceStore: createMemoryStore(),
     random: {
@@ -93,6 +98,7 @@ export function createTestCorePlatform() {
   return {
     ...platform,
     server,
+    returnedRowCounts,
     playedHaptics,
     systemThemes,
     reportedErrors,

@@ -27,9 +27,6 @@ const SUMMARY_ENTITIES: Entity[] = [
   "answers",
   "findings",
   "snapshots",
-  "evidence",
-  "media",
-  "hasAllRecords",
 ];
 
 const NO_MARKS: AnswerMarks = new Map();
@@ -46,7 +43,7 @@ export function useAudit(auditId: string): UseQueryResult<AuditDetail | null> {
   return useStoreQuery({
     key: ["audit"],
     auditId,
-    entities: SUMMARY_ENTITIES,
+    entities: [...SUMMARY_ENTITIES, "evidence", "media", "hasAllRecords"],
     read: (store) => getAudit(store, auditId),
   });
 }

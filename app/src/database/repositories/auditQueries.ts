@@ -45,8 +45,6 @@ export interface AuditSummary extends Audit {
   unreviewedConflictCount: number;
   /** True when the audit is open and the user may work on it. */
   isEditable: boolean;
-  /** True when its checklist, records and photos are all on the device. */
-  isReadyOffline: boolean;
 }
 
 export interface AuditDetail extends AuditSummary {
@@ -54,6 +52,8 @@ export interface AuditDetail extends AuditSummary {
   checklist: Checklist;
   marks: AnswerMarks;
   score: Score;
+  /** True when its checklist, records and photos are all on the device. */
+  isReadyOffline: boolean;
 }
 
 async function selectSummaries(
@@ -81,10 +81,6 @@ async function selectSummaries(
         snapshots,
         and(eq(snapshots.auditId, audits.id), isNull(snapshots.reviewedAt)),
       ),
-      missingPhotoCount: db.$count(
-        evidence,
-        and(eq(evidence.auditId, audits.id), isDownloadablePhoto),
-      ),
     })
     .from(audits)
     .leftJoin(templates, eq(templates.versionId, displayedVersionId))
@@ -109,10 +105,6 @@ async function selectSummaries(
       unreviewedConflictCount: row.unreviewedConflictCount,
       isEditable:
         !audit.deleted && audit.closedAt === null && canWorkOnAudit(tx, audit),
-      isReadyOffline:
-        tx.syncState.hasAllRecords &&
-        template !== null &&
-        row.missingPhotoCount === 0,
     };
   });
 }
@@ -158,11 +150,19 @@ export async function selectAuditDetail(
     summary.template?.versionId ?? null,
   );
   const marks = await selectAnswerMarks(tx, auditId);
+  const missingPhotoCount = await tx.db.$count(
+    evidence,
+    and(eq(evidence.auditId, auditId), isDownloadablePhoto),
+  );
   return {
     ...summary,
     checklist,
     marks,
     score: calculateStatistics(checklist, [...marks.values()]).score,
+    isReadyOffline:
+      tx.syncState.hasAllRecords &&
+      summary.template !== null &&
+      missingPhotoCount === 0,
     previousAuditId: await selectPreviousAuditId(tx, summary),
   };
 }

@@ -6,11 +6,11 @@ import { DetailRow } from "@/common/components/DetailRow";
 import { useSignatures } from "@/common/hooks/auditQueries";
 import { useMemberName } from "@/common/hooks/companyQueries";
 import { useFormatter } from "@/common/hooks/useFormatter";
-import type { AuditSummary } from "@/database/repositories/auditQueries";
+import type { AuditDetail } from "@/database/repositories/auditQueries";
 
 import { PreviousAuditLink } from "./PreviousAuditLink";
 
-export function AuditFacts({ audit }: { audit: AuditSummary }): ReactNode {
+export function AuditFacts({ audit }: { audit: AuditDetail }): ReactNode {
   const { t } = useTranslation("audits");
   const { formatDateRange } = useFormatter();
   const getMemberName = useMemberName();
