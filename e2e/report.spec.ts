@@ -178,7 +178,7 @@ test("Spanish and Letter preferences shape the PDF", async ({
   await page.getByRole("radio", { name: "US Letter" }).click();
   await page.getByRole("button", { name: /^Language/ }).click();
   await page.getByRole("radio", { name: "Español" }).click();
-  await page.getByRole("tab", { name: "Plan", exact: true }).click();
+  await page.getByRole("tab", { name: "Auditorías", exact: true }).click();
   await openAudit(page, audit.title);
   await getButton(page, "Informe").click();
 

@@ -6,6 +6,7 @@ import { Modal, Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { dismissMessage } from "@/common/feedback/messages";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { TRANSITION_DURATION_MS } from "@/common/theme/tokens";
 
@@ -61,6 +62,8 @@ export function Dialog({
   }, [translateY]);
   // The field that has the keyboard is behind the dialog.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier snackbar would cover the buttons of a bottom sheet.
+  useEffect(dismissMessage, []);
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isFrameFixed =
@@ -68,7 +71,7 @@ export function Dialog({
 
   const header = (
     <Row style={styles.header}>
-      <Column fill>
+      <Column fill style={styles.title}>
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -151,6 +154,7 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     paddingStart: isPhone ? 16 : 20,
     paddingTop: 12,
   },
+  title: { paddingVertical: 6 },
   content: { gap: 16, paddingBottom: 20, paddingHorizontal: isPhone ? 16 : 20 },
   actions: {
     flexDirection: isPhone ? "column-reverse" : "row",

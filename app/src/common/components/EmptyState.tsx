@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
 import type { ToneName } from "@/common/theme/palettes";
@@ -10,6 +10,9 @@ import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Column } from "./Stack";
 import { Text } from "./Text";
+
+/** In a lower window, such as a phone on its side, only the text fits. */
+const ICON_MIN_WINDOW_HEIGHT = 480;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,9 +30,15 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactNode {
+  const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
   return (
-    <Column align="center" justify="center" gap={20} style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={104} />
+    <Column
+      align="center"
+      justify="center"
+      gap={20}
+      style={[styles.container, hasIcon && styles.padded]}
+    >
+      {hasIcon && <IconTile icon={icon} tone={tone} size={104} />}
       <Column gap={8} style={styles.text}>
         <Text role="heading" variant="question" isCentered>
           {title}
@@ -65,6 +74,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 40 },
+  container: { flexGrow: 1, paddingHorizontal: 16 },
+  padded: { paddingVertical: 40 },
   text: { maxWidth: 380 },
 });

@@ -122,28 +122,28 @@ export function StatisticsCard({
 }
 
 const useStyles = createStyleHook(({ colors, isPhone, isWide, isLarge }) => {
-  // Beside the ring and a side pane, only a large screen fits three columns.
-  const hasThreeColumns = isLarge || !(isPhone || isWide);
+  // A small tablet's side pane leaves the card little more than a phone's width.
+  const isNarrow = isPhone || (isWide && !isLarge);
   return {
     card: {
       alignItems: "center",
-      flexDirection: isPhone ? "column" : "row",
-      gap: isPhone ? 12 : 24,
+      flexDirection: isNarrow ? "column" : "row",
+      gap: isNarrow ? 12 : 24,
     },
     ring: { padding: 8 },
     grid: {
-      ...(isPhone ? { alignSelf: "stretch" } : { flex: 1 }),
-      flexDirection: hasThreeColumns ? "row" : "column",
+      ...(isNarrow ? { alignSelf: "stretch" } : { flex: 1 }),
+      flexDirection: isNarrow ? "column" : "row",
       gap: 10,
     },
-    pair: hasThreeColumns
-      ? { flex: 1, gap: 10 }
-      : { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+    pair: isNarrow
+      ? { flexDirection: "row", flexWrap: "wrap", gap: 10 }
+      : { flex: 1, gap: 10 },
     statistic: {
       alignItems: "center",
       backgroundColor: colors.background,
       borderRadius: radii.button,
-      flexBasis: hasThreeColumns ? "auto" : 120,
+      flexBasis: isNarrow ? 140 : "auto",
       flexDirection: "row",
       flexGrow: 1,
       gap: isPhone ? 8 : 12,

@@ -10,7 +10,7 @@ import { Text } from "@/common/components/Text";
 import { useAnnouncement } from "@/common/hooks/useAnnouncement";
 import { radii } from "@/common/theme/tokens";
 
-import { useMessageStore } from "./messages";
+import { dismissMessage, useMessageStore } from "./messages";
 import { usePromptStore } from "./prompts";
 
 /** Keeps the tab bar and a screen's footer reachable. */
@@ -59,7 +59,7 @@ export function MessageHost(): ReactNode {
       visible
       duration={message.action ? 8000 : 5000}
       action={message.action}
-      onDismiss={() => useMessageStore.setState({ message: null })}
+      onDismiss={dismissMessage}
       wrapperStyle={[
         styles.wrapper,
         { bottom: keyboardHeight + MESSAGE_OFFSET },

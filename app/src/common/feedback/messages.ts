@@ -16,6 +16,10 @@ export function showMessage(text: string, action?: Message["action"]): void {
   useMessageStore.setState({ message: { text, action } });
 }
 
+export function dismissMessage(): void {
+  useMessageStore.setState({ message: null });
+}
+
 export function showError(error: unknown): void {
   showMessage(getErrorMessage(error));
 }

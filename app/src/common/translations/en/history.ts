@@ -4,7 +4,6 @@ export const history = {
   emptyTitle: "No snapshots yet",
   emptyMessage:
     "Each answer that you save keeps a snapshot of the whole audit here.",
-  author: "{{name}} · {{time}}",
   entry: {
     save: "Question {{number}} saved",
     conflict: "Question {{number}}: replaced answer",

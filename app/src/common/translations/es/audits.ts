@@ -5,7 +5,7 @@ export const audits: Translation<typeof english> = {
   createAudit: "Crear auditoría",
   overdue: "Atrasada",
   plan: {
-    title: "Plan de auditorías",
+    title: "Auditorías",
     switchCompany: "{{company}}, cambiar de empresa",
     search: "Buscar título o centro",
     filter: "Filtrar por estado",

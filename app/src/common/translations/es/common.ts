@@ -33,7 +33,7 @@ export const common: Translation<typeof english> = {
   questionNumber: "Pregunta {{number}}",
   clause: "Cláusula {{clause}}",
   tabs: {
-    AuditPlan: "Plan",
+    AuditPlan: "Auditorías",
     Actions: "Acciones",
     Insights: "Análisis",
     Templates: "Plantillas",

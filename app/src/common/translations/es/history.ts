@@ -7,7 +7,6 @@ export const history: Translation<typeof english> = {
   emptyTitle: "Aún no hay copias",
   emptyMessage:
     "Cada respuesta que guardas deja aquí una copia de toda la auditoría.",
-  author: "{{name}} · {{time}}",
   entry: {
     save: "Pregunta {{number}} guardada",
     conflict: "Pregunta {{number}}: respuesta sustituida",

@@ -4,7 +4,7 @@ import type { Translation } from "../Translation";
 export const questions: Translation<typeof english> = {
   previous: "Anterior",
   next: "Siguiente",
-  nextToDo: "Siguiente pendiente",
+  nextToDo: "Ir a pendiente",
   finish: "Terminar",
   position: "{{section}} · {{number}} de {{total}}",
   offline: "Sin conexión",

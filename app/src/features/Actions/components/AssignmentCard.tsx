@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/common/components/Avatar";
 import { Card } from "@/common/components/Card";
@@ -13,21 +14,21 @@ import type { CorrectiveAction } from "@/domain/records";
 import { useOwnerName } from "../hooks/actionQueries";
 import { getActionState } from "../services/actionState";
 import { DueLabel } from "./ActionBadges";
-import { ReassignDialog } from "./ReassignDialog";
 
 interface AssignmentCardProps {
   action: CorrectiveAction;
   isReadOnly: boolean;
+  onEdit: () => void;
 }
 
 export function AssignmentCard({
   action,
   isReadOnly,
+  onEdit,
 }: AssignmentCardProps): ReactNode {
   const { t } = useTranslation("actions");
   const { formatDate } = useFormatter();
   const ownerName = useOwnerName()(action);
-  const [isEditing, setIsEditing] = useState(false);
   return (
     <Card
       title={t("form.owner")}
@@ -38,7 +39,7 @@ export function AssignmentCard({
             icon="pencil-outline"
             tone="primary"
             label={t("form.change")}
-            onPress={() => setIsEditing(true)}
+            onPress={onEdit}
           />
         )
       }
@@ -54,8 +55,8 @@ export function AssignmentCard({
           )}
         </Column>
       </Row>
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={styles.dueDate}>
           <DetailRow
             icon="calendar-blank-outline"
             label={t("form.dueDate")}
@@ -64,9 +65,8 @@ export function AssignmentCard({
         </Column>
         {getActionState(action) === "overdue" && <DueLabel action={action} />}
       </Row>
-      {isEditing && (
-        <ReassignDialog action={action} onDismiss={() => setIsEditing(false)} />
-      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ dueDate: { flexBasis: 140, flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/common/components/Banner";
@@ -13,6 +13,7 @@ import { ActionStateBadge } from "../components/ActionBadges";
 import { ActionMenu } from "../components/ActionMenu";
 import { AssignmentCard } from "../components/AssignmentCard";
 import { ProgressCard } from "../components/ProgressCard";
+import { ReassignDialog } from "../components/ReassignDialog";
 import { ResponseCard } from "../components/ResponseCard";
 import { SourceFindingCard } from "../components/SourceFindingCard";
 import { StatusButtons } from "../components/StatusButtons";
@@ -25,6 +26,8 @@ export function CorrectiveActionScreen({
   const { isWide, isPhone } = useTheme();
   const actionQuery = useAction(route.params.actionId);
   const action = actionQuery.data;
+  // Not in the card, which rotation moves to the other pane and so remounts.
+  const [isReassigning, setIsReassigning] = useState(false);
 
   if (!action) {
     return (
@@ -44,7 +47,13 @@ export function CorrectiveActionScreen({
   }
 
   const isReadOnly = !action.canEdit || action.status === "verified";
-  const assignment = <AssignmentCard action={action} isReadOnly={isReadOnly} />;
+  const assignment = (
+    <AssignmentCard
+      action={action}
+      isReadOnly={isReadOnly}
+      onEdit={() => setIsReassigning(true)}
+    />
+  );
   const canChangeStatus =
     action.status === "verified" ? action.canVerify : action.canEdit;
   const statusButtons = canChangeStatus && <StatusButtons action={action} />;
@@ -78,6 +87,12 @@ export function CorrectiveActionScreen({
           </>
         }
       />
+      {isReassigning && (
+        <ReassignDialog
+          action={action}
+          onDismiss={() => setIsReassigning(false)}
+        />
+      )}
     </Screen>
   );
 }

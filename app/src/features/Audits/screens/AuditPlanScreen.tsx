@@ -18,7 +18,7 @@ import { PlanList } from "../components/PlanList";
 
 export function AuditPlanScreen(): ReactNode {
   const { t } = useTranslation("audits");
-  const { isWide, isPhone } = useTheme();
+  const { isLarge, isPhone } = useTheme();
   const navigation = useAppNavigation();
   const auditsQuery = useAudits();
   const hasCreateButton = useIsPlanner() && Boolean(auditsQuery.data?.length);
@@ -39,13 +39,13 @@ export function AuditPlanScreen(): ReactNode {
       eyebrow={<CompanyButton />}
       actions={
         <>
-          {isWide && <LastSyncLabel />}
+          {isLarge && <LastSyncLabel />}
           <SyncButton />
           {createButton}
         </>
       }
     >
-      {!isWide && (
+      {!isLarge && (
         <Row style={styles.syncRow}>
           <LastSyncLabel />
         </Row>

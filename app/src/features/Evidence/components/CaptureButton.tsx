@@ -61,7 +61,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.button,
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
   },
   wide: {
     flexBasis: 0,
@@ -69,6 +69,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: 8,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  compact: { gap: 2, minHeight: 60, minWidth: 56, paddingVertical: 8 },
+  compact: {
+    gap: 2,
+    minHeight: 60,
+    minWidth: TOUCH_TARGET_SIZE,
+    paddingVertical: 8,
+  },
   unavailable: { backgroundColor: colors.inset },
 }));

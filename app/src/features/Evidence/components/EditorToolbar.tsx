@@ -100,8 +100,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.button,
     justifyContent: "center",
     minHeight: 56,
-    minWidth: 76,
-    paddingHorizontal: 8,
+    minWidth: 64,
+    paddingHorizontal: 6,
   },
   selectedTool: { backgroundColor: colors.primary },
   color: {

@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { IconButton } from "@/common/components/IconButton";
 import { LiveRegion } from "@/common/components/LiveRegion";
@@ -9,6 +9,9 @@ import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useTheme } from "@/common/theme/theme";
 import { TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
+
+/** In a narrower window the label would leave the slider no track. */
+const LABEL_MIN_WINDOW_WIDTH = 375;
 
 interface ScorePickerProps {
   score: number | null;
@@ -25,12 +28,15 @@ export function ScorePicker({
 }: ScorePickerProps): ReactNode {
   const { t } = useTranslation(["questions", "common"]);
   const { colors, isPhone } = useTheme();
+  const hasLabel = useWindowDimensions().width >= LABEL_MIN_WINDOW_WIDTH;
   const position = score ?? 0;
   return (
     <Row gap={isPhone ? 8 : 12}>
-      <Text variant="overline" tone="muted" maxFontSizeMultiplier={1.2}>
-        {t("common:score")}
-      </Text>
+      {hasLabel && (
+        <Text variant="overline" tone="muted" maxFontSizeMultiplier={1.2}>
+          {t("common:score")}
+        </Text>
+      )}
       <IconButton
         icon="minus"
         label={t("decreaseScore")}

@@ -46,4 +46,4 @@ export function ExportButtons({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flexBasis: 150, flexGrow: 1 } });

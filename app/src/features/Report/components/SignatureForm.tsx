@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View, type ViewInstance } from "react-native";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 
-import { Button } from "@/common/components/Button";
+import { FooterButton } from "@/common/components/FooterButton";
 import { Card } from "@/common/components/Card";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Panes } from "@/common/components/Panes";
@@ -11,7 +11,6 @@ import { Screen } from "@/common/components/Screen";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
-import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { TEXT_LIMITS } from "@/domain/text";
 
@@ -28,7 +27,6 @@ const TEXT_FIELDS = [
 export function SignatureForm({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation(["report", "common"]);
   const { isWide } = useTheme();
-  const styles = useStyles();
   const inkRef = useRef<ViewInstance>(null);
   const { form, submit } = useSignatureForm(report, inkRef);
   const { control, formState } = form;
@@ -72,20 +70,18 @@ export function SignatureForm({ report }: { report: Report }): ReactNode {
       eyebrow={report.audit.title}
       footer={
         <>
-          <Button
+          <FooterButton
             icon="eraser"
             label={t("signing.clear")}
             isDisabled={field.value.length === 0 || formState.isSubmitting}
             onPress={() => field.onChange([])}
-            style={styles.button}
           />
-          <Button
+          <FooterButton
             variant="primary"
             icon="check"
             label={t("common:save")}
             isLoading={formState.isSubmitting}
             onPress={() => runTask(submit)}
-            style={styles.button}
           />
         </>
       }
@@ -96,7 +92,4 @@ export function SignatureForm({ report }: { report: Report }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ isPhone }) => ({
-  field: { flexBasis: 200, flexGrow: 1 },
-  button: isPhone ? { flexGrow: 1 } : { minWidth: 140 },
-}));
+const styles = StyleSheet.create({ field: { flexBasis: 200, flexGrow: 1 } });

@@ -7,14 +7,13 @@ import {
   type AutosaveTextFieldHandle,
 } from "@/common/components/AutosaveTextField";
 import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
+import { FooterButton } from "@/common/components/FooterButton";
 import { Card } from "@/common/components/Card";
 import { Screen } from "@/common/components/Screen";
 import { Text } from "@/common/components/Text";
 import { useAudit, useSignatures } from "@/common/hooks/auditQueries";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
-import { createStyleHook } from "@/common/theme/createStyleHook";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
 import { updateAudit } from "@/database/repositories/audits";
 import { TEXT_LIMITS } from "@/domain/text";
@@ -28,7 +27,6 @@ export function ReportDetailsScreen({
 }: ScreenProps<"ReportDetails">): ReactNode {
   const { auditId } = route.params;
   const { t } = useTranslation(["report", "common"]);
-  const styles = useStyles();
   const { store } = useWorkspace();
   const conclusionRef = useRef<AutosaveTextFieldHandle>(null);
   const isSigned = Boolean(useSignatures(auditId).data?.length);
@@ -52,11 +50,10 @@ export function ReportDetailsScreen({
       eyebrow={audit.title}
       maxWidth={FORM_MAX_WIDTH}
       footer={
-        <Button
+        <FooterButton
           variant="primary"
           label={t("common:done")}
           onPress={() => navigation.goBack()}
-          style={styles.done}
         />
       }
     >
@@ -98,7 +95,3 @@ export function ReportDetailsScreen({
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(({ isPhone }) => ({
-  done: isPhone ? { flexGrow: 1 } : { minWidth: 140 },
-}));

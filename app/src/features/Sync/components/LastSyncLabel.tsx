@@ -1,18 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useSyncState } from "@/common/hooks/useSyncState";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
-import { createStyleHook } from "@/common/theme/createStyleHook";
 import { TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
 
 export function LastSyncLabel(): ReactNode {
   const { t } = useTranslation("sync");
   const { formatRecentTime } = useFormatter();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const lastSyncAt = useSyncState((state) => state.lastSyncAt);
   const variant = useSyncState(({ isOnline, lastError }) => {
@@ -27,7 +26,6 @@ export function LastSyncLabel(): ReactNode {
       <Text
         variant="caption"
         tone={variant === "failedAt" ? "warning" : "muted"}
-        style={styles.text}
       >
         {lastSyncAt === null
           ? t("lastSync.never")
@@ -37,12 +35,10 @@ export function LastSyncLabel(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ isWide, isLarge }) => ({
+const styles = StyleSheet.create({
   target: {
     flexShrink: 1,
     justifyContent: "center",
-    maxWidth: isWide && !isLarge ? 180 : undefined,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  text: { textAlign: isWide ? "right" : "left" },
-}));
+});

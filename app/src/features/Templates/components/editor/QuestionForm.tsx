@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
@@ -100,8 +101,8 @@ export function QuestionForm({
         maxLength={TEXT_LIMITS.longText}
         onChangeText={(guidance) => changeQuestion({ guidance })}
       />
-      <Row gap={12} align="flex-start">
-        <Column fill>
+      <Row wrap gap={12} align="flex-start">
+        <Column style={styles.clause}>
           <TextField
             label={t("editor.clause")}
             placeholder={t("editor.clausePlaceholder")}
@@ -112,7 +113,7 @@ export function QuestionForm({
             onChangeText={(clause) => changeQuestion({ clause })}
           />
         </Column>
-        <Column fill>
+        <Column style={styles.section}>
           <SelectField
             label={t("editor.section")}
             value={section.id}
@@ -166,3 +167,8 @@ export function QuestionForm({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  clause: { flexBasis: 130, flexGrow: 1 },
+  section: { flexBasis: 180, flexGrow: 2 },
+});
