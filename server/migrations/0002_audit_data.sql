@@ -204,7 +204,8 @@ CREATE TABLE snapshots (
     audit_id     uuid NOT NULL,
     question_id  uuid NOT NULL,
     answers_json text NOT NULL,
-    created_by   uuid NOT NULL REFERENCES users,
+    -- A copy of answers.updated_by, and like it without a foreign key.
+    created_by   uuid NOT NULL,
     created_at   timestamptz NOT NULL,
     reviewed_by  uuid REFERENCES users,
     reviewed_at  timestamptz,

@@ -3,13 +3,17 @@ package datasync
 import (
 	"bytes"
 	"encoding/json"
+	"fmt"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/oapi-codegen/runtime"
+	"golang.org/x/sync/errgroup"
 
 	"clausemark/server/api"
 )
+
+const decodeChunkSize = 250
 
 // change is one item of a push.
 type change struct {
@@ -57,6 +61,34 @@ func newChangeDecoder() (*changeDecoder, error) {
 		return nil, err
 	}
 	return &changeDecoder{schemas: spec.Components.Schemas}, nil
+}
+
+// decodeAll decodes chunks of items in parallel, and keeps their order.
+func (d *changeDecoder) decodeAll(items []api.Change) ([]change, error) {
+	changes := make([]change, len(items))
+	var group errgroup.Group
+	for start := 0; start < len(items); start += decodeChunkSize {
+		end := min(start+decodeChunkSize, len(items))
+		group.Go(func() error { return d.decodeChunk(items[start:end], changes[start:end]) })
+	}
+	return changes, group.Wait()
+}
+
+func (d *changeDecoder) decodeChunk(items []api.Change, changes []change) (err error) {
+	// Gin recovers a panic only on the request's own goroutine.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("decode changes: panic: %v", cause)
+		}
+	}()
+	for index, item := range items {
+		rawJSON, err := item.MarshalJSON()
+		if err != nil {
+			return err
+		}
+		changes[index] = d.decode(rawJSON)
+	}
+	return nil
 }
 
 // decode never fails: whatever rawJSON holds, the result is a change, and an

@@ -41,15 +41,7 @@ func (s *Service) decodeRequest(request api.PushRequest) ([]change, error) {
 	if request.Changes == nil {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "changes must be an array", "changes")
 	}
-	changes := make([]change, len(request.Changes))
-	for index, item := range request.Changes {
-		rawJSON, err := item.MarshalJSON()
-		if err != nil {
-			return nil, err
-		}
-		changes[index] = s.decoder.decode(rawJSON)
-	}
-	return changes, nil
+	return s.decoder.decodeAll(request.Changes)
 }
 
 func (b *batch) push(pusher author, changes []change) (api.PushResponse, error) {
