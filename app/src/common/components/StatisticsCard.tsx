@@ -71,7 +71,6 @@ export function StatisticsCard({
       </View>
       <View style={styles.grid}>
         <View style={styles.pair}>
-          {" "}
           <Statistic
             label={t("result.none")}
             icon="circle-outline"
@@ -86,7 +85,6 @@ export function StatisticsCard({
           />
         </View>
         <View style={styles.pair}>
-          {" "}
           <Statistic
             label={t("result.positive")}
             icon="check"
@@ -101,7 +99,6 @@ export function StatisticsCard({
           />
         </View>
         <View style={styles.pair}>
-          {" "}
           <Statistic
             label={t("findings")}
             icon="flag"
