@@ -2,7 +2,7 @@
 export interface FlushRegistry {
   /** Returns the function that unregisters `flush`. */
   register(flush: () => Promise<unknown>): () => void;
-  /** Writes every registered edit. Rejects if one cannot be written. */
+  /** Waits for every registered edit, then rejects if one was not written. */
   flushAll(): Promise<void>;
 }
 
@@ -15,7 +15,10 @@ export const createFlushRegistry = (): FlushRegistry => {
       return () => callbacks.delete(flush);
     },
     async flushAll() {
-      await Promise.all([...callbacks].map((flush) => flush()));
+      const flushes = [...callbacks].map((flush) => flush());
+      // The caller may close the store next, so no flush may still be running.
+      await Promise.allSettled(flushes);
+      await Promise.all(flushes);
     },
   };
 };

@@ -1,3 +1,6 @@
+import { setImmediate } from "node:timers/promises";
+
+import { saveSystem } from "@/database/repositories/systems";
 import { createAccountStorage } from "@/session/accountStorage";
 
 import {
@@ -81,5 +84,22 @@ test("text being typed is saved when the session is revoked", async () => {
   });
   await session.signIn(credentials);
 
+  expect(await countUnsentChanges(session)).toEqual({ [testCompany.name]: 1 });
+});
+
+test("at revocation, a slow save completes although another one fails", async () => {
+  const { session, workspace } = await createExpiredSession(refusal);
+  workspace.unsavedEdits.register(() => Promise.reject(new Error("disk full")));
+  workspace.unsavedEdits.register(async () => {
+    // Like a recorder that is stopping, this save starts in a later task.
+    await setImmediate();
+    await saveSystem(workspace.store, { name: "Quality", category: "quality" });
+  });
+
+  await expect(session.reloadUser()).rejects.toMatchObject({
+    code: "unauthenticated",
+  });
+
+  await session.signIn(credentials);
   expect(await countUnsentChanges(session)).toEqual({ [testCompany.name]: 1 });
 });
