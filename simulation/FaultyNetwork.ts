@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 
 import { type AxiosAdapter, getAdapter } from "axios";
 
-import { createSerialQueue } from "@/media/serialQueue";
+import { createSerialQueue } from "@/domain/serialQueue";
 import type { FileTransfer } from "@/platform/media/fileTransfer";
 import type { PushRequest, PushResponse } from "@/sync/SyncTransport";
 

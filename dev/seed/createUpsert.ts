@@ -1,15 +1,11 @@
 import { v7 as createId } from "uuid";
 
-import type { Change } from "@/domain/records";
+import type { Change, PayloadOf, UpsertChange } from "@/domain/records";
 
-import type { Schemas } from "./apiClient";
-
-type Upsert = Schemas["UpsertChange"];
-
-export function createUpsert<Entity extends Upsert["entity"]>(
+export function createUpsert<Entity extends UpsertChange["entity"]>(
   entity: Entity,
   entityId: string,
-  payload: Extract<Upsert, { entity: Entity }>["payload"],
+  payload: PayloadOf<Entity>,
 ): Change {
   return { id: createId(), entity, entityId, op: "upsert", payload } as Change;
 }

@@ -1,3 +1,5 @@
+import { toCalendarDate } from "@/domain/time";
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the ISO timestamp `dayOffset` days from now. */
@@ -7,5 +9,5 @@ export function getTimestamp(dayOffset = 0): string {
 
 /** Returns the local date `dayOffset` days from today, as YYYY-MM-DD. */
 export function getCalendarDate(dayOffset = 0): string {
-  return new Date(getTimestamp(dayOffset)).toLocaleDateString("sv-SE");
+  return toCalendarDate(new Date(getTimestamp(dayOffset)));
 }

@@ -2,6 +2,7 @@ import { DrizzleQueryError, max } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { Role } from "@/domain/records";
+import { createSerialQueue } from "@/domain/serialQueue";
 import type { SqlConnection, SqlValue } from "@/platform/core/SqlConnection";
 
 import { migrate } from "./migrate";
@@ -110,13 +111,10 @@ export async function openLocalStore(
   const memory = await loadMemory(db);
   const listeners = new Set<(commit: Commit) => void>();
   let state = await loadSyncState(db, options);
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function serialize<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task).catch(rethrowWithoutParameters);
-    // The caller handles a failure through `result`.
-    lastTask = result.catch(() => undefined);
-    return result;
+    return enqueue(task).catch(rethrowWithoutParameters);
   }
 
   function createTransaction(): Transaction {

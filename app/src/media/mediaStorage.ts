@@ -1,10 +1,10 @@
 import type { EvidenceFile, MediaType } from "@/domain/records";
+import { createSerialQueue } from "@/domain/serialQueue";
 import type { ImageFile, JpegOptions } from "@/platform/media/imageProcessor";
 import type { MediaPlatform } from "@/platform/media/mediaPlatform";
 
 import type { EncryptedFiles } from "./encryptedFiles";
 import { MediaError } from "./MediaError";
-import { createSerialQueue } from "./serialQueue";
 
 const THUMBNAIL: JpegOptions = { maxSize: 360, quality: 0.7 };
 const THUMBNAIL_SUFFIX = ".thumbnail";

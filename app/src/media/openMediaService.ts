@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { CompanyApi } from "@/api/companyApi";
+import { createSerialQueue } from "@/domain/serialQueue";
 
 import {
   discardPendingCaptures,
@@ -21,7 +22,6 @@ import type { MediaService } from "./MediaService";
 import { createMediaStorage } from "./mediaStorage";
 import { createPendingCaptures, type PendingCapture } from "./pendingCaptures";
 import { createPhotoReader } from "./photoReader";
-import { createSerialQueue } from "./serialQueue";
 import { uploadPendingFiles } from "./uploads";
 
 interface MediaServiceOptions extends Pick<

@@ -1,8 +1,8 @@
 import { getMediaFile } from "@/database/repositories/media";
+import { createSerialQueue } from "@/domain/serialQueue";
 
 import type { MediaContext } from "./MediaContext";
 import type { MediaReader } from "./MediaService";
-import { createSerialQueue } from "./serialQueue";
 
 const BASE64_JPEG_QUALITY = 0.7;
 

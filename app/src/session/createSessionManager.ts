@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { ApiError } from "@/api/ApiError";
 import { createHttpClient } from "@/api/httpClient";
 import { createPublicApi } from "@/api/publicApi";
-import { createSerialQueue } from "@/media/serialQueue";
+import { createSerialQueue } from "@/domain/serialQueue";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
 import type { MediaPlatform } from "@/platform/media/mediaPlatform";
 

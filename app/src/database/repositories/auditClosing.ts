@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 
 import { assertPlanner } from "@/domain/access";
 import { checkClose, type CloseCheck } from "@/domain/closeCheck";
@@ -16,6 +16,7 @@ import { evidence } from "../schema/records";
 import type { Transaction } from "../Transaction";
 import { selectAnswers } from "./answers";
 import { type AuditDetail, selectAuditDetail } from "./auditQueries";
+import { matchCloseChanges } from "./closeRequests";
 import { selectConflicts } from "./conflicts";
 import { type EvidenceItem, selectEvidenceItems } from "./evidence";
 import { selectAllFindings } from "./findings";
@@ -111,13 +112,7 @@ export function closeAudit(
     // This Close supersedes any that the server rejected.
     await tx.db
       .delete(changes)
-      .where(
-        and(
-          eq(changes.state, "rejected"),
-          eq(changes.auditId, auditId),
-          sql`${changes.change} ->> 'entity' = 'auditClose'`,
-        ),
-      );
+      .where(and(eq(changes.state, "rejected"), matchCloseChanges(auditId)));
     await queueChange(tx, audit, {
       entity: "auditClose",
       entityId: auditId,

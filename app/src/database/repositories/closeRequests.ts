@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { RejectionReason } from "@/domain/records";
 
@@ -8,6 +8,14 @@ import { changes } from "../schema/local";
 export interface CloseRequest {
   /** Null while the change is pending. */
   rejectionReason: RejectionReason | null;
+}
+
+/** Matches the `changes` rows that close the audit. */
+export function matchCloseChanges(auditId: string): SQL | undefined {
+  return and(
+    eq(changes.auditId, auditId),
+    sql`${changes.change} ->> 'entity' = 'auditClose'`,
+  );
 }
 
 /** This device's newest Close of the audit, unless the server accepted it. */
@@ -22,8 +30,7 @@ export async function getCloseRequest(
       .where(
         and(
           inArray(changes.state, ["pending", "rejected"]),
-          eq(changes.auditId, auditId),
-          sql`${changes.change} ->> 'entity' = 'auditClose'`,
+          matchCloseChanges(auditId),
         ),
       )
       .orderBy(desc(changes.sequence))

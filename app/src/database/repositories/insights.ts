@@ -21,7 +21,7 @@ import type { Audit, Finding, Severity } from "@/domain/records";
 
 import type { LocalStore } from "../LocalStore";
 import { answers, audits, findings, templates } from "../schema/records";
-import type { Transaction } from "../Transaction";
+import { isIn, type Transaction } from "../Transaction";
 
 export type SeverityCounts = Record<Severity, number>;
 
@@ -49,11 +49,6 @@ export interface InsightFinding extends Pick<
   audit: Pick<Audit, "title" | "site" | "startDate">;
 }
 
-/** The ids are one JSON parameter, since SQLite limits the parameter count. */
-function isAuditIn(auditIds: readonly string[]): SQL {
-  return sql`${audits.id} in (select value from json_each(${JSON.stringify(auditIds)}))`;
-}
-
 /** A table of the questions of the template versions that the audits use. */
 function defineQuestions({ db }: Transaction, auditIds: readonly string[]) {
   const readField = <Value>(name: string) =>
@@ -61,7 +56,7 @@ function defineQuestions({ db }: Transaction, auditIds: readonly string[]) {
   const versionIds = db
     .select({ versionId: audits.templateVersionId })
     .from(audits)
-    .where(isAuditIn(auditIds));
+    .where(isIn(audits.id, auditIds));
   // DISTINCT makes SQLite materialize it, and so parse each version only once.
   const questions = db.$with("questions").as(
     db
@@ -122,7 +117,7 @@ function defineFindings(tx: Transaction, auditIds: readonly string[]) {
           eq(answers.questionId, findings.questionId),
         ),
       )
-      .where(and(isAuditIn(auditIds), not(findings.deleted))),
+      .where(and(isIn(audits.id, auditIds), not(findings.deleted))),
   );
 }
 
@@ -152,7 +147,7 @@ export function listScoredAudits(
       )
       .where(
         and(
-          isAuditIn(auditIds),
+          isIn(audits.id, auditIds),
           or(isNull(answers.result), ne(answers.result, "na")),
         ),
       )

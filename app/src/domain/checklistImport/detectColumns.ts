@@ -54,7 +54,9 @@ function profileColumn(
     header,
     values,
     distinctCount: new Set(values).size,
-    runCount: values.filter((value, at) => value !== values[at - 1]).length,
+    runCount: values.filter(
+      (value, valueIndex) => value !== values[valueIndex - 1],
+    ).length,
     density: values.length / Math.max(rows.length, 1),
     averageLength: values.join("").length / Math.max(values.length, 1),
     isReference: hasReferences,

@@ -58,7 +58,9 @@ function scoreDelimiter(sample: string, delimiter: string): number {
 // title rows above the table mislead it.
 function detectDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const scores = DELIMITERS.map((each) => scoreDelimiter(sample, each));
+  const scores = DELIMITERS.map((delimiter) =>
+    scoreDelimiter(sample, delimiter),
+  );
   const bestScore = Math.max(...scores);
   const bestDelimiter = bestScore > 0 && DELIMITERS[scores.indexOf(bestScore)];
   // The unit separator does not occur in text, so it yields a single column.
