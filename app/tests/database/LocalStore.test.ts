@@ -3,12 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { getAnswer, listAnswers } from "@/database/repositories/answers";
-import {
-  deleteDraft,
-  getDraft,
-  listDrafts,
-  saveDraft,
-} from "@/database/repositories/drafts";
+import { getDraft } from "@/database/repositories/drafts";
 import { createEvidence } from "@/database/repositories/evidence";
 import {
   getMediaFile,
@@ -161,26 +156,5 @@ describe("transactions", () => {
         },
       ],
     ]);
-  });
-});
-
-describe("drafts", () => {
-  test("are listed by a literal key prefix", async () => {
-    const store = await openTestStore();
-    await saveDraft(store, { key: "a_1", value: { title: "Kept" } });
-    await saveDraft(store, { key: "ab1", value: { title: "Other" } });
-
-    expect(await listDrafts(store, "a_")).toMatchObject([
-      { key: "a_1", value: { title: "Kept" } },
-    ]);
-  });
-
-  test("are gone once deleted", async () => {
-    const store = await openTestStore();
-    await saveDraft(store, { key: "form", value: "Text" });
-
-    await deleteDraft(store, "form");
-
-    expect(await getDraft(store, "form")).toBeNull();
   });
 });

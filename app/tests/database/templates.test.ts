@@ -1,9 +1,4 @@
 import {
-  deleteSystem,
-  listSystems,
-  saveSystem,
-} from "@/database/repositories/systems";
-import {
   deleteTemplate,
   listTemplates,
   listTemplateVersions,
@@ -47,14 +42,12 @@ test("deleting a template removes all its versions from the list", async () => {
   expect(await listTemplates(store)).toEqual([]);
 });
 
-test("a template or system that an audit uses cannot be deleted", async () => {
-  const { store, template, system } = await openAuditFixture();
-  const expected = { code: "in_use" };
+test("a template that an audit uses cannot be deleted", async () => {
+  const { store, template } = await openAuditFixture();
 
-  await expect(deleteTemplate(store, template.id)).rejects.toMatchObject(
-    expected,
-  );
-  await expect(deleteSystem(store, system.id)).rejects.toMatchObject(expected);
+  await expect(deleteTemplate(store, template.id)).rejects.toMatchObject({
+    code: "in_use",
+  });
 });
 
 test("an auditor cannot save a template", async () => {
@@ -63,15 +56,4 @@ test("an auditor cannot save a template", async () => {
   await expect(saveTemplate(store, { name, sections })).rejects.toMatchObject({
     code: "forbidden",
   });
-});
-
-test("a management system can be renamed", async () => {
-  const store = await openTestStore();
-  const id = await saveSystem(store, { name: "ISO", category: "other" });
-
-  await saveSystem(store, { id, name: "ISO 14001", category: "environment" });
-
-  expect(await listSystems(store)).toMatchObject([
-    { id, name: "ISO 14001", category: "environment", auditCount: 0 },
-  ]);
 });

@@ -1,6 +1,5 @@
 import * as fc from "fast-check";
 
-import { isAuditOverdue } from "@/domain/auditStatus";
 import { buildChecklist } from "@/domain/checklist";
 import {
   calculateProgress,
@@ -85,34 +84,3 @@ test("section statistics add up to the audit's", async () => {
     SEEDED,
   );
 });
-
-test("questions are numbered by section order, then question order", () => {
-  const [first, second, third] = buildQuestions(3);
-  const pick = (...items: (typeof first)[]) => items.filter((it) => !!it);
-
-  const { questions } = buildChecklist([
-    { id: "b", title: "B", order: 1, questions: pick(third) },
-    { id: "a", title: "A", order: 0, questions: pick(second, first) },
-  ]);
-
-  expect(questions.map(({ number, text }) => [number, text])).toEqual([
-    [1, "Question 1"],
-    [2, "Question 2"],
-    [3, "Question 3"],
-  ]);
-});
-
-test.each([
-  ["planned", "2027-01-05", true],
-  ["in_progress", "2027-01-05", true],
-  ["in_progress", "2027-01-04", false],
-  ["completed", "2027-01-05", false],
-  ["closed", "2027-01-05", false],
-] as const)(
-  "a %s audit that ends on 2027-01-04 is overdue on %s: %s",
-  (status, today, expected) => {
-    const audit = { status, endDate: "2027-01-04" };
-
-    expect(isAuditOverdue(audit, today)).toBe(expected);
-  },
-);

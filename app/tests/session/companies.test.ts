@@ -16,8 +16,8 @@ import {
   queueChange,
   waitForStatus,
 } from "../support/sessionActions";
+import { buildPage } from "../support/syncResponses";
 import {
-  createSyncPage,
   createTestSession,
   createTestUser,
   getWorkspace,
@@ -71,7 +71,7 @@ test("adding a company signs out and makes it the active one", async () => {
 
 test("a role that a pull reports replaces the stored one", async () => {
   const { session, server, workspace } = await createTestSession();
-  server.setRoute("GET /sync", okResponse(createSyncPage("auditor")));
+  server.setRoute("GET /sync", okResponse(buildPage({ role: "auditor" })));
 
   await workspace.sync.sync();
 
@@ -80,7 +80,7 @@ test("a role that a pull reports replaces the stored one", async () => {
 
 test("that role also holds after a restart without a connection", async () => {
   const { session, server, workspace, core } = await createTestSession();
-  server.setRoute("GET /sync", okResponse(createSyncPage("auditor")));
+  server.setRoute("GET /sync", okResponse(buildPage({ role: "auditor" })));
   await workspace.sync.sync();
   core.setOnline(false);
 
@@ -156,7 +156,7 @@ describe("a removed member", () => {
     server.setRoute(
       "GET /sync",
       okResponse(
-        createSyncPage("planner", {
+        buildPage({
           templates: [template],
           audits: [audit],
           evidence: [photo],

@@ -90,12 +90,19 @@ test("a stalled sync can be abandoned to log out", async () => {
   expect(session.store.getState().status).toBe("signedOut");
 });
 
-test("logout deletes the tokens and revokes them on the server", async () => {
-  const { session, server, core, user, tokens } = await createTestSession();
+test("logout deletes the tokens", async () => {
+  const { session, core, user } = await createTestSession();
 
   await session.signOut();
 
   expect(await createAccountStorage(core).findTokens(user.id)).toBeNull();
+});
+
+test("logout revokes the tokens on the server", async () => {
+  const { session, server, tokens } = await createTestSession();
+
+  await session.signOut();
+
   expect(server.listRequests("POST /auth/sign-out")).toMatchObject([
     { body: { refreshToken: tokens.refreshToken } },
   ]);

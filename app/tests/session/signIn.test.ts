@@ -54,7 +54,7 @@ test("a refused password leaves the user signed out", async () => {
   expect(session.store.getState().status).toBe("signedOut");
 });
 
-test("the password is stored nowhere, and secrets only in the secure store", async () => {
+test("the secure store does not hold the password", async () => {
   const { session, core } = await createTestDevice();
   await session.start();
 
@@ -63,6 +63,14 @@ test("the password is stored nowhere, and secrets only in the secure store", asy
   expect([...core.secureStore.items].join()).not.toContain(
     credentials.password,
   );
+});
+
+test("the unencrypted store holds no password, token or e-mail address", async () => {
+  const { session, core } = await createTestDevice();
+  await session.start();
+
+  await session.signIn(credentials);
+
   expect([...core.preferenceStore.items].join()).not.toMatch(
     /password|session-1|refresh-1|example\.test/,
   );

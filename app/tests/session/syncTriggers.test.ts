@@ -1,5 +1,6 @@
 import { okResponse } from "../support/fakeHttpServer";
-import { createSyncPage, createTestSession } from "../support/testSession";
+import { buildPage } from "../support/syncResponses";
+import { createTestSession } from "../support/testSession";
 
 /** A settled session with "Sync automatically" on. `nextPull` awaits a request. */
 async function createAutomaticSession() {
@@ -9,7 +10,7 @@ async function createAutomaticSession() {
   const nextPull = new Promise<string>((resolve) => {
     device.server.setRoute("GET /sync", ({ route }) => {
       resolve(route);
-      return okResponse(createSyncPage("planner"));
+      return okResponse(buildPage());
     });
   });
   return { ...device, nextPull };

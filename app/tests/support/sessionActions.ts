@@ -3,7 +3,8 @@ import type { SessionManager, SessionState } from "@/session/SessionManager";
 import type { PushRequest } from "@/sync/SyncTransport";
 
 import { type FakeHttpServer, okResponse } from "./fakeHttpServer";
-import { createPushResponse, getWorkspace } from "./testSession";
+import { createPushResponse } from "./syncResponses";
+import { getWorkspace } from "./testSession";
 
 export const credentials = {
   email: "lead@example.test",

@@ -2,13 +2,11 @@ import type { Company, Records, Role, User } from "@/domain/records";
 import { createAccountStorage } from "@/session/accountStorage";
 import { createSessionManager } from "@/session/createSessionManager";
 import type { SessionManager } from "@/session/SessionManager";
-import type { PushRequest, PushResponse, SyncPage } from "@/sync/SyncTransport";
 
 import { noContentResponse, okResponse } from "./fakeHttpServer";
+import { buildPage } from "./syncResponses";
 import { createTestCorePlatform } from "./testCorePlatform";
 import { createTestMediaPlatform } from "./testMediaPlatform";
-
-const EPOCH = "00000000-0000-7000-8000-0000000000e1";
 
 const startedSessions: SessionManager[] = [];
 
@@ -38,41 +36,6 @@ export const createTestUser = (companies = [testCompany]): User => ({
   language: "en",
   companies,
   companyIds: companies.map(({ id }) => id),
-});
-
-const emptyRecords: Records = {
-  members: [],
-  systems: [],
-  templates: [],
-  audits: [],
-  answers: [],
-  findings: [],
-  evidence: [],
-  signatures: [],
-  snapshots: [],
-  actions: [],
-  lateChanges: [],
-};
-
-export const createSyncPage = (
-  role: Role,
-  records: Partial<Records> = {},
-): SyncPage => ({
-  ...emptyRecords,
-  ...records,
-  cursor: "2027-01-01T00:00:00.000000Z",
-  hasMore: false,
-  epoch: EPOCH,
-  role,
-  serverTime: new Date().toISOString(),
-});
-
-/** Acknowledges every change of `request` and returns no records. */
-export const createPushResponse = (request: PushRequest): PushResponse => ({
-  results: request.changes.map(({ id }) => ({ id, status: "applied" })),
-  records: emptyRecords,
-  epoch: EPOCH,
-  serverTime: new Date().toISOString(),
 });
 
 export function getWorkspace(session: SessionManager) {
@@ -118,7 +81,8 @@ export async function createTestDevice({
     const company = companies.find((it) => it.id === headers["X-Company-Id"]);
     const member = { id, email, displayName, role: company?.role ?? role };
     return okResponse(
-      createSyncPage(member.role, {
+      buildPage({
+        role: member.role,
         members: [{ ...member, removed: false }],
         ...(company === companies[0] ? records : {}),
       }),

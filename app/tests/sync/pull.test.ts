@@ -13,13 +13,9 @@ import {
   buildPhotoFile,
   TIMESTAMP,
 } from "../support/recordBuilders";
+import { buildPage, EPOCH } from "../support/syncResponses";
 import { seedRecords } from "../support/testStore";
-import {
-  buildPage,
-  createPushHandler,
-  EPOCH,
-  openSyncFixture,
-} from "./syncFixture";
+import { createPushHandler, openSyncFixture } from "./syncFixture";
 
 describe("paging", () => {
   test("stores every page and passes each cursor on unparsed", async () => {

@@ -17,8 +17,9 @@ import {
   buildTemplate,
   TIMESTAMP,
 } from "../support/recordBuilders";
+import { buildPage } from "../support/syncResponses";
 import { seedRecords } from "../support/testStore";
-import { buildPage, createPushHandler, openSyncFixture } from "./syncFixture";
+import { createPushHandler, openSyncFixture } from "./syncFixture";
 
 test("an acknowledged change gives way to the server's record", async () => {
   const fixture = await openSyncFixture();

@@ -1,4 +1,3 @@
-import { COLLECTIONS } from "@/database/replica/recordTables";
 import {
   listUploadableMedia,
   markMediaUploaded,
@@ -13,12 +12,7 @@ import type {
 } from "@/sync/SyncTransport";
 
 import { openAuditFixture } from "../support/auditFixture";
-
-export const EPOCH = "00000000-0000-7000-8000-0000000000e1";
-
-const emptyRecords = Object.fromEntries(
-  COLLECTIONS.map((collection) => [collection, []]),
-) as Record<keyof Records, never[]>;
+import { buildPage, createPushResponse } from "../support/syncResponses";
 
 const engines: SyncEngine[] = [];
 
@@ -27,31 +21,13 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-export function buildPage(fields: Partial<SyncPage> = {}): SyncPage {
-  return {
-    ...emptyRecords,
-    cursor: "2027-01-04T09:00:00.000001Z",
-    hasMore: false,
-    epoch: EPOCH,
-    role: "planner",
-    serverTime: new Date().toISOString(),
-    ...fields,
-  };
-}
-
 /** A push handler that applies every change, or rejects it for `reason`. */
 export function createPushHandler(
   records: Partial<Records> = {},
   reason?: RejectionReason,
 ) {
-  const status = reason ? "rejected" : "applied";
-  return ({ changes }: PushRequest): Promise<PushResponse> =>
-    Promise.resolve({
-      results: changes.map(({ id }) => ({ id, status, reason })),
-      records: { ...emptyRecords, ...records },
-      epoch: EPOCH,
-      serverTime: new Date().toISOString(),
-    });
+  return (request: PushRequest) =>
+    Promise.resolve(createPushResponse(request, records, reason));
 }
 
 export function waitForState(

@@ -6,10 +6,8 @@ import type { PushRequest } from "@/sync/SyncTransport";
 import { errorResponse, okResponse } from "../../support/fakeHttpServer";
 import { pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
-import {
-  createPushResponse,
-  createTestSession,
-} from "../../support/testSession";
+import { createPushResponse } from "../../support/syncResponses";
+import { createTestSession } from "../../support/testSession";
 import { seedAudit } from "../../support/testStore";
 
 const PUSH_ROUTE = "POST /sync/changes";
