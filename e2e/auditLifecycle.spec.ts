@@ -1,14 +1,15 @@
 import type { Page } from "@playwright/test";
 
-import { createSystem, expect, type SeededUser, test } from "./support";
+import { createSystem, expect, test } from "./support";
 import {
   chooseResult,
   expectStatistic,
-  getButton,
   goToNextQuestion,
   openAudit,
   openChecklist,
+  scheduleAudit,
 } from "./support/auditSteps";
+import { getButton, getField, openTab } from "./support/controls";
 import {
   closeFromReport,
   collectSignature,
@@ -18,11 +19,8 @@ import {
 const AUDIT_TITLE = "Yard audit";
 const FINDING = "The fence has a gap beside the loading dock.";
 
-const getField = (page: Page, name: string) =>
-  page.getByRole("textbox", { name, exact: true });
-
 async function writeChecklist(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Templates" }).click();
+  await openTab(page, "Templates");
   await getButton(page, "New template").click();
   await getField(page, "Template name").fill("Yard inspection");
   await getField(page, "Question").fill("Is the gate locked?");
@@ -30,19 +28,6 @@ async function writeChecklist(page: Page): Promise<void> {
   await expect(getField(page, "Question")).toBeEmpty();
   await getField(page, "Question").fill("Is the fence intact?");
   await getButton(page, "Publish").click();
-}
-
-async function scheduleAudit(page: Page, auditor: SeededUser): Promise<void> {
-  await page.getByRole("tab", { name: "Audit Plan" }).click();
-  await getButton(page, "Create audit").click();
-  await getField(page, "Title").fill(AUDIT_TITLE);
-  await page.getByRole("button", { name: /^Management system/ }).click();
-  await page.getByRole("radio", { name: "Site security" }).click();
-  await page.getByRole("button", { name: /^Checklist/ }).click();
-  await page.getByRole("radio", { name: "Yard inspection" }).click();
-  await getField(page, "Site").fill("North plant");
-  await page.getByRole("checkbox", { name: auditor.displayName }).check();
-  await getButton(page, "Schedule audit").click();
 }
 
 async function answerChecklist(page: Page): Promise<void> {
@@ -62,7 +47,13 @@ test("an audit runs from a new checklist to a closed report on a second device",
   await createSystem(company.planner, "Site security", "security");
   const planner = await openDevice(company.planner);
   await writeChecklist(planner.page);
-  await scheduleAudit(planner.page, company.auditor);
+  await openTab(planner.page, "Audit Plan");
+  await scheduleAudit(planner.page, {
+    title: AUDIT_TITLE,
+    systemName: "Site security",
+    templateName: "Yard inspection",
+    auditorName: company.auditor.displayName,
+  });
 
   const auditor = await openDevice(company.auditor);
   await openAudit(auditor.page, AUDIT_TITLE);

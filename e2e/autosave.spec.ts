@@ -2,6 +2,7 @@ import { expect, planAudit, test } from "./support";
 import {
   goToNextQuestion,
   openAudit,
+  openAuditChecklist,
   openChecklist,
 } from "./support/auditSteps";
 
@@ -22,8 +23,7 @@ test("a note survives a kill, and Continue returns to its question", async ({
   await expect(page.getByText(/^Saved today/)).toBeVisible();
   await device.restart();
 
-  await openAudit(page, audit.title);
-  await openChecklist(page);
+  await openAuditChecklist(page, audit.title);
   await expect(
     page.getByRole("heading", { name: "Are work instructions current?" }),
   ).toBeVisible();

@@ -1,10 +1,11 @@
 import { expect, planAudit, test } from "./support";
-import { getButton } from "./support/auditSteps";
+import { openAuditChecklist } from "./support/auditSteps";
+import { getButton } from "./support/controls";
 import {
   createSidewaysPhoto,
   dragOnPhoto,
   getThumbnails,
-  openFirstQuestion,
+  importPhotos,
   readPixel,
   takePhotos,
   waitForUploads,
@@ -16,17 +17,17 @@ test("a second device receives photos and opens them offline", async ({
 }) => {
   const audit = await planAudit(company);
   const author = await openDevice(company.auditor);
-  await openFirstQuestion(author.page, audit.title);
+  await openAuditChecklist(author.page, audit.title);
   await takePhotos(author.page, 3);
   await waitForUploads(company.planner, 3);
 
   const colleague = await openDevice(company.planner);
   const { page } = colleague;
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await expect(getThumbnails(page).locator("img")).toHaveCount(3);
   await colleague.goOffline();
   await colleague.restart();
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await getThumbnails(page).first().click();
 
   const photo = page.getByRole("img", { name: "Photo", exact: true });
@@ -40,15 +41,10 @@ test("an imported photo with EXIF orientation 6 is upright at 2048 px", async ({
 }) => {
   const audit = await planAudit(company);
   const { page } = await openDevice(company.auditor);
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   const buffer = await createSidewaysPhoto(page);
 
-  await getButton(page, "Add photo").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose from library").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "portrait.jpg", mimeType: "image/jpeg", buffer });
+  await importPhotos(page, buffer, 1);
 
   expect(await waitForUploads(company.planner, 1)).toMatchObject([
     { file: { width: 1536, height: 2048 } },
@@ -65,7 +61,7 @@ test("annotating, cancelling and restarting leaves the original", async ({
   const audit = await planAudit(company);
   const device = await openDevice(company.auditor);
   const { page } = device;
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await device.goOffline();
   await takePhotos(page, 1);
   await getButton(page, "Annotate").click();
@@ -77,7 +73,7 @@ test("annotating, cancelling and restarting leaves the original", async ({
   await getButton(page, "Discard").click();
 
   await device.restart();
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await getThumbnails(page).click();
 
   const photo = page.getByRole("img", { name: "Photo", exact: true });
@@ -91,7 +87,7 @@ test("leaving the camera keeps the video, which a colleague can play", async ({
 }) => {
   const audit = await planAudit(company);
   const author = await openDevice(company.auditor);
-  await openFirstQuestion(author.page, audit.title);
+  await openAuditChecklist(author.page, audit.title);
   await getButton(author.page, "Add video").click();
   await getButton(author.page, "Start recording").click();
   await expect(author.page.getByRole("timer")).toHaveText(/0:0[2-9] \/ 2:00/);
@@ -99,7 +95,7 @@ test("leaving the camera keeps the video, which a colleague can play", async ({
   await waitForUploads(company.planner, 1);
 
   const { page } = await openDevice(company.planner);
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await page.getByRole("button", { name: /^Video, 0:\d\d$/ }).click();
 
   await expect(page.locator("video")).toHaveJSProperty("videoWidth", 640);
@@ -111,7 +107,7 @@ test("a recording is transcribed by the server once confirmed", async ({
 }) => {
   const audit = await planAudit(company);
   const { page } = await openDevice(company.auditor);
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await getButton(page, "Record audio").click();
   await expect(page.getByRole("timer")).toHaveText(/0:0[1-9] \/ 10:00/);
   await getButton(page, "Stop and save").click();

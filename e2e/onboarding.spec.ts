@@ -11,6 +11,8 @@ import {
   type UserDraft,
 } from "./support";
 import { openSettings } from "./support/accountSteps";
+import { scheduleAudit } from "./support/auditSteps";
+import { openTab } from "./support/controls";
 import {
   type ProductionServer,
   startProductionServer,
@@ -52,7 +54,7 @@ async function inviteAuditor(page: Page) {
   await page.getByRole("button", { name: "Send invitation" }).click();
   await expect(page.getByText(auditor.email, { exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "Audit Plan" }).click();
+  await openTab(page, "Audit Plan");
 }
 
 /** Other specs cover the checklist editor, so this one uses the API. */
@@ -70,18 +72,6 @@ async function createChecklist(apiUrl: string) {
   );
   await createSystem(client, "Quality · ISO 9001", "quality");
   await createTemplate(client, threeQuestionTemplate);
-}
-
-async function assignAudit(page: Page, title: string) {
-  await page.getByRole("button", { name: "Create audit" }).first().click();
-  await page.getByRole("textbox", { name: "Title" }).fill(title);
-  await page.getByRole("button", { name: "Management system:" }).click();
-  await page.getByRole("radio", { name: "Quality · ISO 9001" }).click();
-  await page.getByRole("button", { name: "Checklist:" }).click();
-  await page.getByRole("radio", { name: threeQuestionTemplate.name }).click();
-  await page.getByRole("textbox", { name: "Site" }).fill("North plant");
-  await page.getByRole("checkbox", { name: auditor.displayName }).click();
-  await page.getByRole("button", { name: "Schedule audit" }).click();
 }
 
 test("a company goes from an empty database to an assigned audit", async ({
@@ -107,7 +97,12 @@ test("a company goes from an empty database to an assigned audit", async ({
   const auditorDevice = await openDevice(null, { apiUrl });
   await acceptInvitation(auditorDevice.page, server, auditor);
 
-  await assignAudit(plannerDevice.page, "Casting line audit");
+  await scheduleAudit(plannerDevice.page, {
+    title: "Casting line audit",
+    systemName: "Quality · ISO 9001",
+    templateName: threeQuestionTemplate.name,
+    auditorName: auditor.displayName,
+  });
 
   await expect(
     auditorDevice.page.getByRole("button", { name: "Casting line audit" }),

@@ -3,11 +3,18 @@ import type { Page } from "@playwright/test";
 import { createSystem, expect, test } from "./support";
 import {
   chooseResult,
-  getButton,
   goToNextQuestion,
   openAudit,
   openChecklist,
+  scheduleAudit,
 } from "./support/auditSteps";
+import {
+  chooseMenuAction,
+  chooseOption,
+  getButton,
+  getField,
+  openTab,
+} from "./support/controls";
 import {
   closeFromReport,
   collectSignature,
@@ -20,23 +27,6 @@ Receiving,8.7.1,Is the quarantine area marked?
 Storage,7.1.4,Are the emergency exits clear?
 `;
 const FIRST_FINDING = "The floor marking is worn away";
-
-function getField(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole("tab", { name }).click();
-}
-
-async function chooseOption(
-  page: Page,
-  field: RegExp,
-  option: string,
-): Promise<void> {
-  await page.getByRole("button", { name: field }).click();
-  await page.getByRole("radio", { name: option }).click();
-}
 
 async function recordNegative(page: Page, description: string): Promise<void> {
   await chooseResult(page, "Negative");
@@ -60,12 +50,11 @@ test("a finding is followed from an imported checklist to its repeat", async ({
   });
 
   await test.step("run and close an audit", async () => {
-    await getButton(page, "Create audit").click();
-    await getField(page, "Title").fill("Warehouse audit");
-    await chooseOption(page, /^Management system/, "Quality · ISO 9001");
-    await chooseOption(page, /^Checklist/, "Warehouse");
-    await getField(page, "Site").fill("North plant");
-    await getButton(page, "Schedule audit").click();
+    await scheduleAudit(page, {
+      title: "Warehouse audit",
+      systemName: "Quality · ISO 9001",
+      templateName: "Warehouse",
+    });
     await openChecklist(page);
     await recordNegative(page, FIRST_FINDING);
     await goToNextQuestion(page, "Are the emergency exits clear?");
@@ -121,8 +110,7 @@ test("a finding is followed from an imported checklist to its repeat", async ({
     await device.goOffline();
     await device.restart();
     await openAudit(page, "Warehouse audit");
-    await getButton(page, "More actions").click();
-    await page.getByRole("menuitem", { name: "Schedule again" }).click();
+    await chooseMenuAction(page, "Schedule again");
     await getButton(page, "Schedule audit").click();
     await expect(
       page.getByRole("button", { name: /^Previous audit.*1 finding/ }),

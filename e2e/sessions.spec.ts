@@ -1,9 +1,6 @@
 import { expect, planAudit, startAudit, test } from "./support";
-import {
-  answerQuestions,
-  expectSignedOut,
-  pressLogout,
-} from "./support/accountSteps";
+import { expectSignedOut, pressLogout } from "./support/accountSteps";
+import { answerQuestions } from "./support/auditSteps";
 
 test("a first sign-in needs a connection", async ({ company, openDevice }) => {
   const device = await openDevice(null);

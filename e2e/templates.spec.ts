@@ -12,16 +12,8 @@ import {
   threeQuestionTemplate,
   viewports,
 } from "./support";
+import { getButton, getField, openTab } from "./support/controls";
 import { importFile } from "./support/templateSteps";
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-const getField = (page: Page, name: string) =>
-  page.getByRole("textbox", { name, exact: true });
-
-async function openTemplates(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: /Templates/ }).click();
-}
 
 async function dragFirstRowToEnd(page: Page): Promise<void> {
   const handles = page.getByTestId("dragHandle");
@@ -64,7 +56,7 @@ test("a draft written offline survives a restart and reaches the server", async 
   const device = await openDevice(company.planner);
   const { page } = device;
   await device.goOffline();
-  await openTemplates(page);
+  await openTab(page, "Templates");
   await getButton(page, "New template").click();
   await getField(page, "Template name").fill("Yard inspection");
   await getField(page, "Question").fill("Is the gate locked?");
@@ -75,7 +67,7 @@ test("a draft written offline survives a restart and reaches the server", async 
   await expect(getButton(page, /^Yard inspection.*2 questions/)).toBeVisible();
 
   await device.restart();
-  await openTemplates(page);
+  await openTab(page, "Templates");
   await getButton(page, /^Yard inspection.*Draft/).click();
   await getButton(page, "Publish").click();
   await device.goOnline();
@@ -104,7 +96,7 @@ test("dragging a question publishes the new order as a new version", async ({
 }) => {
   await createTemplate(company.planner, threeQuestionTemplate);
   const { page } = await openDevice(company.planner);
-  await openTemplates(page);
+  await openTab(page, "Templates");
   await getButton(page, /^Workshop checklist/).click();
   await getButton(page, /^Workshop ?3 questions$/).click();
 
@@ -149,7 +141,7 @@ test("an imported checklist exports and imports back unchanged", async ({
   const { page } = await openDevice(company.planner, {
     viewport: viewports.phone,
   });
-  await openTemplates(page);
+  await openTab(page, "Templates");
   await importFile(
     page,
     "Taller.csv",
@@ -208,7 +200,7 @@ test("a checklist of 5,000 questions imports and can be searched in the editor",
       `Aisle ${Math.floor(index / 100) + 1},Is rack ${index + 1} marked?`,
   );
   const { page } = await openDevice(company.planner);
-  await openTemplates(page);
+  await openTab(page, "Templates");
   await importFile(
     page,
     "Racks.csv",

@@ -1,5 +1,6 @@
 import { expect, planAudit, test } from "./support";
-import { getButton, openAudit } from "./support/auditSteps";
+import { openAudit } from "./support/auditSteps";
+import { chooseMenuAction, getButton } from "./support/controls";
 
 // UTC+14 and UTC-11, so that either direction of a shift changes the day.
 for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
@@ -22,8 +23,7 @@ for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
     const audit = await planAudit(company, { startDate: "2040-03-01" });
     const { page } = await openDevice(company.planner, { timezoneId });
     await openAudit(page, audit.title);
-    await getButton(page, "More actions").click();
-    await page.getByRole("menuitem", { name: "Edit audit" }).click();
+    await chooseMenuAction(page, "Edit audit");
 
     await getButton(page, "End date: 1 Mar 2040").click();
     await page.getByTestId("react-native-paper-dates-day-2040-2-31").click();

@@ -1,5 +1,5 @@
 import { expect, test } from "../support";
-import { getButton } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("a planner of an empty company is offered Create audit", async ({
   company,

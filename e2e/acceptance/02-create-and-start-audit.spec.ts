@@ -7,9 +7,10 @@ import {
 } from "../support";
 import {
   expectStatistic,
-  getButton,
   openChecklist,
+  scheduleAudit,
 } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("a created and started audit is in progress with three answers", async ({
   company,
@@ -19,14 +20,11 @@ test("a created and started audit is in progress with three answers", async ({
   await createTemplate(company.planner, threeQuestionTemplate);
   const { page } = await openDevice(company.planner);
 
-  await getButton(page, "Create audit").click();
-  await page.getByRole("textbox", { name: "Title" }).fill("Workshop audit");
-  await page.getByRole("button", { name: /^Management system/ }).click();
-  await page.getByRole("radio", { name: "Quality · ISO 9001" }).click();
-  await page.getByRole("button", { name: /^Checklist/ }).click();
-  await page.getByRole("radio", { name: "Workshop checklist" }).click();
-  await page.getByRole("textbox", { name: "Site" }).fill("North plant");
-  await getButton(page, "Schedule audit").click();
+  await scheduleAudit(page, {
+    title: "Workshop audit",
+    systemName: "Quality · ISO 9001",
+    templateName: "Workshop checklist",
+  });
   await openChecklist(page);
   await getButton(page, "Back").click();
 

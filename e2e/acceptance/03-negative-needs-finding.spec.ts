@@ -1,11 +1,10 @@
 import { expect, planAudit, test } from "../support";
 import {
   chooseResult,
-  getButton,
   goToNextQuestion,
-  openAudit,
-  openChecklist,
+  openAuditChecklist,
 } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("a negative result blocks Next until its finding is saved", async ({
   company,
@@ -13,8 +12,7 @@ test("a negative result blocks Next until its finding is saved", async ({
 }) => {
   const audit = await planAudit(company);
   const { page } = await openDevice(company.auditor);
-  await openAudit(page, audit.title);
-  await openChecklist(page);
+  await openAuditChecklist(page, audit.title);
 
   await chooseResult(page, "Negative");
   await getButton(page, "Next").click();

@@ -2,11 +2,11 @@ import { expect, planAudit, test } from "../support";
 import {
   chooseResult,
   expectStatistic,
-  getButton,
   goToNextQuestion,
   openAudit,
   openChecklist,
 } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("N/A clears the score and leaves the maximum", async ({
   company,

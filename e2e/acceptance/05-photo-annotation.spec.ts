@@ -1,9 +1,9 @@
 import { expect, planAudit, test } from "../support";
-import { getButton } from "../support/auditSteps";
+import { openAuditChecklist } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 import {
   dragOnPhoto,
   getThumbnails,
-  openFirstQuestion,
   readPixel,
   takePhotos,
   waitForUploads,
@@ -15,7 +15,7 @@ test("an annotated photo is a second item that references the original", async (
 }) => {
   const audit = await planAudit(company);
   const { page } = await openDevice(company.auditor);
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
 
   await takePhotos(page, 1);
   await getButton(page, "Annotate").click();

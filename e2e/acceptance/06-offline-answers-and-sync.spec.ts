@@ -1,13 +1,13 @@
 import { expect, planAudit, startAudit, test } from "../support";
+import { switchAutomaticSyncOff } from "../support/accountSteps";
 import {
   chooseResult,
   expectStatistic,
-  getButton,
   goToNextQuestion,
   openAudit,
-  openChecklist,
-  switchAutomaticSyncOff,
+  openAuditChecklist,
 } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("answers given offline reach a second device after Sync", async ({
   company,
@@ -21,8 +21,7 @@ test("answers given offline reach a second device after Sync", async ({
   await switchAutomaticSyncOff(page);
 
   await device.goOffline();
-  await openAudit(page, audit.title);
-  await openChecklist(page);
+  await openAuditChecklist(page, audit.title);
   await chooseResult(page, "Positive");
   await goToNextQuestion(page, "Are work instructions current?");
   await chooseResult(page, "N/A");

@@ -1,10 +1,7 @@
 import { expect, planAudit, test } from "../support";
-import { getButton } from "../support/auditSteps";
-import {
-  getThumbnails,
-  openFirstQuestion,
-  waitForUploads,
-} from "../support/evidenceSteps";
+import { openAuditChecklist } from "../support/auditSteps";
+import { getButton } from "../support/controls";
+import { getThumbnails, waitForUploads } from "../support/evidenceSteps";
 
 test("offline, Dictate explains itself and Record audio still saves", async ({
   company,
@@ -13,7 +10,7 @@ test("offline, Dictate explains itself and Record audio still saves", async ({
   const audit = await planAudit(company);
   const device = await openDevice(company.auditor);
   const { page } = device;
-  await openFirstQuestion(page, audit.title);
+  await openAuditChecklist(page, audit.title);
   await device.goOffline();
   const message = page.getByText("Voice recognition needs a connection");
   await expect(message).toBeVisible();

@@ -1,10 +1,6 @@
 import { expect, planAudit, startAudit, test } from "../support";
-import {
-  chooseResult,
-  getButton,
-  openAudit,
-  openChecklist,
-} from "../support/auditSteps";
+import { chooseResult, openAuditChecklist } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("the newer result wins, both devices warn, and History holds the other", async ({
   company,
@@ -15,8 +11,7 @@ test("the newer result wins, both devices warn, and History holds the other", as
   const { page: first } = await openDevice(company.auditor);
   const { page: second } = await openDevice(company.secondAuditor);
   for (const page of [first, second]) {
-    await openAudit(page, audit.title);
-    await openChecklist(page);
+    await openAuditChecklist(page, audit.title);
   }
   await expect(
     first.getByText("Environment Auditor has this question open"),

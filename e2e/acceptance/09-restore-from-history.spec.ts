@@ -2,11 +2,10 @@ import { expect, planAudit, test } from "../support";
 import {
   chooseResult,
   expectStatistic,
-  getButton,
   goToNextQuestion,
-  openAudit,
-  openChecklist,
+  openAuditChecklist,
 } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 
 test("restoring the second of four snapshots brings its answers back", async ({
   company,
@@ -14,8 +13,7 @@ test("restoring the second of four snapshots brings its answers back", async ({
 }) => {
   const audit = await planAudit(company);
   const { page } = await openDevice(company.auditor);
-  await openAudit(page, audit.title);
-  await openChecklist(page);
+  await openAuditChecklist(page, audit.title);
   await chooseResult(page, "Positive");
   await goToNextQuestion(page, "Are work instructions current?");
   await chooseResult(page, "Positive");

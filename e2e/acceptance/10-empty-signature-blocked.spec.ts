@@ -1,5 +1,6 @@
 import { expect, planAudit, startAudit, test } from "../support";
-import { getButton, openAudit } from "../support/auditSteps";
+import { openAudit } from "../support/auditSteps";
+import { getButton } from "../support/controls";
 import { drawSignature, fillSigner, openReport } from "../support/reportSteps";
 
 test("an empty pad is blocked, and a drawn signature appears in the report", async ({

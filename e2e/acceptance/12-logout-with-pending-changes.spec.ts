@@ -1,10 +1,10 @@
 import { expect, planAudit, startAudit, test } from "../support";
 import {
-  answerQuestions,
   expectSignedOut,
   pressLogout,
+  switchAutomaticSyncOff,
 } from "../support/accountSteps";
-import { switchAutomaticSyncOff } from "../support/auditSteps";
+import { answerQuestions } from "../support/auditSteps";
 
 test("Sync and log out uploads pending changes before signing out", async ({
   company,

@@ -1,16 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
-import {
-  chooseResult,
-  getButton,
-  goToNextQuestion,
-  openAudit,
-  openChecklist,
-} from "./auditSteps";
-import { threeQuestionTemplate } from "./testCompany";
+import { openTab } from "./controls";
 
 export async function openSettings(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 }
 
@@ -23,22 +16,9 @@ export async function expectSignedOut(page: Page): Promise<void> {
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 }
 
-/** Answers the first questions of `planAudit`'s audit, from the Audit Plan. */
-export async function answerQuestions(
-  page: Page,
-  questionCount: number,
-): Promise<void> {
-  const questions = threeQuestionTemplate.sections.flatMap(
-    (section) => section.questions,
-  );
-  await openAudit(page, "Workshop audit");
-  await openChecklist(page);
-  await chooseResult(page, "Positive");
-  for (const { text } of questions.slice(1, questionCount)) {
-    await goToNextQuestion(page, text);
-    await chooseResult(page, "Positive");
-  }
-  await getButton(page, "Back").click();
-  await expect(page.getByRole("radiogroup", { name: "Result" })).toBeHidden();
-  await getButton(page, "Back").click();
+/** Starts and ends on the Audit Plan. */
+export async function switchAutomaticSyncOff(page: Page): Promise<void> {
+  await openTab(page, "Settings");
+  await page.getByRole("switch", { name: "Sync automatically" }).uncheck();
+  await openTab(page, "Audit Plan");
 }

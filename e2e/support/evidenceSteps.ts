@@ -1,20 +1,11 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { ApiClient } from "../../dev/seed/apiClient";
-import { getButton, openAudit, openChecklist } from "./auditSteps";
+import { chooseFiles, getButton } from "./controls";
 
 /** The thumbnails of the open question. */
 export function getThumbnails(page: Page): Locator {
   return page.getByRole("group", { name: "Evidence" }).getByRole("button");
-}
-
-/** Goes from the Audit Plan to the question where the audit resumes. */
-export async function openFirstQuestion(
-  page: Page,
-  auditTitle: string,
-): Promise<void> {
-  await openAudit(page, auditTitle);
-  await openChecklist(page);
 }
 
 /** Opens the camera, takes `count` photos and leaves the camera open. */
@@ -24,6 +15,21 @@ export async function takePhotos(page: Page, count: number): Promise<void> {
     await getButton(page, "Take photo").click();
   }
   await expect(page.getByText(`${count} saved`)).toBeVisible();
+}
+
+/** Adds `count` copies of a JPEG from the library and leaves the camera open. */
+export async function importPhotos(
+  page: Page,
+  buffer: Buffer,
+  count: number,
+): Promise<void> {
+  const file = { name: "photo.jpg", mimeType: "image/jpeg", buffer };
+  await getButton(page, "Add photo").click();
+  await chooseFiles(
+    page,
+    "Choose from library",
+    Array.from({ length: count }, () => file),
+  );
 }
 
 /** Drags over the editor's photo. Points are fractions of its size. */

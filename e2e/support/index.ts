@@ -5,6 +5,7 @@ export * from "../../dev/seed/dates";
 export * from "../../dev/seed/evidence";
 export * from "../../dev/seed/findings";
 export * from "../../dev/seed/templates";
+export * from "./completeAudit";
 export * from "./Device";
 export * from "./fixtures";
 export * from "./testCompany";

@@ -4,7 +4,7 @@ import { promisify } from "node:util";
 
 import { type Page, test } from "@playwright/test";
 
-import { getButton } from "./auditSteps";
+import { getButton } from "./controls";
 
 interface RenderedPdf {
   /** The text of all pages, with each run of white space as one space. */

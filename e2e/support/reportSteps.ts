@@ -1,6 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
-import { getButton } from "./auditSteps";
+import { openAudit } from "./auditSteps";
+import { getButton } from "./controls";
+import type { Device } from "./Device";
 
 /** Opens the Report from Audit Detail. */
 export async function openReport(page: Page): Promise<void> {
@@ -8,6 +10,17 @@ export async function openReport(page: Page): Promise<void> {
   await expect(
     page.getByRole("heading", { name: "Report", exact: true }),
   ).toBeVisible();
+}
+
+/** Starts on the Audit Plan, and goes offline once the audit is downloaded. */
+export async function openReportOffline(
+  device: Device,
+  title: string,
+): Promise<void> {
+  await openAudit(device.page, title);
+  await expect(device.page.getByText("Ready on this device")).toBeVisible();
+  await device.goOffline();
+  await openReport(device.page);
 }
 
 export async function fillSigner(page: Page, name: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "./auditSteps";
+import { chooseFiles, getButton } from "./controls";
 
 /** Starts on the Templates tab and ends on the import preview. */
 export async function importFile(
@@ -9,9 +9,9 @@ export async function importFile(
   buffer: Buffer,
 ): Promise<void> {
   await getButton(page, "Import").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose file").click();
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: "application/octet-stream", buffer });
+  await chooseFiles(page, "Choose file", {
+    name,
+    mimeType: "application/octet-stream",
+    buffer,
+  });
 }
