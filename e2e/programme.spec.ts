@@ -92,6 +92,7 @@ test("a finding is followed from an imported checklist to its repeat", async ({
       "Nobody inspects the floor",
     );
     await getButton(page, "Verify effective").click();
+    await getButton(page, "Verify").click();
     await expect
       .poll(() => company.planner.pull())
       .toMatchObject({

@@ -142,6 +142,7 @@ describe("the action screen", () => {
     const { store, expectStored } = await renderAction(DONE);
 
     await pressButton("Verify effective");
+    await pressButton("Verify");
 
     await screen.findByText(/text and evidence are locked/);
     expect(screen.queryByLabelText("Root cause")).toBeNull();

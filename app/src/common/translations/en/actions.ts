@@ -80,6 +80,10 @@ export const actions = {
   steps: {
     markDone: "Mark as done",
     verify: "Verify effective",
+    verifyTitle: "Did this action work?",
+    verifyMessage:
+      "It is recorded as verified effective in your name, and its text and evidence are locked.",
+    confirmVerify: "Verify",
     sendBack: "Send back",
     reopen: "Reopen",
     reopenTitle: "Open this action again?",

@@ -84,6 +84,10 @@ export const actions: Translation<typeof english> = {
   steps: {
     markDone: "Marcar como realizada",
     verify: "Verificar eficacia",
+    verifyTitle: "¿Ha funcionado esta acción?",
+    verifyMessage:
+      "Se registrará su eficacia como verificada a tu nombre, y su texto y sus evidencias quedarán bloqueados.",
+    confirmVerify: "Verificar",
     sendBack: "Devolver",
     reopen: "Reabrir",
     reopenTitle: "¿Abrir de nuevo esta acción?",

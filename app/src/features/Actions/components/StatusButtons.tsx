@@ -28,6 +28,16 @@ export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
     await updateAction(store, { id, fields: { status: nextStatus } });
   }
 
+  // Its button replaces "Mark as done", so a double tap would otherwise verify.
+  async function confirmVerification(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t("steps.verifyTitle"),
+      message: t("steps.verifyMessage"),
+      confirmLabel: t("steps.confirmVerify"),
+    });
+    if (isConfirmed) await changeStatus("verified");
+  }
+
   async function confirmReopening(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t("steps.reopenTitle"),
@@ -61,7 +71,7 @@ export function StatusButtons({ action }: { action: ActionItem }): ReactNode {
           variant="primary"
           icon="check-decagram"
           label={t("steps.verify")}
-          onPress={() => runTask(() => changeStatus("verified"))}
+          onPress={() => runTask(confirmVerification)}
           style={style}
         />
       )}
