@@ -31,6 +31,8 @@ export interface CloseCheck {
   questionsToDo: NumberedQuestion[];
   negativesWithoutFinding: NumberedQuestion[];
   questionsInConflict: NumberedQuestion[];
+  /** Positive or negative but not scored, which counts as 0 in the total. */
+  questionsWithoutScore: NumberedQuestion[];
   outdatedSignatureCount: number;
   isConclusionMissing: boolean;
   unsentMediaCount: number;
@@ -56,6 +58,14 @@ export function checkClose(input: CloseCheckInput): CloseCheck {
     ({ id }) =>
       answers.get(id)?.result === "negative" && !idsWithFinding.has(id),
   );
+  const questionsWithoutScore = questions.filter(({ id, scorable }) => {
+    const { result, score } = answers.get(id) ?? {};
+    return (
+      scorable &&
+      score === null &&
+      (result === "positive" || result === "negative")
+    );
+  });
 
   const blockers: CloseBlocker[] = [];
   if (questionsToDo.length > 0) {
@@ -72,6 +82,7 @@ export function checkClose(input: CloseCheckInput): CloseCheck {
     blockers,
     questionsToDo,
     negativesWithoutFinding,
+    questionsWithoutScore,
     questionsInConflict: questions.filter(({ id }) => conflicts.has(id)),
     outdatedSignatureCount: input.signatures.filter((signature) =>
       isSignatureOutdated(signature, input.contentHash),

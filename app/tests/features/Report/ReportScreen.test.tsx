@@ -83,6 +83,38 @@ test("a negative without a finding links to its question", async () => {
   expect(await screen.findByRole("radio", { name: "Negative" })).toBeChecked();
 });
 
+test("an answer without a score is pointed out before Close", async () => {
+  const device = await createReportDevice({
+    questions: buildQuestions(1).map((question) => ({
+      ...question,
+      scorable: true,
+      maxScore: 5,
+    })),
+  });
+  await device.seed({
+    answers: [buildAnswer({ ...device.getKey(0), score: null })],
+  });
+
+  await device.openReport();
+
+  expect(
+    screen.getByRole("button", {
+      name: /1 answer without a score.*Recommended/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test("the check asks for the conclusion before the signature that attests it", async () => {
+  const device = await createReportDevice();
+
+  await device.openReport();
+
+  const titles = screen
+    .getAllByText(/^No (conclusion|signature) yet$/)
+    .map(({ children }) => children);
+  expect(titles).toEqual([["No conclusion yet"], ["No signature yet"]]);
+});
+
 test("a missing conclusion does not prevent Close", async () => {
   const device = await createReportDevice();
   await device.completeAndSign();

@@ -89,6 +89,8 @@ export const report = {
     toDo_other: "{{count}} questions to do",
     withoutFinding_one: "{{count}} negative without a finding",
     withoutFinding_other: "{{count}} negatives without a finding",
+    withoutScore_one: "{{count}} answer without a score, counted as 0",
+    withoutScore_other: "{{count}} answers without a score, counted as 0",
     signatureMissing: "No signature yet",
     conflicts_one: "{{count}} conflict to review",
     conflicts_other: "{{count}} conflicts to review",

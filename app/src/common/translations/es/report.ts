@@ -92,6 +92,8 @@ export const report: Translation<typeof english> = {
     toDo_other: "{{count}} preguntas pendientes",
     withoutFinding_one: "{{count}} resultado no conforme sin hallazgo",
     withoutFinding_other: "{{count}} resultados no conformes sin hallazgo",
+    withoutScore_one: "{{count}} respuesta sin puntuación, cuenta como 0",
+    withoutScore_other: "{{count}} respuestas sin puntuación, cuentan como 0",
     signatureMissing: "Aún no hay firma",
     conflicts_one: "{{count}} conflicto por revisar",
     conflicts_other: "{{count}} conflictos por revisar",

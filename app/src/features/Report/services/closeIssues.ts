@@ -13,18 +13,21 @@ export interface CloseIssue {
   questions: NumberedQuestion[];
 }
 
-/** The issues that `check` found, blocking ones first. */
+/**
+ * The issues that `check` found, in the order of work: the signature follows
+ * everything that it attests, since a later change outdates it.
+ */
 export function listCloseIssues(
   check: CloseCheck,
   t: TextContext["t"],
 ): CloseIssue[] {
   const createQuestionIssue = (
-    key: "toDo" | "withoutFinding" | "conflicts",
+    key: "toDo" | "withoutFinding" | "conflicts" | "withoutScore",
     questions: NumberedQuestion[],
   ): CloseIssue | false =>
     questions.length > 0 && {
       title: t(`check.${key}`, { count: questions.length }),
-      isBlocking: key !== "conflicts",
+      isBlocking: key === "toDo" || key === "withoutFinding",
       route: "QuestionStep",
       questions,
     };
@@ -38,13 +41,14 @@ export function listCloseIssues(
   return [
     createQuestionIssue("toDo", check.questionsToDo),
     createQuestionIssue("withoutFinding", check.negativesWithoutFinding),
+    createQuestionIssue("conflicts", check.questionsInConflict),
+    createQuestionIssue("withoutScore", check.questionsWithoutScore),
+    check.isConclusionMissing &&
+      createIssue(t("check.conclusionMissing"), "ReportDetails"),
     check.blockers.includes("signature_missing") &&
       createIssue(t("check.signatureMissing"), "Signature", {
         isBlocking: true,
       }),
-    createQuestionIssue("conflicts", check.questionsInConflict),
-    check.isConclusionMissing &&
-      createIssue(t("check.conclusionMissing"), "ReportDetails"),
     outdatedSignatureCount > 0 &&
       createIssue(
         t("check.outdated", { count: outdatedSignatureCount }),
