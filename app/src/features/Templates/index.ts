@@ -6,6 +6,8 @@ import { TemplateImportScreen } from "./screens/TemplateImportScreen";
 import { TemplatesScreen } from "./screens/TemplatesScreen";
 import { TemplateVersionsScreen } from "./screens/TemplateVersionsScreen";
 
+export { SystemDialog } from "./components/SystemDialog";
+
 export const templatesScreens: StackScreens = {
   ManagementSystems: ManagementSystemsScreen,
   TemplateEditor: TemplateEditorScreen,

@@ -21,13 +21,47 @@ async function prepareAudit() {
 }
 
 test("an incomplete form names each missing field", async () => {
-  const { device } = await prepareAudit();
+  const { device, store } = await prepareAudit();
+  await seedAudit(store);
   await renderApp(device, { route: { name: "AuditForm" } });
 
   await pressButton("Schedule audit");
 
   expect(await screen.findAllByText("Fill in this field.")).toHaveLength(2);
   expect(screen.getAllByText("Choose one.")).toHaveLength(2);
+});
+
+test("a company's only system and checklist are preselected", async () => {
+  const { device, store } = await prepareAudit();
+  await renderApp(device, { route: { name: "AuditForm" } });
+  await fillField("Title", "Warehouse");
+  await fillField("Site", "South plant");
+
+  await pressButton("Schedule audit");
+
+  await waitFor(async () => expect(await listAudits(store)).toHaveLength(2));
+});
+
+test("an empty company's first system is added and selected in the form", async () => {
+  await renderApp(await createTestSession(), { route: { name: "AuditForm" } });
+  await pressButton("Add system");
+  await fillField("System name", "Quality");
+
+  await pressButton("Save");
+
+  expect(
+    await screen.findByRole("button", { name: "Management system: Quality" }),
+  ).toBeOnTheScreen();
+});
+
+test("Write a checklist opens an empty template", async () => {
+  await renderApp(await createTestSession(), { route: { name: "AuditForm" } });
+
+  await pressButton("Write a checklist");
+
+  expect(
+    await screen.findByRole("button", { name: /^Publish/ }),
+  ).toBeOnTheScreen();
 });
 
 test("a site of an earlier audit is suggested", async () => {

@@ -1,15 +1,26 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/common/components/Banner";
 import { SelectField } from "@/common/components/SelectField";
 import { useSystems, useTemplates } from "@/common/hooks/companyQueries";
-import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { categoryIcons } from "@/common/theme/appearances";
+import { SystemDialog } from "@/features/Templates";
 
-import type { AuditFormValues } from "../services/auditForm";
+import { getOnlyId, type AuditFormValues } from "../services/auditForm";
+
+/** Selects a company's first system or checklist, added while the form is open. */
+function useOnlyOption(
+  { value, onChange }: { value: string; onChange: (id: string) => void },
+  options: readonly { id: string }[] = [],
+): void {
+  const onlyId = getOnlyId(options);
+  useEffect(() => {
+    if (value === "" && onlyId !== "") onChange(onlyId);
+  }, [value, onlyId, onChange]);
+}
 
 export function ChecklistFields({
   isTemplateFrozen,
@@ -17,7 +28,7 @@ export function ChecklistFields({
   isTemplateFrozen: boolean;
 }): ReactNode {
   const { t } = useTranslation("audits");
-  const { store } = useWorkspace();
+  const [isAddingSystem, setIsAddingSystem] = useState(false);
   const navigation = useAppNavigation();
   const systems = useSystems().data;
   const templates = useTemplates().data;
@@ -27,15 +38,23 @@ export function ChecklistFields({
   const template = useController<AuditFormValues, "templateId">({
     name: "templateId",
   });
+  useOnlyOption(system.field, systems);
+  useOnlyOption(template.field, templates);
   return (
     <>
+      {isAddingSystem && (
+        <SystemDialog
+          systems={systems ?? []}
+          onClose={() => setIsAddingSystem(false)}
+        />
+      )}
       {systems?.length === 0 ? (
         <Banner
           tone={system.fieldState.error ? "negative" : "information"}
           message={t("form.noSystems")}
           action={{
             label: t("form.addSystem"),
-            onPress: () => navigation.navigate("ManagementSystems"),
+            onPress: () => setIsAddingSystem(true),
           }}
         />
       ) : (
@@ -57,10 +76,7 @@ export function ChecklistFields({
           message={t("form.noTemplates")}
           action={{
             label: t("form.addTemplate"),
-            onPress: () =>
-              navigation.navigate("TemplateEditor", {
-                templateId: store.createId(),
-              }),
+            onPress: () => navigation.navigate("TemplateEditor"),
           }}
         />
       ) : (

@@ -25,7 +25,10 @@ export function PreviousAuditLink({ auditId }: { auditId: string }): ReactNode {
   });
   return (
     <Touchable
-      onPress={() => navigation.push("AuditDetail", { auditId })}
+      onPress={() => {
+        // The second tap of a double tap would push the same audit again.
+        if (navigation.isFocused()) navigation.push("AuditDetail", { auditId });
+      }}
       style={styles.link}
     >
       <Column fill>

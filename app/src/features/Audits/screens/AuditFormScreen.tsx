@@ -8,6 +8,8 @@ import type { LocalStore } from "@/database/LocalStore";
 import { getAudit } from "@/database/repositories/auditQueries";
 import { getDraft } from "@/database/repositories/drafts";
 import { listMembers } from "@/database/repositories/members";
+import { listSystems } from "@/database/repositories/systems";
+import { listTemplates } from "@/database/repositories/templates";
 
 import { AuditForm } from "../components/AuditForm";
 import type { AuditFormSource } from "../hooks/useAuditForm";
@@ -15,6 +17,7 @@ import {
   auditDraftSchema,
   getCopiedValues,
   getEmptyValues,
+  getOnlyId,
 } from "../services/auditForm";
 
 interface FormTarget {
@@ -37,7 +40,11 @@ async function loadFormSource(
       draftKey,
       draft,
       editedAudit: null,
-      values: getEmptyValues(getToday(), store.userId),
+      values: {
+        ...getEmptyValues(getToday(), store.userId),
+        systemId: getOnlyId(await listSystems(store)),
+        templateId: getOnlyId(await listTemplates(store)),
+      },
     };
   }
   const audit = await getAudit(store, storedId);

@@ -41,6 +41,12 @@ export function createAuditFormSchema(
     });
 }
 
+/** The empty string unless there is exactly one option. */
+export function getOnlyId(options: readonly { id: string }[]): string {
+  const [first, ...others] = options;
+  return first && others.length === 0 ? first.id : "";
+}
+
 export function getEmptyValues(today: string, userId: string): AuditFormValues {
   return {
     title: "",
