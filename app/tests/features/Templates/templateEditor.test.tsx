@@ -50,6 +50,17 @@ async function publishQuestionTexts(
   );
 }
 
+it("publishes one version after a double tap", async () => {
+  const store = await renderEditor();
+  await fillField("Question", "Is the gate locked?");
+  const button = screen.getByRole("button", { name: "Publish" });
+
+  await Promise.all([fireEvent.press(button), fireEvent.press(button)]);
+  await screen.findByText(/was published\. Planned audits/);
+
+  expect((await getLatestTemplate(store, template.id))?.version).toBe(2);
+});
+
 it("publishes a reworded question as a new version with the same key", async () => {
   const store = await renderEditor();
 

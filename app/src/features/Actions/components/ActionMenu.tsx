@@ -37,7 +37,7 @@ export function ActionMenu({ action }: { action: ActionItem }): ReactNode {
           description: action.audit.title,
           icon: "clipboard-text-outline",
           onPress: () =>
-            navigation.push("AuditDetail", { auditId: action.auditId }),
+            navigation.navigate("AuditDetail", { auditId: action.auditId }),
         },
         action.canVerify && {
           title: t("delete"),

@@ -38,7 +38,7 @@ export function FindingActions({
               key={action.id}
               action={action}
               onPress={() =>
-                navigation.push("CorrectiveAction", { actionId: action.id })
+                navigation.navigate("CorrectiveAction", { actionId: action.id })
               }
             />
           ))}

@@ -60,7 +60,7 @@ export function NewActionDialog({
     autosaver.schedule(() => deleteActionDraft(store, findingId));
     await autosaver.flush();
     onDismiss();
-    navigation.push("CorrectiveAction", { actionId });
+    navigation.navigate("CorrectiveAction", { actionId });
   });
 
   return (

@@ -29,7 +29,7 @@ export function PreviousAnswerDialog({
 
   function openAction(actionId: string): void {
     onDismiss();
-    navigation.push("CorrectiveAction", { actionId });
+    navigation.navigate("CorrectiveAction", { actionId });
   }
 
   return (

@@ -4,11 +4,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { Dialog } from "@/common/components/Dialog";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
-import { runTask } from "@/common/feedback/messages";
+import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { reopenAudit } from "@/database/repositories/auditClosing";
 import { TEXT_LIMITS } from "@/domain/text";
@@ -27,18 +28,21 @@ export function ReopenDialog({
 }: ReopenDialogProps): ReactNode {
   const { t } = useTranslation(["sync", "common"]);
   const { store } = useWorkspace();
-  const { control, handleSubmit, reset } = useForm({
+  const form = useForm({
     defaultValues: { reason: "" },
     resolver: zodResolver(
       z.object({ reason: z.string().trim().min(1, t("common:required")) }),
     ),
   });
 
-  async function reopen({ reason }: { reason: string }): Promise<void> {
-    await reopenAudit(store, { auditId, reason });
-    reset();
-    onDismiss();
-  }
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async ({ reason }) => {
+      await reopenAudit(store, { auditId, reason });
+      form.reset();
+      onDismiss();
+    },
+  );
 
   if (!isOpen) return null;
   return (
@@ -55,14 +59,16 @@ export function ReopenDialog({
           <Button
             variant="primary"
             label={t("reopen.confirm")}
-            onPress={() => runTask(handleSubmit(reopen))}
+            isLoading={isSubmitting}
+            onPress={submit}
           />
         </>
       }
     >
+      {errorMessage && <Banner tone="negative" message={errorMessage} />}
       <Text tone="muted">{t("reopen.message")}</Text>
       <FormTextField
-        control={control}
+        control={form.control}
         name="reason"
         label={t("reopen.reason")}
         multiline

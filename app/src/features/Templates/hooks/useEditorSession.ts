@@ -1,8 +1,7 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { runTask, showError, showMessage } from "@/common/feedback/messages";
+import { runTask, showMessage } from "@/common/feedback/messages";
 import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
@@ -18,6 +17,7 @@ import { findDraftProblem } from "@/domain/templateDraft";
 import { confirmDiscard } from "../services/confirmDiscard";
 import { createEditor, type Editor } from "../services/editorStore";
 import type { EditableTemplate } from "../services/templateEntries";
+import { useSingleSubmission } from "./useSingleSubmission";
 
 export interface EditorSession {
   editor: Editor;
@@ -33,6 +33,7 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
   const { haptics } = useServices().core;
   const { isWide } = useTheme();
   const navigation = useAppNavigation();
+  const { isSubmitted, submit } = useSingleSubmission();
   const autosaver = useAutosaver();
   const [editor] = useState(() =>
     createEditor({
@@ -47,21 +48,18 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
     }),
   );
 
-  const publication = useMutation({
-    async mutationFn() {
-      await autosaver.flush();
-      const { draft } = editor.store.getState();
-      await publishTemplateDraft(store, draft);
-      showMessage(t("editor.published", { name: draft.name.trim() }));
-      navigation.goBack();
-    },
-    onError: showError,
-  });
+  async function publishAndLeave(): Promise<void> {
+    await autosaver.flush();
+    const { draft } = editor.store.getState();
+    await publishTemplateDraft(store, draft);
+    showMessage(t("editor.published", { name: draft.name.trim() }));
+    navigation.goBack();
+  }
 
   function publishDraft(): void {
     const problem = findDraftProblem(editor.store.getState().draft);
     if (!problem) {
-      publication.mutate();
+      submit(publishAndLeave);
       return;
     }
     haptics.play("warning");
@@ -80,7 +78,7 @@ export function useEditorSession(template: EditableTemplate): EditorSession {
 
   return {
     editor,
-    isPublishing: publication.isPending || publication.isSuccess,
+    isPublishing: isSubmitted,
     publishDraft,
     discardDraft: () => runTask(discardDraft),
   };

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +5,7 @@ import { Button } from "@/common/components/Button";
 import { FooterButton } from "@/common/components/FooterButton";
 import { Screen } from "@/common/components/Screen";
 import { TextField } from "@/common/components/TextField";
-import { showError, showMessage } from "@/common/feedback/messages";
+import { showMessage } from "@/common/feedback/messages";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { useTheme } from "@/common/theme/theme";
@@ -21,6 +20,7 @@ import { ImportReview } from "../components/import/ImportReview";
 import { ImportStart } from "../components/import/ImportStart";
 import { MappingForm } from "../components/import/MappingForm";
 import { useChecklistImport } from "../hooks/useChecklistImport";
+import { useSingleSubmission } from "../hooks/useSingleSubmission";
 
 function proposeName(fileName = ""): string {
   return fileName.replace(/(?!^)\.\w+$/, "").slice(0, TEXT_LIMITS.name);
@@ -49,14 +49,13 @@ export function TemplateImportScreen({
       previewImport(loadedFile.source, t("import.defaultSectionTitle")),
     [loadedFile, t],
   );
-  const save = useMutation({
-    async mutationFn(sections: ImportedSection[]) {
-      await saveTemplate(store, { name, sections: toSectionDrafts(sections) });
-      showMessage(t("import.saved", { name }));
-      navigation.goBack();
-    },
-    onError: showError,
-  });
+  const { isSubmitted, submit } = useSingleSubmission();
+
+  async function saveAndLeave(sections: ImportedSection[]): Promise<void> {
+    await saveTemplate(store, { name, sections: toSectionDrafts(sections) });
+    showMessage(t("import.saved", { name }));
+    navigation.goBack();
+  }
 
   if (!loadedFile || !preview) {
     return (
@@ -92,8 +91,8 @@ export function TemplateImportScreen({
       icon="check"
       label={t("import.save", { count: questionCount })}
       isDisabled={problem !== null}
-      isLoading={save.isPending || save.isSuccess}
-      onPress={() => save.mutate(sections)}
+      isLoading={isSubmitted}
+      onPress={() => submit(() => saveAndLeave(sections))}
     />
   );
 
