@@ -27,7 +27,11 @@ export function AutosaveTextField({
   ref,
   ...props
 }: AutosaveTextFieldProps): ReactNode {
-  const { text, changeText, flush } = useAutosavedText(value, onSave);
+  const { text, changeText, flush } = useAutosavedText({
+    label: props.label,
+    storedText: value,
+    saveText: onSave,
+  });
   useImperativeHandle(ref, () => ({
     appendText: (addition) => changeText(`${text} ${addition}`.trim()),
   }));

@@ -1,6 +1,21 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "@/common/feedback/getErrorMessage";
+import { showMessage } from "@/common/feedback/messages";
+import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { saveRefusedText } from "@/database/repositories/refusedTexts";
+import { RuleError } from "@/domain/RuleError";
 
 import { useAutosaver } from "./useAutosaver";
+import { useWorkspace } from "./useWorkspace";
+
+interface AutosavedTextOptions {
+  /** Names the text on the Sync screen if the rules refuse to save it. */
+  label: string;
+  storedText: string;
+  saveText: (text: string) => Promise<unknown>;
+}
 
 interface AutosavedText {
   text: string;
@@ -11,12 +26,19 @@ interface AutosavedText {
 /**
  * Holds text being typed and saves it shortly after each change. A change of
  * `storedText`, such as a colleague's edit, shows once no edit is unsaved.
+ * Text that the rules refuse, as after a colleague's Close, is kept for the
+ * Sync screen.
  */
-export function useAutosavedText(
-  storedText: string,
-  saveText: (text: string) => Promise<unknown>,
-): AutosavedText {
+export function useAutosavedText({
+  label,
+  storedText,
+  saveText,
+}: AutosavedTextOptions): AutosavedText {
+  const { t } = useTranslation("sync");
+  const { store } = useWorkspace();
+  const navigation = useAppNavigation();
   const autosaver = useAutosaver();
+  const [refusedTextId] = useState(() => store.createId());
   const [text, setText] = useState(storedText);
   const [lastStoredText, setLastStoredText] = useState(storedText);
   if (storedText !== lastStoredText) {
@@ -25,12 +47,31 @@ export function useAutosavedText(
     if (autosaver.isIdle() && storedText !== text.trim()) setText(storedText);
   }
 
+  async function saveOrKeepText(changedText: string): Promise<void> {
+    try {
+      await saveText(changedText);
+    } catch (error) {
+      if (!(error instanceof RuleError) || changedText.trim() === "") {
+        throw error;
+      }
+      await saveRefusedText(store, refusedTextId, {
+        label,
+        text: changedText,
+        reason: error.code,
+      });
+      showMessage(t("refused.message", { reason: getErrorMessage(error) }), {
+        label: t("refused.view"),
+        onPress: () => navigation.navigate("Sync"),
+      });
+    }
+  }
+
   return {
     text,
     flush: autosaver.flush,
     changeText(changedText) {
       setText(changedText);
-      autosaver.schedule(() => saveText(changedText));
+      autosaver.schedule(() => saveOrKeepText(changedText));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { assignReferences, type ReferencedFinding } from "@/domain/findings";
 import type { Finding, Severity } from "@/domain/records";
@@ -43,6 +43,20 @@ export function listFindings(
       await selectAuditChecklist(tx, auditId),
       await selectAllFindings(tx, auditId),
     ),
+  );
+}
+
+/** In creation order. */
+export function listDeletedFindings(
+  store: LocalStore,
+  auditId: string,
+): Promise<Finding[]> {
+  return store.read(({ db }) =>
+    db
+      .select()
+      .from(findings)
+      .where(and(eq(findings.auditId, auditId), eq(findings.deleted, true)))
+      .orderBy(findings.id),
   );
 }
 

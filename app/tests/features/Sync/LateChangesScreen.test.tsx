@@ -9,7 +9,7 @@ import { renderApp } from "../../support/renderApp";
 import { createTestSession } from "../../support/testSession";
 import { seedAudit, seedRecords } from "../../support/testStore";
 
-async function renderLateConclusion(role: Role) {
+async function seedLateConclusion(role: Role) {
   const device = await createTestSession({ role });
   const { store } = device.workspace;
   const { auditId } = await seedAudit(store, {
@@ -41,6 +41,11 @@ async function renderLateConclusion(role: Role) {
       },
     ],
   });
+  return { device, store, auditId };
+}
+
+async function renderLateConclusion(role: Role) {
+  const { device, store, auditId } = await seedLateConclusion(role);
   await renderApp(device, {
     route: { name: "LateChanges", params: { auditId } },
   });
@@ -52,6 +57,16 @@ test("an auditor reads a late change and cannot reopen", async () => {
   await renderLateConclusion("auditor");
 
   expect(screen.queryByRole("button", { name: "Reopen audit" })).toBeNull();
+});
+
+test("the step of a closed audit points to its late changes", async () => {
+  const { device, auditId } = await seedLateConclusion("auditor");
+
+  await renderApp(device, {
+    route: { name: "QuestionStep", params: { auditId } },
+  });
+
+  expect(await screen.findByText(/1 change arrived after/)).toBeOnTheScreen();
 });
 
 test("reopening needs a reason", async () => {

@@ -25,6 +25,10 @@ export const findings = {
   deleteTitle: "Delete finding {{reference}}?",
   deleteMessage:
     "It leaves the report for good. Its evidence stays on the question.",
+  deleted_one: "{{count}} deleted finding",
+  deleted_other: "{{count}} deleted findings",
+  deletedHint:
+    "These wordings are not in the report. To use one again, copy it into a new finding.",
   revisions: "Earlier wordings",
   currentRevision: "Current",
   filter: "Filter by severity",

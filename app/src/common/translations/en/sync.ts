@@ -45,6 +45,11 @@ export const sync = {
     uploading: "Sending the file",
     size: "{{megabytes, number}} MB",
   },
+  refused: {
+    message: "{{reason}} What you typed is kept on the Sync screen.",
+    view: "View",
+    problem: "Not saved. {{reason}} This text is only on this device.",
+  },
   change: {
     answer: "Answer",
     finding: "Finding",

@@ -27,6 +27,10 @@ export const findings: Translation<typeof english> = {
   deleteTitle: "¿Eliminar el hallazgo {{reference}}?",
   deleteMessage:
     "Desaparecerá del informe de forma definitiva. Sus evidencias se conservan en la pregunta.",
+  deleted_one: "{{count}} hallazgo eliminado",
+  deleted_other: "{{count}} hallazgos eliminados",
+  deletedHint:
+    "Estas redacciones no figuran en el informe. Para volver a usar una, cópiala en un hallazgo nuevo.",
   revisions: "Redacciones anteriores",
   currentRevision: "Actual",
   filter: "Filtrar por gravedad",

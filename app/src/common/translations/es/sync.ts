@@ -49,6 +49,13 @@ export const sync: Translation<typeof english> = {
     uploading: "Enviando el archivo",
     size: "{{megabytes, number}} MB",
   },
+  refused: {
+    message:
+      "{{reason}} Lo que escribiste se conserva en la pantalla de sincronización.",
+    view: "Ver",
+    problem:
+      "No se guardó. {{reason}} Este texto solo está en este dispositivo.",
+  },
   change: {
     answer: "Respuesta",
     finding: "Hallazgo",

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
-import { Column } from "@/common/components/Stack";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ReferencedFinding } from "@/domain/findings";
 
+import { DeletedFindings } from "./DeletedFindings";
 import { FindingEditor } from "./FindingEditor";
 
 interface FindingEditorsProps {
@@ -79,19 +79,23 @@ export function FindingEditors({
     <>
       {editors}
       {!isReadOnly && !hasDraft && (
-        <Column align="flex-start" style={styles.addButton}>
-          <Button
-            variant="text"
-            icon="flag-plus-outline"
-            label={t(findings.length > 0 ? "addAnother" : "add")}
-            onPress={() => setDraft({ ...draft, isOpen: true })}
-          />
-        </Column>
+        <Button
+          variant="text"
+          icon="flag-plus-outline"
+          label={t(findings.length > 0 ? "addAnother" : "add")}
+          onPress={() => setDraft({ ...draft, isOpen: true })}
+          style={styles.button}
+        />
       )}
+      <DeletedFindings
+        auditId={auditId}
+        questionId={questionId}
+        buttonStyle={styles.button}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  addButton: { marginStart: -8, marginVertical: -10 },
+  button: { alignSelf: "flex-start", marginStart: -8, marginVertical: -10 },
 });

@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge, SeverityBadge } from "@/common/components/Badge";
-import { Byline } from "@/common/components/Byline";
 import { Dialog } from "@/common/components/Dialog";
-import { Column, Row } from "@/common/components/Stack";
-import { Text } from "@/common/components/Text";
 import type { Finding } from "@/domain/records";
+
+import { RevisionSummary } from "./RevisionSummary";
 
 interface RevisionsDialogProps {
   finding: Finding;
@@ -21,19 +19,11 @@ export function RevisionsDialog({
   return (
     <Dialog title={t("revisions")} onDismiss={onDismiss}>
       {[...finding.revisions].reverse().map((revision, index) => (
-        <Column key={revision.id} gap={6}>
-          <Row wrap>
-            {index === 0 && (
-              <Badge label={t("currentRevision")} tone="primary" />
-            )}
-            <SeverityBadge severity={revision.severity} />
-            <Byline
-              userId={revision.createdBy}
-              timestamp={revision.createdAt}
-            />
-          </Row>
-          <Text selectable>{revision.description}</Text>
-        </Column>
+        <RevisionSummary
+          key={revision.id}
+          revision={revision}
+          isCurrent={index === 0}
+        />
       ))}
     </Dialog>
   );

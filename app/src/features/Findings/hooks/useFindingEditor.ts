@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { runTask } from "@/common/feedback/messages";
 import { useAutosavedText } from "@/common/hooks/useAutosavedText";
@@ -24,6 +25,7 @@ interface FindingEditor {
  * while the editor is mounted form one revision.
  */
 export function useFindingEditor(finding: FindingValues): FindingEditor {
+  const { t } = useTranslation("findings");
   const { store } = useWorkspace();
   const [revisionId] = useState(() => store.createId());
   const [severity, setSeverity] = useState(finding.severity);
@@ -41,10 +43,11 @@ export function useFindingEditor(finding: FindingValues): FindingEditor {
     await saveFinding(store, { id, auditId, questionId, revisionId, ...edit });
   }
 
-  const { text, changeText, flush } = useAutosavedText(
-    finding.description,
-    (description) => save({ description, severity }),
-  );
+  const { text, changeText, flush } = useAutosavedText({
+    label: t("description"),
+    storedText: finding.description,
+    saveText: (description) => save({ description, severity }),
+  });
 
   return {
     description: text,

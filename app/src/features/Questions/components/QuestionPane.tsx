@@ -8,6 +8,7 @@ import type { AuditDetail } from "@/database/repositories/auditQueries";
 import { getAnswerMark } from "@/domain/answers";
 import type { Conflict } from "@/domain/conflicts";
 import type { ReferencedFinding } from "@/domain/findings";
+import { LateChangesNotice } from "@/features/Sync";
 
 import { useAnswer } from "../hooks/useAnswer";
 import { AnswerEditor } from "./AnswerEditor";
@@ -42,6 +43,7 @@ export function QuestionPane({
   return (
     <FormScrollView contentKey={question?.id} footer={footer}>
       <View style={styles.content}>
+        {!audit.isEditable && <LateChangesNotice auditId={audit.id} />}
         <QueryView query={answerQuery}>
           {(answer) =>
             question &&

@@ -5,11 +5,11 @@ import { Button } from "@/common/components/Button";
 import { Text } from "@/common/components/Text";
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
 import { runTask } from "@/common/feedback/messages";
-import { askConfirmation } from "@/common/feedback/prompts";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { discardChanges, type QueueItem } from "@/database/repositories/queue";
 
+import { confirmDiscard } from "../services/confirmDiscard";
 import { ChangeCard } from "./ChangeCard";
 
 interface QueuedChangeProps {
@@ -30,14 +30,8 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
     return t("queue.rejected", { reason: getErrorMessage({ code: reason }) });
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t("queue.discardTitle"),
-      message: t("queue.discardMessage"),
-      confirmLabel: t("queue.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardChanges(store, [item.id]);
+  async function discardChange(): Promise<void> {
+    if (await confirmDiscard(t)) await discardChanges(store, [item.id]);
   }
 
   return (
@@ -58,7 +52,7 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
               <Button
                 variant="text"
                 label={t("queue.discard")}
-                onPress={() => runTask(confirmDiscard)}
+                onPress={() => runTask(discardChange)}
               />
             )}
             {item.isRetryable && (

@@ -7,6 +7,7 @@ import {
   type LateChangeItem,
 } from "@/database/repositories/lateChanges";
 import { countQueue, type QueueCounts } from "@/database/repositories/queue";
+import { listRefusedTexts } from "@/database/repositories/refusedTexts";
 import { selectChecklist } from "@/database/repositories/templates";
 import type { NumberedQuestion } from "@/domain/checklist";
 
@@ -17,14 +18,22 @@ const NO_COUNTS: QueueCounts = {
   rejectedCount: 0,
 };
 
+/** `rejectedCount` includes the texts that this device's rules refused. */
 export function useQueueCounts(): QueueCounts {
-  return (
-    useStoreQuery({
-      key: ["queueCounts"],
-      entities: ["queue", "media"],
-      read: countQueue,
-    }).data ?? NO_COUNTS
-  );
+  const { data: counts = NO_COUNTS } = useStoreQuery({
+    key: ["queueCounts"],
+    entities: ["queue", "media"],
+    read: countQueue,
+  });
+  const { data: refusedTexts = [] } = useStoreQuery({
+    key: ["refusedTexts"],
+    entities: ["drafts"],
+    read: listRefusedTexts,
+  });
+  return {
+    ...counts,
+    rejectedCount: counts.rejectedCount + refusedTexts.length,
+  };
 }
 
 export function useLateChanges(

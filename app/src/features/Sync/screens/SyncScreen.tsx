@@ -16,6 +16,7 @@ import { READING_MAX_WIDTH } from "@/common/theme/tokens";
 
 import { QueuedChange } from "../components/QueuedChange";
 import { QueuedFile } from "../components/QueuedFile";
+import { RefusedTextCard } from "../components/RefusedTextCard";
 import { SyncStatusCard } from "../components/SyncStatusCard";
 import {
   isRetryable,
@@ -38,7 +39,7 @@ export function SyncScreen(): ReactNode {
   const { store, sync, company } = useWorkspace();
   const entriesQuery = useStoreQuery({
     key: ["queueEntries"],
-    entities: ["queue", "media", "audits"],
+    entities: ["queue", "media", "audits", "drafts"],
     read: listQueueEntries,
   });
   const problems =
@@ -68,6 +69,8 @@ export function SyncScreen(): ReactNode {
         );
       case "change":
         return <QueuedChange item={item.item} onRetry={() => retry([item])} />;
+      case "text":
+        return <RefusedTextCard refusedText={item.refusedText} />;
       case "file":
         return (
           <QueuedFile

@@ -10,15 +10,29 @@ import {
   retryChanges,
   type QueueItem,
 } from "@/database/repositories/queue";
+import {
+  listRefusedTexts,
+  type RefusedText,
+} from "@/database/repositories/refusedTexts";
 
 export type QueueEntry = { id: string; hasProblem: boolean } & (
-  { kind: "change"; item: QueueItem } | { kind: "file"; mediaFile: MediaFile }
+  | { kind: "change"; item: QueueItem }
+  | { kind: "file"; mediaFile: MediaFile }
+  | { kind: "text"; refusedText: RefusedText }
 );
 
-/** Every unsent change in queue order, then every unsent file. */
+/** The refused texts, the unsent changes in queue order, the unsent files. */
 export async function listQueueEntries(
   store: LocalStore,
 ): Promise<QueueEntry[]> {
+  const texts = (await listRefusedTexts(store)).map(
+    (refusedText): QueueEntry => ({
+      kind: "text",
+      id: refusedText.id,
+      hasProblem: true,
+      refusedText,
+    }),
+  );
   const changes = (await listQueue(store)).map((item): QueueEntry => ({
     kind: "change",
     id: item.id,
@@ -33,10 +47,11 @@ export async function listQueueEntries(
       mediaFile,
     }),
   );
-  return [...changes, ...files];
+  return [...texts, ...changes, ...files];
 }
 
 export function isRetryable(entry: QueueEntry): boolean {
+  if (entry.kind === "text") return false;
   return entry.hasProblem && (entry.kind === "file" || entry.item.isRetryable);
 }
 
