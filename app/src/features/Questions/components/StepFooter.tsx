@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
@@ -18,7 +18,7 @@ interface StepFooterProps {
   onOpenQuestion: (questionId: string) => void;
 }
 
-export function StepFooter({
+export const StepFooter = memo(function StepFooter({
   audit,
   question,
   nextToDo,
@@ -63,7 +63,7 @@ export function StepFooter({
       />
     </Row>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, isLarge }) => ({
   footer: {
