@@ -65,7 +65,7 @@ export class OperationContext {
 
   /** Runs one save, and records the values that its user meant to set. */
   async recordEdit(
-    save: () => Promise<Entry[] | void>,
+    save: () => Promise<Entry[] | undefined>,
     timeMs = this.simulation.server.timeMs,
   ): Promise<void> {
     const { device } = this;
