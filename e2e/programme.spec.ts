@@ -137,7 +137,7 @@ test("a finding is followed from an imported checklist to its repeat", async ({
   await test.step("find it in Insights", async () => {
     await device.restart();
     await openTab(page, "Insights");
-    await page.getByRole("button", { name: "Negative in 2 audits" }).click();
+    await page.getByRole("button", { name: "2 audits were negative" }).click();
     await expect(page.getByRole("button", { name: "worn away" })).toHaveCount(
       2,
     );

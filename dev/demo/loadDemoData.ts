@@ -1,5 +1,5 @@
 import { type ApiClient, ResponseError } from "../seed/apiClient";
-import { createAudit, type AuditDraft } from "../seed/audits";
+import { createAudit, type AuditDraft, type SeededAudit } from "../seed/audits";
 import { createCompany, signInMember } from "../seed/companies";
 import { getCalendarDate, getTimestamp } from "../seed/dates";
 import {
@@ -63,16 +63,17 @@ function buildAuditDraft(
   };
 }
 
-async function loadCompany(
-  apiUrl: string,
-  company: DemoCompany,
-): Promise<void> {
-  const getClient = await createMembers(apiUrl, company);
-  const planner = getClient(company.planners[0]);
+/** Creates `demoAudits` with their systems and templates, in order. */
+export async function loadAudits(
+  planner: ApiClient,
+  getClient: GetClient,
+  demoAudits: DemoAudit[],
+): Promise<SeededAudit[]> {
+  const audits: SeededAudit[] = [];
   const systemIds: Partial<Record<keyof typeof standards, string>> = {};
   const templates: Partial<Record<ChecklistKey, SeededTemplate>> = {};
 
-  for (const demo of company.audits) {
+  for (const demo of demoAudits) {
     const { category, draft } = checklists[demo.checklist];
     const systemId = (systemIds[category] ??= await createSystem(
       planner,
@@ -90,7 +91,17 @@ async function loadCompany(
       buildAuditDraft(demo, systemId, getClient),
     );
     if (demo.results) await loadResults(getClient, audit, demo, demo.results);
+    audits.push(audit);
   }
+  return audits;
+}
+
+async function loadCompany(
+  apiUrl: string,
+  company: DemoCompany,
+): Promise<void> {
+  const getClient = await createMembers(apiUrl, company);
+  await loadAudits(getClient(company.planners[0]), getClient, company.audits);
 }
 
 /** Creates the demo companies through the HTTP API, except those that exist. */

@@ -65,4 +65,4 @@ export function DateField({
 }
 
 // The calendar fills its parent. This height fits a month of six weeks.
-const styles = StyleSheet.create({ calendar: { height: 424 } });
+const styles = StyleSheet.create({ calendar: { height: 440 } });

@@ -47,7 +47,7 @@ test("an audit in progress does not lower the average score", async () => {
   await renderInsights(seedProgramme);
 
   expect(
-    await screen.findByRole("button", { name: "Average score: 60%" }),
+    await screen.findByRole("button", { name: "60% Average score" }),
   ).toBeOnTheScreen();
 });
 
@@ -61,7 +61,7 @@ test("the score trend has a text alternative", async () => {
 
 test("the site filter narrows the figures", async () => {
   await renderInsights(seedProgramme);
-  await screen.findByRole("button", { name: "Audits finished: 1 of 2" });
+  await screen.findByRole("button", { name: "1 of 2 Audits finished" });
 
   await pressButton("Site: All sites");
   await fireEvent.press(
@@ -69,9 +69,9 @@ test("the site filter narrows the figures", async () => {
   );
 
   expect(
-    await screen.findByRole("button", { name: "Audits finished: 0 of 1" }),
+    await screen.findByRole("button", { name: "0 of 1 Audits finished" }),
   ).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Findings: 0" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "0 Findings" })).toBeOnTheScreen();
 });
 
 test("an audit before the period shows once the filters are cleared", async () => {
@@ -82,14 +82,14 @@ test("an audit before the period shows once the filters are cleared", async () =
   await pressButton("Show all audits");
 
   expect(
-    await screen.findByRole("button", { name: "Audits finished: 1 of 1" }),
+    await screen.findByRole("button", { name: "1 of 1 Audits finished" }),
   ).toBeOnTheScreen();
 });
 
 test.each([
   ["Major: 1", /Calibration is overdue/],
-  ["8–30 days late: 1", /Add the gauge to the calibration plan/],
-  ["North plant: average 60%", /Production audit.*6 \/ 10/],
+  ["1, 8–30 days late", /Add the gauge to the calibration plan/],
+  ["North plant: 60% on average", /Production audit.*6 \/ 10/],
 ])("the figure %s opens its list", async (figure, expectedRow) => {
   await renderInsights(seedProgramme);
 

@@ -41,7 +41,7 @@ export const insights = {
     list: "Scores",
     none: "None yet",
     point: "{{month}} {{percent}}%",
-    siteSummary: "{{site}}: average {{percent}}%",
+    siteSummary: "{{site}}: {{percent}}% on average",
     moreSites_one: "{{count}} more site: choose it in the site filter.",
     moreSites_other: "{{count}} more sites: choose one in the site filter.",
     empty: "Scores appear when an audit with scored questions is finished.",
@@ -57,7 +57,7 @@ export const insights = {
       observation: "Observations",
     },
     clauseSummary:
-      "Clause {{clause}}, {{system}}. Major: {{major}}, minor: {{minor}}, observations: {{observation}}",
+      "Clause {{clause}}, {{system}}: {{total}} in all. Major: {{major}}, minor: {{minor}}, observations: {{observation}}",
     showMore: "Show more",
     empty: "These audits have no findings.",
     emptyClauses: "No finding is on a question with a clause.",
@@ -65,7 +65,7 @@ export const insights = {
   repeats: {
     title: "Most repeated failures",
     list: "Repeated failure",
-    summary: "{{question}} Negative in {{count}} audits",
+    summary: "{{question}} {{clause}}: {{count}} audits were negative",
     empty: "No question was negative in more than one audit.",
   },
   overdue: {

@@ -36,7 +36,7 @@ export const insights: Translation<typeof english> = {
     overdue: "Atrasadas",
     audits: "Auditorías",
     summary:
-      "{{system}}. Terminadas: {{finished}} de {{total}}, en curso: {{inProgress}}, atrasadas: {{overdue}}",
+      "{{system}}: {{finished}} de {{total}} terminadas. En curso: {{inProgress}}, atrasadas: {{overdue}}",
   },
   scores: {
     figure: "Puntuación media",
@@ -44,7 +44,7 @@ export const insights: Translation<typeof english> = {
     list: "Puntuaciones",
     none: "Sin datos",
     point: "{{month}} {{percent}} %",
-    siteSummary: "{{site}}: media del {{percent}} %",
+    siteSummary: "{{site}}: {{percent}} % de media",
     moreSites_one: "{{count}} centro más: elígelo en el filtro de centro.",
     moreSites_other: "{{count}} centros más: elige uno en el filtro de centro.",
     empty:
@@ -61,7 +61,7 @@ export const insights: Translation<typeof english> = {
       observation: "Observaciones",
     },
     clauseSummary:
-      "Cláusula {{clause}}, {{system}}. Mayores: {{major}}, menores: {{minor}}, observaciones: {{observation}}",
+      "Cláusula {{clause}}, {{system}}: {{total}} en total. Mayores: {{major}}, menores: {{minor}}, observaciones: {{observation}}",
     showMore: "Ver más",
     empty: "Estas auditorías no tienen hallazgos.",
     emptyClauses: "Ningún hallazgo está en una pregunta con cláusula.",
@@ -69,7 +69,8 @@ export const insights: Translation<typeof english> = {
   repeats: {
     title: "Fallos más repetidos",
     list: "Fallo repetido",
-    summary: "{{question}} No conforme en {{count}} auditorías",
+    summary:
+      "{{question}} {{clause}}: {{count}} auditorías con resultado no conforme",
     empty: "Ninguna pregunta fue no conforme en más de una auditoría.",
   },
   overdue: {

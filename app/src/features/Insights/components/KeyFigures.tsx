@@ -37,7 +37,7 @@ function KeyFigure({
   return (
     <Card isFlush style={styles.card}>
       <Touchable
-        aria-label={`${label}: ${valueText}`}
+        aria-label={`${valueText} ${label}`}
         onPress={onPress}
         style={styles.content}
       >

@@ -50,7 +50,7 @@ export function OverdueActionsCard({
             <ChartColumn
               key={delay.minDays}
               label={range}
-              summary={`${listTitle}: ${value}`}
+              summary={`${value}, ${listTitle}`}
               tone={tone}
               value={value}
               total={overdueActions.length}

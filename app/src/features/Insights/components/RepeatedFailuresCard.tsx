@@ -34,7 +34,11 @@ export function RepeatedFailuresCard({
             title={questionText}
             caption={clause}
             valueText={t("auditCount", { count })}
-            summary={t("repeats.summary", { question: questionText, count })}
+            summary={t("repeats.summary", {
+              question: questionText,
+              clause,
+              count,
+            })}
             segments={[{ tone: "negative", value: count }]}
             total={mostRepeated.auditCount}
             onPress={() =>

@@ -102,7 +102,7 @@ export function QuestionForm({
         onChangeText={(guidance) => changeQuestion({ guidance })}
       />
       <Row wrap gap={12} align="flex-start">
-        <Column style={styles.clause}>
+        <Column style={fieldStyles.clause}>
           <TextField
             label={t("editor.clause")}
             placeholder={t("editor.clausePlaceholder")}
@@ -113,7 +113,7 @@ export function QuestionForm({
             onChangeText={(clause) => changeQuestion({ clause })}
           />
         </Column>
-        <Column style={styles.section}>
+        <Column style={fieldStyles.section}>
           <SelectField
             label={t("editor.section")}
             value={section.id}
@@ -168,7 +168,7 @@ export function QuestionForm({
   );
 }
 
-const styles = StyleSheet.create({
+const fieldStyles = StyleSheet.create({
   clause: { flexBasis: 130, flexGrow: 1 },
   section: { flexBasis: 180, flexGrow: 2 },
 });

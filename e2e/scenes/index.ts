@@ -1,0 +1,23 @@
+import { accountWalkthroughs } from "./accountScenes";
+import { evidenceWalkthroughs } from "./evidenceScenes";
+import { planWalkthroughs } from "./planScenes";
+import { programmeWalkthroughs } from "./programmeScenes";
+import { questionWalkthroughs } from "./questionScenes";
+import { reportWalkthroughs } from "./reportScenes";
+import { syncWalkthroughs } from "./syncScenes";
+import { templateWalkthroughs } from "./templateScenes";
+
+/** Together these visit every screen and dialog in each of its states. */
+export const walkthroughs = {
+  ...accountWalkthroughs,
+  ...planWalkthroughs,
+  ...questionWalkthroughs,
+  ...evidenceWalkthroughs,
+  ...syncWalkthroughs,
+  ...reportWalkthroughs,
+  ...programmeWalkthroughs,
+  ...templateWalkthroughs,
+};
+
+export { waitForStableLayout } from "./waitForStableLayout";
+export { declareWalkthroughTests } from "./walkthrough";

@@ -1,0 +1,44 @@
+import { signAudit } from "../support";
+import { loadDemoAudit } from "./sceneData";
+import type { Walkthrough } from "./walkthrough";
+
+const walkThroughReport: Walkthrough = async ({
+  app,
+  company,
+  text,
+  showScene,
+}) => {
+  const { check, editor, signatures, signing, close, checklist } = text.report;
+  const unfinishedAudit = await loadDemoAudit(company, "inProgress");
+  const completedAudit = await loadDemoAudit(company, "completed");
+  await signAudit(company.planner, completedAudit);
+  await app.signIn(company.planner);
+  await app.pressRow(unfinishedAudit.title);
+  await app.pressButton(text.audits.detail.report);
+  await showScene("report-draft", check.toDo_other);
+
+  await app.pressRow(check.conclusionMissing);
+  await showScene("report-conclusion", editor.autosaveHint);
+
+  await app.goBack();
+  await app.pressButton(signatures.add);
+  await showScene("signature", signing.padHint);
+
+  await app.pressButton(text.common.save);
+  await showScene("signature-invalid", signing.padEmpty);
+
+  await app.goBack();
+  await app.chooseOption(`${checklist} {{count}}`);
+  await showScene("report-checklist", "Production planning");
+
+  await app.goBack();
+  await app.goBack();
+  await app.pressRow(completedAudit.title);
+  await app.pressButton(text.audits.detail.report);
+  await showScene("report-signed", "Site Manager");
+
+  await app.pressButton(close.button);
+  await showScene("report-close", close.title);
+};
+
+export const reportWalkthroughs = { report: walkThroughReport };
