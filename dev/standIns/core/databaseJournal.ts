@@ -42,7 +42,7 @@ export async function openDatabaseJournal(
     Uint8Array?,
     ...Statement[][],
   ];
-  const statements = transactions.flatMap((transaction) => transaction ?? []);
+  const statements = transactions.flat();
   let journalLength = getLength(statements);
 
   async function append(transaction: Statement[]): Promise<void> {

@@ -12,7 +12,6 @@ import {
   ne,
   not,
   or,
-  type SQL,
   sql,
 } from "drizzle-orm";
 
