@@ -79,5 +79,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: 40,
     paddingHorizontal: 15,
   },
-  label: { fontSize: 14 },
+  label: { fontSize: 14, lineHeight: 20 },
 }));
