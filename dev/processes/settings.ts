@@ -6,7 +6,7 @@ export const apiPort = process.env.API_PORT ?? "8080";
 
 export const metroPort = process.env.METRO_PORT ?? "8081";
 
-export const databaseUrl: string =
+export const databaseUrl =
   process.env.DATABASE_URL ??
   "postgres://postgres@127.0.0.1:5432/clausemark_dev";
 

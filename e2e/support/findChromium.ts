@@ -5,10 +5,9 @@ const executableNames = ["chromium", "chromium-browser", "google-chrome"];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const searchPath: string = process.env.PATH ?? "";
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    searchPath
+    (process.env.PATH ?? "")
       .split(path.delimiter)
       .flatMap((directory) =>
         executableNames.map((name) => path.join(directory, name)),
