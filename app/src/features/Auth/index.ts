@@ -8,6 +8,7 @@ import { NoCompanyScreen } from "./screens/NoCompanyScreen";
 import { SignInScreen } from "./screens/SignInScreen";
 
 export { LogoutButton } from "./components/LogoutButton";
+export { UnsentCompanyNotices } from "./components/UnsentCompanyNotices";
 
 export const signedOutScreens: StackScreens = {
   SignIn: SignInScreen,

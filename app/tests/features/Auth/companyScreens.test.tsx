@@ -30,6 +30,20 @@ test("choosing another company opens it", async () => {
   );
 });
 
+test("the plan names another company that has unsent work", async () => {
+  const device = await createTestSession({
+    companies: [testCompany, secondCompany],
+  });
+  await queueChange(device.session);
+  await device.session.switchCompany(secondCompany.id);
+
+  await renderApp(device);
+
+  expect(
+    await screen.findByText(/^Sample Manufacturing has 1 unsent change/),
+  ).toBeOnTheScreen();
+});
+
 test("adding a company asks for a new sign-in", async () => {
   const { server } = await renderCompanySetup();
   server.setRoute("POST /companies", okResponse(secondCompany));

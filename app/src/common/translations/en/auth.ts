@@ -68,6 +68,11 @@ export const auth = {
   companies: {
     title: "Company setup",
     listTitle: "Your companies",
+    unsent_one:
+      "{{name}} has {{count}} unsent change. Switch to that company to sync.",
+    unsent_other:
+      "{{name}} has {{count}} unsent changes. Switch to that company to sync.",
+    switch: "Switch",
     add: "Add company",
     addMessage:
       "After adding a company you sign in again. Unsent changes stay on this device.",

@@ -78,6 +78,11 @@ export const auth: Translation<typeof english> = {
   companies: {
     title: "Configuración de empresas",
     listTitle: "Tus empresas",
+    unsent_one:
+      "{{name}} tiene {{count}} cambio sin enviar. Cambia a esa empresa para sincronizar.",
+    unsent_other:
+      "{{name}} tiene {{count}} cambios sin enviar. Cambia a esa empresa para sincronizar.",
+    switch: "Cambiar",
     add: "Añadir empresa",
     addMessage:
       "Tras añadir una empresa vuelves a iniciar sesión. Los cambios sin enviar se quedan en este dispositivo.",

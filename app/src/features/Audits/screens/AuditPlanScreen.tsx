@@ -10,6 +10,7 @@ import { useAudits } from "@/common/hooks/auditQueries";
 import { useIsPlanner } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { useTheme } from "@/common/theme/theme";
+import { UnsentCompanyNotices } from "@/features/Auth";
 import { LastSyncLabel, SyncButton } from "@/features/Sync";
 
 import { CompanyButton } from "../components/CompanyButton";
@@ -50,6 +51,7 @@ export function AuditPlanScreen(): ReactNode {
           <LastSyncLabel />
         </Row>
       )}
+      <UnsentCompanyNotices />
       <QueryView query={auditsQuery}>
         {(audits) =>
           audits.length === 0 ? <EmptyPlan /> : <PlanList audits={audits} />

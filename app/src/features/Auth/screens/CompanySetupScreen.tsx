@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +10,7 @@ import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
 
 import { AddCompanyCard } from "../components/AddCompanyCard";
 import { CompanyList } from "../components/CompanyList";
+import { useUnsentChanges } from "../hooks/useUnsentChanges";
 import { useUserReload } from "../hooks/useUserReload";
 
 export function CompanySetupScreen({
@@ -19,11 +19,7 @@ export function CompanySetupScreen({
   const { t } = useTranslation("auth");
   const { session } = useServices();
   const { user, company } = useWorkspace();
-  const unsentChanges = useQuery({
-    queryKey: ["unsentChanges"],
-    queryFn: () => session.listUnsentChanges(),
-    staleTime: 0,
-  });
+  const unsentChanges = useUnsentChanges();
   useUserReload();
 
   return (
@@ -35,7 +31,7 @@ export function CompanySetupScreen({
       <CompanyList
         companies={user.companies}
         activeCompanyId={company.id}
-        unsentChanges={unsentChanges.data}
+        unsentChanges={unsentChanges}
         onSelect={({ id }) => {
           if (id === company.id) navigation.goBack();
           else runTask(() => session.switchCompany(id));
