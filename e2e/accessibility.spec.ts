@@ -6,7 +6,7 @@ import {
   waitForStableLayout,
   walkthroughs,
 } from "./scenes";
-import { expect } from "./support";
+import { expect, test } from "./support";
 
 type ColorScheme = "dark" | "light";
 
@@ -28,15 +28,17 @@ async function listSeriousViolations(
     );
 }
 
-declareWalkthroughTests(walkthroughs, async (page, sceneName) => {
-  for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitForStableLayout(page);
-    // A message that fades out during a scan has a low contrast for a moment.
-    await expect
-      .poll(() => listSeriousViolations(page, colorScheme), {
-        message: `axe violations in ${sceneName} (${colorScheme})`,
-      })
-      .toEqual([]);
-  }
+test.describe("axe finds no serious violation", () => {
+  declareWalkthroughTests(walkthroughs, async (page, sceneName) => {
+    for (const colorScheme of ["dark", "light"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitForStableLayout(page);
+      // A message that fades out during a scan has a low contrast for a moment.
+      await expect
+        .poll(() => listSeriousViolations(page, colorScheme), {
+          message: `axe violations in ${sceneName} (${colorScheme})`,
+        })
+        .toEqual([]);
+    }
+  });
 });

@@ -36,7 +36,7 @@ async function prepareAudit(fields: Parameters<typeof seedAudit>[1] = {}) {
 
   async function openStep(size?: "phone") {
     const rendered = await renderApp(device, {
-      route: { name: "QuestionStep", params: { auditId } },
+      route: { name: "QuestionStep", params: firstKey },
       size,
     });
     await screen.findByRole("radio", { name: "Positive" });
@@ -50,6 +50,10 @@ async function prepareAudit(fields: Parameters<typeof seedAudit>[1] = {}) {
     getQuestionId,
     firstKey,
     openStep,
+    resumeStep: () =>
+      renderApp(device, {
+        route: { name: "QuestionStep", params: { auditId } },
+      }),
     readAnswer: () => getAnswer(store, firstKey),
   };
 }
@@ -242,10 +246,19 @@ test("rotation to one column keeps the note being typed", async () => {
 });
 
 test("the step resumes at the question that was last open", async () => {
-  const { store, auditId, getQuestionId, openStep } = await prepareAudit();
+  const { store, auditId, getQuestionId, resumeStep } = await prepareAudit();
   await setLastQuestionId(store, { auditId, questionId: getQuestionId(1) });
 
-  await openStep();
+  await resumeStep();
+
+  expect(await findQuestion("Labels?")).toBeOnTheScreen();
+});
+
+test("with no question last open, the step resumes at the first one to do", async () => {
+  const { store, firstKey, resumeStep } = await prepareAudit();
+  await saveAnswer(store, { ...firstKey, patch: { result: "positive" } });
+
+  await resumeStep();
 
   expect(await findQuestion("Labels?")).toBeOnTheScreen();
 });
