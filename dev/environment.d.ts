@@ -13,6 +13,8 @@ declare namespace NodeJS {
     PATH?: string;
     REDIS_URL?: string;
     REUSE_DEV_SERVERS?: string;
+    SCREENSHOT_LOCALE?: string;
+    SCREENSHOT_VIEWPORTS?: string;
   }
 }
 

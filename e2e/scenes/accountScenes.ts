@@ -1,4 +1,5 @@
 import { planAudit } from "../support";
+import { holdRequests } from "./holdRequests";
 import type { Walkthrough } from "./walkthrough";
 
 const walkThroughSignIn: Walkthrough = async ({
@@ -104,16 +105,14 @@ const walkThroughTeam: Walkthrough = async ({
   const { page } = device;
   await app.signIn(company.planner);
   await app.openTab("Settings");
-  const { promise: isReleased, resolve: release } =
-    Promise.withResolvers<void>();
-  await page.route("**/team", (route) => isReleased.then(() => route.abort()));
+  const failRequests = await holdRequests(page, "**/team");
   await app.pressRow(text.settings.company.teamHint);
   await showScene(
     "team-loading",
     app.getControl("progressbar", common.loading),
   );
 
-  release();
+  failRequests();
   await showScene("team-error", common.loadFailed);
 
   await page.unroute("**/team");

@@ -1,4 +1,5 @@
 import { createFinding, planAudit, saveAnswers } from "../support";
+import { holdRequests } from "./holdRequests";
 import { demoTitles, loadDemoAudits } from "./sceneData";
 import type { Walkthrough } from "./walkthrough";
 
@@ -12,13 +13,11 @@ const walkThroughEmptyCompany: Walkthrough = async ({
   const { audits, templates } = text;
   const { page } = device;
   const syncUrl = /\/sync(\?|$)/;
-  const { promise: isReleased, resolve: release } =
-    Promise.withResolvers<void>();
-  await page.route(syncUrl, (route) => isReleased.then(() => route.abort()));
+  const failRequests = await holdRequests(page, syncUrl);
   await app.submitSignIn(company.planner);
   await showScene("plan-loading", text.sync.lastSync.never);
 
-  release();
+  failRequests();
   await showScene("plan-not-downloaded", audits.plan.notDownloadedTitle);
 
   await page.unroute(syncUrl);
