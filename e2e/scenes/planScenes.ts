@@ -1,4 +1,4 @@
-import { createFinding, planAudit, saveAnswers } from "../support";
+import { createFinding, planAudit, saveAnswers, viewports } from "../support";
 import { holdRequests } from "./holdRequests";
 import { demoTitles, loadDemoAudits } from "./sceneData";
 import type { Walkthrough } from "./walkthrough";
@@ -27,10 +27,6 @@ const walkThroughEmptyCompany: Walkthrough = async ({
   await app.pressButton(audits.createAudit);
   await showScene("audit-form-empty-company", audits.form.noTemplates);
 
-  await app.pressButton(audits.form.addSystem);
-  await showScene("systems-empty", templates.systems.emptyTitle);
-
-  await app.goBack();
   await app.goBack();
   await app.openTab("Actions");
   await showScene("actions-empty", text.actions.list.emptyTitle);
@@ -40,6 +36,10 @@ const walkThroughEmptyCompany: Walkthrough = async ({
 
   await app.openTab("Templates");
   await showScene("templates-empty", templates.empty.title);
+
+  await page.setViewportSize(viewports.tabletPortrait);
+  await app.pressButton(templates.systems.title);
+  await showScene("systems-empty", templates.systems.emptyTitle);
 };
 
 const walkThroughPlan: Walkthrough = async ({

@@ -66,6 +66,11 @@ const walkThroughQuestions: Walkthrough = async ({
   await showScene("finding-revisions", findings.currentRevision);
 
   await app.closeDialog();
+  await app.pressButton(findings.actions);
+  await app.pressMenuItem(findings.delete);
+  await showScene("finding-delete", findings.deleteMessage);
+
+  await app.closeDialog();
   await app.pressButton(`${common.findings} {{count}}`);
   await app.pressButton(findings.addGeneral);
   await showScene("findings-general", findings.generalHint);
