@@ -5,29 +5,14 @@ import { CHECKLIST_ENTITIES } from "@/common/hooks/auditQueries";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import type { ScreenProps } from "@/common/navigation/routes";
 import type { LocalStore } from "@/database/LocalStore";
-import { listAnswers } from "@/database/repositories/answers";
 import {
-  type AuditDetail,
   getAudit,
   getLastQuestionId,
 } from "@/database/repositories/auditQueries";
-import type { NumberedQuestion } from "@/domain/checklist";
 
 import { QuestionStep } from "../components/QuestionStep";
 import type { StepSource } from "../hooks/useStepNavigation";
-
-async function findFirstQuestionToDo(
-  store: LocalStore,
-  { id, checklist }: AuditDetail,
-): Promise<NumberedQuestion | undefined> {
-  const answers = await listAnswers(store, id);
-  const answeredIds = new Set(
-    answers
-      .filter(({ result }) => result !== "none")
-      .map(({ questionId }) => questionId),
-  );
-  return checklist.questions.find((question) => !answeredIds.has(question.id));
-}
+import { filterQuestions } from "../services/jumpListItems";
 
 /** Null when the audit or its checklist is not on the device. */
 async function loadStepSource(
@@ -40,7 +25,7 @@ async function loadStepSource(
   const lastQuestionId = await getLastQuestionId(store, auditId);
   const resumedQuestion =
     audit.checklist.questionsById.get(lastQuestionId ?? "") ??
-    (await findFirstQuestionToDo(store, audit)) ??
+    filterQuestions(audit.checklist.questions, audit.marks, "toDo")[0] ??
     firstQuestion;
   return { audit, resumedQuestion };
 }
