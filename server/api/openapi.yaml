@@ -1322,6 +1322,11 @@ components:
           description:
             The values that the author saw for the same fields. Absent on
             creation.
+        replayed:
+          type: boolean
+          description:
+            The patch was made in an earlier epoch. It is rejected unless `base`
+            is current, even if it would change nothing.
     AuditChange:
       type: object
       description: Creates an audit or edits the given fields.
@@ -1651,6 +1656,11 @@ components:
           description:
             The values that the author saw for the same fields. Absent on
             creation.
+        replayed:
+          type: boolean
+          description:
+            The patch was made in an earlier epoch. It is rejected unless `base`
+            is current, even if it would change nothing.
         updatedAt: { $ref: "#/components/schemas/Timestamp" }
     ActionChange:
       type: object

@@ -44,7 +44,7 @@ func (c saveAction) apply(run *execution) error {
 	switch {
 	case current.Deleted || (stored == nil && c.Base != nil):
 		return errNotFound
-	case stored != nil && patch.HasConflict:
+	case stored != nil && patch.HasConflict, getOrZero(c.Replayed) && patch.HasStaleBase:
 		return errEditedElsewhere
 	case current.FindingID != c.FindingID || !audit.IsValidAction(edited):
 		return errInvalidChange

@@ -45,9 +45,12 @@ func (c saveAudit) edit(run *execution) error {
 	edited := api.Audit(*current)
 	plan := audit.PatchAuditPlan(&edited, c.Fields, getOrZero(c.Base))
 	text := audit.PatchAuditText(&edited, c.Fields, getOrZero(c.Base))
+	// The edit that a replayed patch builds on may still be on its way, and
+	// would overwrite a patch that was accepted as having nothing to change.
+	isEarlyReplay := getOrZero(c.Replayed) && (plan.HasStaleBase || text.HasStaleBase)
 
 	switch {
-	case !plan.HasChanges && !text.HasChanges:
+	case !plan.HasChanges && !text.HasChanges && !isEarlyReplay:
 		return nil
 	case plan.HasChanges && !run.author.isPlanner():
 		return errForbidden
@@ -55,7 +58,7 @@ func (c saveAudit) edit(run *execution) error {
 		return run.rejectAsLate(c.ID)
 	case current.ClosedAt != nil:
 		return errAuditClosed
-	case plan.HasConflict || text.HasConflict:
+	case plan.HasConflict || text.HasConflict || isEarlyReplay:
 		return errEditedElsewhere
 	case current.StartedAt != nil && edited.TemplateID != current.TemplateID:
 		return errAuditStarted

@@ -57,12 +57,10 @@ export function AuditorFields(): ReactNode {
           label={t("form.leadAuditor")}
           options={[
             { value: "", label: t("form.noLeadAuditor") },
-            ...members
-              .filter(isAssigned)
-              .map(({ id, displayName }) => ({
-                value: id,
-                label: displayName,
-              })),
+            ...members.filter(isAssigned).map(({ id, displayName }) => ({
+              value: id,
+              label: displayName,
+            })),
           ]}
           value={lead.field.value}
           onChange={lead.field.onChange}
