@@ -7,7 +7,7 @@ import { reportWalkthroughs } from "./reportScenes";
 import { syncWalkthroughs } from "./syncScenes";
 import { templateWalkthroughs } from "./templateScenes";
 
-/** Together these visit every screen and dialog in each of its states. */
+/** Together these visit every screen, and its main dialogs and states. */
 export const walkthroughs = {
   ...accountWalkthroughs,
   ...planWalkthroughs,
