@@ -41,6 +41,9 @@ const createNativeProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "2GB",
   projects: [
     {
       displayName: "node",
