@@ -1322,11 +1322,13 @@ components:
           description:
             The values that the author saw for the same fields. Absent on
             creation.
-        replayed:
-          type: boolean
+        baseAt:
+          allOf:
+            - { $ref: "#/components/schemas/Timestamp" }
           description:
-            The patch was made in an earlier epoch. It is rejected unless `base`
-            is current, even if it would change nothing.
+            When the author saw `base`. A later patch of the same field by
+            another client makes this one `edited_elsewhere`.
+        updatedAt: { $ref: "#/components/schemas/Timestamp" }
     AuditChange:
       type: object
       description: Creates an audit or edits the given fields.
@@ -1656,11 +1658,12 @@ components:
           description:
             The values that the author saw for the same fields. Absent on
             creation.
-        replayed:
-          type: boolean
+        baseAt:
+          allOf:
+            - { $ref: "#/components/schemas/Timestamp" }
           description:
-            The patch was made in an earlier epoch. It is rejected unless `base`
-            is current, even if it would change nothing.
+            When the author saw `base`. A later patch of the same field by
+            another client makes this one `edited_elsewhere`.
         updatedAt: { $ref: "#/components/schemas/Timestamp" }
     ActionChange:
       type: object

@@ -127,6 +127,8 @@ describe("editing", () => {
         id,
         fields: { title: "Second", scope: "All" },
         base: { title: audit.title, scope: "" },
+        baseAt: expect.any(String),
+        updatedAt: expect.any(String),
       },
     ]);
   });

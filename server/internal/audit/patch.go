@@ -12,8 +12,6 @@ type Patch struct {
 	// HasConflict reports a changed field whose current value is not the base
 	// value that the author saw.
 	HasConflict bool
-	// HasStaleBase reports the same for any field, changed or not.
-	HasStaleBase bool
 }
 
 // PatchAuditPlan applies the fields that only a planner may edit.
@@ -74,13 +72,7 @@ func patchField[Value comparable](patch *Patch, current, next, base *Value) {
 }
 
 func patchValue[Value any](patch *Patch, current, next, base *Value, isEqual func(a, b Value) bool) {
-	if next == nil {
-		return
-	}
-	if base != nil && !isEqual(*base, *current) {
-		patch.HasStaleBase = true
-	}
-	if isEqual(*next, *current) {
+	if next == nil || isEqual(*next, *current) {
 		return
 	}
 	patch.HasChanges = true

@@ -9,13 +9,23 @@ import (
 
 type saveAction api.ActionPayload
 
-func (c saveAction) isValid() bool { return audit.IsValidTimestamp(c.UpdatedAt) }
+func (c saveAction) isValid() bool {
+	return isValidOptionalTime(c.BaseAt) && audit.IsValidTimestamp(c.UpdatedAt)
+}
 
 func (c saveAction) getTarget() target {
 	return target{kind: kindAction, key: c.ID, auditID: c.AuditID}
 }
 
 func (c saveAction) apply(run *execution) error {
+	if c.Base == nil {
+		return c.save(run, false)
+	}
+	timing := patchTiming{recordID: c.ID, fields: c.Fields, baseAt: c.BaseAt, updatedAt: c.UpdatedAt}
+	return run.applyPatch(timing, func(hasNewerEdit bool) error { return c.save(run, hasNewerEdit) })
+}
+
+func (c saveAction) save(run *execution, hasNewerEdit bool) error {
 	stored, err := run.actions.findInAudit(c.ID, c.AuditID)
 	if err != nil {
 		return err
@@ -44,7 +54,7 @@ func (c saveAction) apply(run *execution) error {
 	switch {
 	case current.Deleted || (stored == nil && c.Base != nil):
 		return errNotFound
-	case stored != nil && patch.HasConflict, getOrZero(c.Replayed) && patch.HasStaleBase:
+	case stored != nil && patch.HasConflict, patch.HasChanges && hasNewerEdit:
 		return errEditedElsewhere
 	case current.FindingID != c.FindingID || !audit.IsValidAction(edited):
 		return errInvalidChange

@@ -12,7 +12,9 @@ import (
 type saveAudit api.AuditPayload
 
 // isValid leaves the checks to apply, because they depend on the merged fields.
-func (c saveAudit) isValid() bool { return true }
+func (c saveAudit) isValid() bool {
+	return isValidOptionalTime(c.BaseAt) && isValidOptionalTime(c.UpdatedAt)
+}
 
 func (c saveAudit) getTarget() target { return target{kind: kindAudit, key: c.ID, auditID: c.ID} }
 
@@ -24,7 +26,12 @@ func (c saveAudit) apply(run *execution) error {
 	if current == nil && c.Base == nil {
 		return c.create(run)
 	}
-	return c.edit(run)
+
+	timing := patchTiming{recordID: c.ID, fields: c.Fields, baseAt: c.BaseAt, updatedAt: run.author.receivedAt}
+	if c.UpdatedAt != nil {
+		timing.updatedAt = *c.UpdatedAt
+	}
+	return run.applyPatch(timing, func(hasNewerEdit bool) error { return c.edit(run, hasNewerEdit) })
 }
 
 func (c saveAudit) create(run *execution) error {
@@ -37,7 +44,7 @@ func (c saveAudit) create(run *execution) error {
 	return run.savePlan(api.Audit{}, created)
 }
 
-func (c saveAudit) edit(run *execution) error {
+func (c saveAudit) edit(run *execution, hasNewerEdit bool) error {
 	current, err := run.requireWritableAudit(c.ID)
 	if err != nil {
 		return err
@@ -45,12 +52,9 @@ func (c saveAudit) edit(run *execution) error {
 	edited := api.Audit(*current)
 	plan := audit.PatchAuditPlan(&edited, c.Fields, getOrZero(c.Base))
 	text := audit.PatchAuditText(&edited, c.Fields, getOrZero(c.Base))
-	// The edit that a replayed patch builds on may still be on its way, and
-	// would overwrite a patch that was accepted as having nothing to change.
-	isEarlyReplay := getOrZero(c.Replayed) && (plan.HasStaleBase || text.HasStaleBase)
 
 	switch {
-	case !plan.HasChanges && !text.HasChanges && !isEarlyReplay:
+	case !plan.HasChanges && !text.HasChanges:
 		return nil
 	case plan.HasChanges && !run.author.isPlanner():
 		return errForbidden
@@ -58,7 +62,7 @@ func (c saveAudit) edit(run *execution) error {
 		return run.rejectAsLate(c.ID)
 	case current.ClosedAt != nil:
 		return errAuditClosed
-	case plan.HasConflict || text.HasConflict || isEarlyReplay:
+	case plan.HasConflict || text.HasConflict || hasNewerEdit:
 		return errEditedElsewhere
 	case current.StartedAt != nil && edited.TemplateID != current.TemplateID:
 		return errAuditStarted

@@ -139,12 +139,6 @@ export async function startEpochRecovery(tx: Transaction): Promise<void> {
     .update(changes)
     .set({ change: sql`json_set(${changes.change}, '$.payload.baseRev', 0)` })
     .where(eq(changes.collection, "answers"));
-  await tx.db
-    .update(changes)
-    .set({
-      change: sql`json_set(${changes.change}, '$.payload.replayed', json('true'))`,
-    })
-    .where(sql`${changes.change} -> '$.payload.base' is not null`);
   await tx.db.update(answers).set({ rev: 0 });
   await updateMediaRows(tx, gte(mediaFiles.uploadedAt, getRetentionStart(tx)), {
     uploadState: "local",

@@ -184,6 +184,7 @@ export function updateAction(
         findingId,
         fields,
         base: pickFields<ActionFields>(action, fields),
+        baseAt: tx.timestamp,
         updatedAt: tx.timestamp,
       },
     });

@@ -90,6 +90,8 @@ export function updateAudit(
         id: audit.id,
         fields,
         base: pickFields<AuditFields>(audit, fields),
+        baseAt: tx.timestamp,
+        updatedAt: tx.timestamp,
       },
     });
   });

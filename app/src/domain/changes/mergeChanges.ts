@@ -1,13 +1,13 @@
 import type { Change } from "../records";
 
-function mergeFieldPatches<Patch extends { fields: object; base?: object }>(
-  earlier: Patch,
-  later: Patch,
-): Patch {
+function mergeFieldPatches<
+  Patch extends { fields: object; base?: object; baseAt?: string },
+>(earlier: Patch, later: Patch): Patch {
   return {
     ...later,
     fields: { ...earlier.fields, ...later.fields },
     base: earlier.base && { ...later.base, ...earlier.base },
+    baseAt: earlier.baseAt,
   };
 }
 

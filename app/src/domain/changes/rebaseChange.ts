@@ -22,6 +22,7 @@ export function rebaseChange(
   if (change.op === "delete" || displayed === null) {
     return change;
   }
+  const patchTimes = { baseAt: timestamp, updatedAt: timestamp };
   switch (change.entity) {
     case "answer": {
       const { rev, updatedAt } = displayed as Answer;
@@ -35,11 +36,11 @@ export function rebaseChange(
     }
     case "audit": {
       const base = pickFields(displayed as AuditFields, change.payload.fields);
-      return { ...change, payload: { ...change.payload, base } };
+      return { ...change, payload: { ...change.payload, base, ...patchTimes } };
     }
     case "action": {
       const base = pickFields(displayed as ActionFields, change.payload.fields);
-      const payload = { ...change.payload, base, updatedAt: timestamp };
+      const payload = { ...change.payload, base, ...patchTimes };
       return { ...change, payload };
     }
     case "finding":
