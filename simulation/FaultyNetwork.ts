@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { type AxiosAdapter, getAdapter } from "axios";
 
 import { createSerialQueue } from "@/domain/serialQueue";
-import type { FileTransfer } from "@/platform/media/fileTransfer";
+import type { FileTransfer } from "@/platform/media/FileTransfer";
 import type { PushRequest, PushResponse } from "@/sync/SyncTransport";
 
 import type { DeviceDatabase } from "./DeviceDatabase";

@@ -9,7 +9,7 @@ import { type AxiosAdapter, getAdapter } from "axios";
 import type { Client } from "pg";
 
 import { countQueue } from "@/database/repositories/queue";
-import type { UploadRequest } from "@/platform/media/fileTransfer";
+import type { UploadRequest } from "@/platform/media/FileTransfer";
 
 import {
   openRecoveryFixture,

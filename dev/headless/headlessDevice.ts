@@ -12,7 +12,7 @@ import type { Role } from "@/domain/records";
 import type { MediaService } from "@/media/MediaService";
 import { openMediaService } from "@/media/openMediaService";
 import type { SqlConnection } from "@/platform/core/SqlConnection";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 import { createSyncEngine, type SyncEngine } from "@/sync/createSyncEngine";
 
 import { openNodeSqlConnection } from "../../app/tests/support/nodeSqlConnection";

@@ -10,8 +10,8 @@ import { useStore } from "zustand";
 
 import { initializeTranslations } from "@/common/translations/initializeTranslations";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
-import type { DocumentPlatform } from "@/platform/documents/documentPlatform";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { DocumentPlatform } from "@/platform/documents/DocumentPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 import { createSessionManager } from "@/session/createSessionManager";
 
 import { AppNavigator } from "./navigation/AppNavigator";

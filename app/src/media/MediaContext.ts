@@ -1,5 +1,5 @@
 import type { LocalStore } from "@/database/LocalStore";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
 import type { MediaApi } from "./mediaApi";
 import type { TransferProgress } from "./MediaService";

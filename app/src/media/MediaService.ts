@@ -1,9 +1,9 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Evidence, Language } from "@/domain/records";
-import type { ImageFile } from "@/platform/media/imageProcessor";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
-import type { Recording } from "@/platform/media/recorders";
+import type { ImageFile } from "@/platform/media/ImageProcessor";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
+import type { Recording } from "@/platform/media/Recorders";
 
 /** What new evidence belongs to. */
 export interface EvidenceTarget {

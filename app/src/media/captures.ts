@@ -4,7 +4,7 @@ import {
 } from "@/database/repositories/evidence";
 import { getMediaFile } from "@/database/repositories/media";
 import type { Evidence, EvidenceFile } from "@/domain/records";
-import type { ImageFile } from "@/platform/media/imageProcessor";
+import type { ImageFile } from "@/platform/media/ImageProcessor";
 
 import type { MediaContext } from "./MediaContext";
 import { MediaError } from "./MediaError";

@@ -1,11 +1,11 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 
-import { type Cipher, CIPHER_OVERHEAD_BYTES } from "@/platform/media/cipher";
+import { type Cipher, CIPHER_OVERHEAD_BYTES } from "@/platform/media/Cipher";
 import type {
   FileReader,
   FileStore,
   FileWriter,
-} from "@/platform/media/fileStore";
+} from "@/platform/media/FileStore";
 
 /**
  * A file is a sequence of ciphertexts, one for each chunk of plaintext. Every

@@ -4,7 +4,7 @@ import type { Language } from "@/domain/records";
 import type {
   FileTransfer,
   TransferRequest,
-} from "@/platform/media/fileTransfer";
+} from "@/platform/media/FileTransfer";
 
 /** A transfer of any length fails after this long without progress. */
 const IDLE_TIMEOUT_MS = 60_000;

@@ -1,7 +1,7 @@
 import type { EvidenceFile, MediaType } from "@/domain/records";
 import { createSerialQueue } from "@/domain/serialQueue";
-import type { ImageFile, JpegOptions } from "@/platform/media/imageProcessor";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { ImageFile, JpegOptions } from "@/platform/media/ImageProcessor";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
 import type { EncryptedFiles } from "./encryptedFiles";
 import { MediaError } from "./MediaError";

@@ -1,5 +1,5 @@
 import type { MediaType } from "@/domain/records";
-import type { FileStore } from "@/platform/media/fileStore";
+import type { FileStore } from "@/platform/media/FileStore";
 
 import type { EvidenceTarget } from "./MediaService";
 import { EXTENSIONS } from "./mediaStorage";

@@ -1,4 +1,4 @@
-import type { JpegOptions } from "@/platform/media/imageProcessor";
+import type { JpegOptions } from "@/platform/media/ImageProcessor";
 
 export const MAX_VIDEO_DURATION_SEC = 120;
 export const MAX_AUDIO_DURATION_SEC = 600;

@@ -1,6 +1,6 @@
 import type { HttpClient } from "@/api/httpClient";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
 import type { AccountStorage } from "./accountStorage";
 import type { PreferencesManager } from "./preferences";

@@ -5,7 +5,7 @@ import { createHttpClient } from "@/api/httpClient";
 import { createPublicApi } from "@/api/publicApi";
 import { createSerialQueue } from "@/domain/serialQueue";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
 import { type Account, createAccountStorage } from "./accountStorage";
 import {

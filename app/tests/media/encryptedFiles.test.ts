@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { CHUNK_BYTE_SIZE, createEncryptedFiles } from "@/media/encryptedFiles";
-import { CIPHER_OVERHEAD_BYTES } from "@/platform/media/cipher";
+import { CIPHER_OVERHEAD_BYTES } from "@/platform/media/Cipher";
 
 import { createTestMediaPlatform } from "../support/testMediaPlatform";
 

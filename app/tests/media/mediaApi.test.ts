@@ -1,5 +1,5 @@
 import { createMediaApi } from "@/media/mediaApi";
-import type { UploadRequest } from "@/platform/media/fileTransfer";
+import type { UploadRequest } from "@/platform/media/FileTransfer";
 
 const evidence = { id: "evidence-1", auditId: "audit-1", questionId: null };
 const file = { uri: "file:///cache/audio.m4a", mimeType: "audio/mp4" };

@@ -2,7 +2,7 @@ import type {
   DownloadRequest,
   FileTransfer,
   UploadRequest,
-} from "@/platform/media/fileTransfer";
+} from "@/platform/media/FileTransfer";
 
 import type { MemoryFileStore } from "./memoryFileStore";
 

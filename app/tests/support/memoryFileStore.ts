@@ -5,7 +5,7 @@ import type {
   FileReader,
   FileStore,
   FileWriter,
-} from "@/platform/media/fileStore";
+} from "@/platform/media/FileStore";
 
 const RECORDER_PREFIX = "file:///cache/recorder/";
 const RETAINED_PREFIX = "file:///retained/";

@@ -3,7 +3,7 @@ import type {
   DocumentPlatform,
   PickFileResult,
   SharedFile,
-} from "@/platform/documents/documentPlatform";
+} from "@/platform/documents/DocumentPlatform";
 
 import { createTestPdfPlatform, type TestPdfPlatform } from "./testPdfPlatform";
 

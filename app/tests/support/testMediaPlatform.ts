@@ -1,12 +1,12 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 
-import type { Cipher } from "@/platform/media/cipher";
-import type { FileTransfer } from "@/platform/media/fileTransfer";
-import type { ImageProcessor } from "@/platform/media/imageProcessor";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
-import type { MediaPermission } from "@/platform/media/permissions";
-import type { AudioRecorder, Recording } from "@/platform/media/recorders";
+import type { Cipher } from "@/platform/media/Cipher";
+import type { FileTransfer } from "@/platform/media/FileTransfer";
+import type { ImageProcessor } from "@/platform/media/ImageProcessor";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
+import type { MediaPermission } from "@/platform/media/Permissions";
+import type { AudioRecorder, Recording } from "@/platform/media/Recorders";
 import { createServerDictation } from "@/platform/media/serverDictation";
 
 import { MemoryFileStore } from "./memoryFileStore";

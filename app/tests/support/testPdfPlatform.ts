@@ -1,7 +1,7 @@
 import type {
   PdfDocument,
   PdfPlatform,
-} from "@/platform/documents/pdfPlatform";
+} from "@/platform/documents/PdfPlatform";
 
 export interface TestPdfPlatform extends PdfPlatform {
   sharedPdfs: PdfDocument[];

@@ -5,7 +5,7 @@ import type {
   PickFileOptions,
   PickFileResult,
   SharedFile,
-} from "@/platform/documents/documentPlatform";
+} from "@/platform/documents/DocumentPlatform";
 
 import { createPreviewPdfPlatform } from "./previewPdfPlatform";
 

@@ -1,8 +1,8 @@
-import type { SharedFile } from "@/platform/documents/documentPlatform";
+import type { SharedFile } from "@/platform/documents/DocumentPlatform";
 import type {
   PdfDocument,
   PdfPlatform,
-} from "@/platform/documents/pdfPlatform";
+} from "@/platform/documents/PdfPlatform";
 
 function printInFrame({ html }: PdfDocument): Promise<void> {
   return new Promise((resolve) => {

@@ -1,4 +1,4 @@
-import type { Dictation, DictationOptions } from "@/platform/media/dictation";
+import type { Dictation, DictationOptions } from "@/platform/media/Dictation";
 
 const FIXED_TRANSCRIPT =
   "Training records for the new operators are not complete.";

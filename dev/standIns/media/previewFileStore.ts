@@ -5,7 +5,7 @@ import type {
   FileReader,
   FileStore,
   FileWriter,
-} from "@/platform/media/fileStore";
+} from "@/platform/media/FileStore";
 
 /**
  * Documents are in the origin private file system, under URL-encoded paths.

@@ -1,6 +1,6 @@
 import axios from "axios";
 
-import type { FileTransfer } from "@/platform/media/fileTransfer";
+import type { FileTransfer } from "@/platform/media/FileTransfer";
 
 import { addCacheFile, readCacheFile } from "./previewFileStore";
 

@@ -2,7 +2,7 @@ import { createExpoCipher } from "@/platform/media/expoCipher";
 import { readExpoDurationMs } from "@/platform/media/expoDurationReader";
 import { expoImageProcessor } from "@/platform/media/expoImageProcessor";
 import { expoPhotoLibrary } from "@/platform/media/expoPhotoLibrary";
-import type { MediaPlatform } from "@/platform/media/mediaPlatform";
+import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
 import { createFixedTextDictation } from "./fixedTextDictation";
 import { previewFileStore } from "./previewFileStore";

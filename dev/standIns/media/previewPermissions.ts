@@ -1,4 +1,4 @@
-import type { Permissions } from "@/platform/media/permissions";
+import type { Permissions } from "@/platform/media/Permissions";
 
 export const previewPermissions: Permissions = {
   async requestPermission(permission) {

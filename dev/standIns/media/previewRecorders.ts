@@ -3,7 +3,7 @@ import type {
   AudioRecorder,
   Recording,
   StartVideoRecording,
-} from "@/platform/media/recorders";
+} from "@/platform/media/Recorders";
 
 import { addCacheFile } from "./previewFileStore";
 

@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import type { CorePlatform } from "@/platform/core/CorePlatform";
-import type { DocumentPlatform } from "@/platform/documents/documentPlatform";
+import type { DocumentPlatform } from "@/platform/documents/DocumentPlatform";
 import type { Preferences } from "@/session/preferences";
 import type { SessionManager, SessionState } from "@/session/SessionManager";
 

@@ -7,7 +7,7 @@ import type {
   PickFileOptions,
   PickFileResult,
   SharedFile,
-} from "./documentPlatform";
+} from "./DocumentPlatform";
 import { createExpoPdfPlatform } from "./expoPdfPlatform";
 
 async function pickFile(options: PickFileOptions): Promise<PickFileResult> {

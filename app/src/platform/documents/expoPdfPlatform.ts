@@ -1,8 +1,8 @@
 import { File } from "expo-file-system";
 import { printAsync, type PrintOptions, printToFileAsync } from "expo-print";
 
-import type { SharedFile } from "./documentPlatform";
-import type { PdfDocument, PdfPlatform } from "./pdfPlatform";
+import type { SharedFile } from "./DocumentPlatform";
+import type { PdfDocument, PdfPlatform } from "./PdfPlatform";
 
 /** iOS takes its margins from these options, and Android from `@page`. */
 function getPrintOptions({ html, layout }: PdfDocument): PrintOptions {

@@ -6,7 +6,7 @@ import {
 } from "expo-audio";
 import { Platform } from "react-native";
 
-import type { AudioRecorder, Recording } from "./recorders";
+import type { AudioRecorder, Recording } from "./Recorders";
 
 const SILENCE_DB = -160;
 

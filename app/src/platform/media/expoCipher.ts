@@ -5,7 +5,7 @@ import {
   AESSealedData,
 } from "expo-crypto";
 
-import type { Cipher } from "./cipher";
+import type { Cipher } from "./Cipher";
 
 export async function createExpoCipher(hexKey: string): Promise<Cipher> {
   // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- `import` is typed with the native base class.

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-import type { FileEntry, FileReader, FileStore, FileWriter } from "./fileStore";
+import type { FileEntry, FileReader, FileStore, FileWriter } from "./FileStore";
 
 const DECRYPTED_DIRECTORY = "decrypted";
 

@@ -1,7 +1,7 @@
 import { File, UploadType } from "expo-file-system";
 
 import { getCacheFile } from "./expoFileStore";
-import type { FileTransfer } from "./fileTransfer";
+import type { FileTransfer } from "./FileTransfer";
 
 /** expo-file-system reports a download's HTTP status only in its message. */
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;

@@ -5,7 +5,7 @@ import {
 } from "expo-image-manipulator";
 import { captureRef } from "react-native-view-shot";
 
-import type { ImageProcessor, JpegOptions } from "./imageProcessor";
+import type { ImageProcessor, JpegOptions } from "./ImageProcessor";
 
 async function saveJpeg(
   uri: string,

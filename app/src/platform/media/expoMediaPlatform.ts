@@ -7,7 +7,7 @@ import { expoImageProcessor } from "./expoImageProcessor";
 import { expoPermissions } from "./expoPermissions";
 import { expoPhotoLibrary } from "./expoPhotoLibrary";
 import { startExpoVideoRecording } from "./expoVideoRecorder";
-import type { MediaPlatform } from "./mediaPlatform";
+import type { MediaPlatform } from "./MediaPlatform";
 import { createServerDictation } from "./serverDictation";
 
 export function createExpoMediaPlatform(): MediaPlatform {

@@ -3,7 +3,7 @@ import { Camera } from "expo-camera";
 import { requestPermissionsAsync } from "expo-media-library";
 import { Linking } from "react-native";
 
-import type { Permissions } from "./permissions";
+import type { Permissions } from "./Permissions";
 
 const REQUESTS = {
   camera: () => Camera.requestCameraPermissionsAsync(),

@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import type { PhotoLibrary } from "./photoLibrary";
+import type { PhotoLibrary } from "./PhotoLibrary";
 
 const MAX_SELECTION_COUNT = 20;
 

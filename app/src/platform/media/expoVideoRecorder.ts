@@ -1,4 +1,4 @@
-import type { Recording, StartVideoRecording } from "./recorders";
+import type { Recording, StartVideoRecording } from "./Recorders";
 
 export const startExpoVideoRecording: StartVideoRecording = (
   camera,

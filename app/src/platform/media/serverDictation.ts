@@ -1,4 +1,4 @@
-import type { Dictation, DictationOptions } from "./dictation";
+import type { Dictation, DictationOptions } from "./Dictation";
 
 export function createServerDictation({
   recorder,

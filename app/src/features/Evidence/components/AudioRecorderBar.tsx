@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/common/components/Button";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { radii } from "@/common/theme/tokens";
-import type { AudioRecorder } from "@/platform/media/recorders";
+import type { AudioRecorder } from "@/platform/media/Recorders";
 
 import { LevelMeter } from "./LevelMeter";
 

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Row } from "@/common/components/Stack";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { MAX_AUDIO_DURATION_SEC } from "@/media/quality";
-import type { AudioRecorder } from "@/platform/media/recorders";
+import type { AudioRecorder } from "@/platform/media/Recorders";
 
 import { RecordingTimer } from "./RecordingTimer";
 

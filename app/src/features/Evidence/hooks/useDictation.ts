@@ -6,8 +6,8 @@ import { runTask, showMessage } from "@/common/feedback/messages";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { EvidenceTarget } from "@/media/MediaService";
-import type { Dictation } from "@/platform/media/dictation";
-import type { AudioRecorder } from "@/platform/media/recorders";
+import type { Dictation } from "@/platform/media/Dictation";
+import type { AudioRecorder } from "@/platform/media/Recorders";
 
 import { useMicrophone } from "./useMicrophone";
 import { useSpeechRecognition } from "./useSpeechRecognition";

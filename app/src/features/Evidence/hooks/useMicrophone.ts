@@ -7,7 +7,7 @@ import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { EvidenceTarget } from "@/media/MediaService";
 import { MAX_AUDIO_DURATION_SEC } from "@/media/quality";
-import type { AudioRecorder } from "@/platform/media/recorders";
+import type { AudioRecorder } from "@/platform/media/Recorders";
 
 import { saveCapture } from "../services/saveCapture";
 import { usePermission } from "./usePermission";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { askChoice } from "@/common/feedback/prompts";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
-import type { MediaPermission } from "@/platform/media/permissions";
+import type { MediaPermission } from "@/platform/media/Permissions";
 
 /** Resolves to true when granted. Otherwise it explains the refusal. */
 type EnsurePermission = (

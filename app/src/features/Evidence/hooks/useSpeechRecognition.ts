@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useLanguage } from "@/common/hooks/useLanguage";
 import { useIsOnline } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
-import type { Recording } from "@/platform/media/recorders";
+import type { Recording } from "@/platform/media/Recorders";
 
 const CAPABILITIES_STALE_TIME_MS = 5 * 60_000;
 

@@ -8,7 +8,7 @@ import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import type { EvidenceTarget } from "@/media/MediaService";
 import { MAX_VIDEO_BYTE_SIZE, MAX_VIDEO_DURATION_SEC } from "@/media/quality";
-import type { Recording } from "@/platform/media/recorders";
+import type { Recording } from "@/platform/media/Recorders";
 
 import { saveCapture } from "../services/saveCapture";
 import { useQualityPreset } from "./useQualityPreset";

@@ -9,7 +9,7 @@ import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { createFileName } from "@/domain/fileName";
 import { assertRule } from "@/domain/RuleError";
 import { writeXlsx, XLSX_MIME_TYPE } from "@/domain/spreadsheet/writeXlsx";
-import type { PdfDocument } from "@/platform/documents/pdfPlatform";
+import type { PdfDocument } from "@/platform/documents/PdfPlatform";
 
 import { loadReport } from "../services/loadReport";
 import { PAGE_LAYOUTS } from "../services/pdf/pageLayouts";

@@ -13,7 +13,7 @@ import {
   SpreadsheetError,
   type LegacyEncoding,
 } from "@/domain/spreadsheet/workbook";
-import type { DocumentFile } from "@/platform/documents/documentPlatform";
+import type { DocumentFile } from "@/platform/documents/DocumentPlatform";
 
 // File providers label CSV and TSV files inconsistently. Any file may be picked
 // and its content decides, so an unsupported one is refused with the cause.

@@ -1,6 +1,6 @@
 import type { ToneName } from "@/common/theme/palettes";
 import type { Language } from "@/domain/records";
-import type { PageLayout } from "@/platform/documents/pdfPlatform";
+import type { PageLayout } from "@/platform/documents/PdfPlatform";
 
 import type { ReportEvidence } from "../reportModel";
 import {

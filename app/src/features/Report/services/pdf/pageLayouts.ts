@@ -1,4 +1,4 @@
-import type { PageLayout } from "@/platform/documents/pdfPlatform";
+import type { PageLayout } from "@/platform/documents/PdfPlatform";
 import type { Preferences } from "@/session/preferences";
 
 export const PAGE_LAYOUTS: Record<Preferences["paperSize"], PageLayout> = {

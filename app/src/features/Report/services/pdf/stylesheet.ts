@@ -1,5 +1,5 @@
 import { lightPalette as colors } from "@/common/theme/palettes";
-import type { PageLayout } from "@/platform/documents/pdfPlatform";
+import type { PageLayout } from "@/platform/documents/PdfPlatform";
 
 import { type Html, quoteCssString } from "./html";
 

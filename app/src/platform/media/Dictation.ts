@@ -1,4 +1,4 @@
-import type { AudioRecorder, Recording } from "./recorders";
+import type { AudioRecorder, Recording } from "./Recorders";
 
 export interface Dictation {
   start(): Promise<void>;

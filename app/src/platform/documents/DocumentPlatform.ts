@@ -1,4 +1,4 @@
-import type { PdfPlatform } from "./pdfPlatform";
+import type { PdfPlatform } from "./PdfPlatform";
 
 export interface DocumentFile {
   /** The file name with its extension. */

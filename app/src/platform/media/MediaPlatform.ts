@@ -1,11 +1,11 @@
-import type { CreateCipher } from "./cipher";
-import type { CreateDictation } from "./dictation";
-import type { FileStore } from "./fileStore";
-import type { FileTransfer } from "./fileTransfer";
-import type { ImageProcessor } from "./imageProcessor";
-import type { Permissions } from "./permissions";
-import type { PhotoLibrary } from "./photoLibrary";
-import type { CreateAudioRecorder, StartVideoRecording } from "./recorders";
+import type { CreateCipher } from "./Cipher";
+import type { CreateDictation } from "./Dictation";
+import type { FileStore } from "./FileStore";
+import type { FileTransfer } from "./FileTransfer";
+import type { ImageProcessor } from "./ImageProcessor";
+import type { Permissions } from "./Permissions";
+import type { PhotoLibrary } from "./PhotoLibrary";
+import type { CreateAudioRecorder, StartVideoRecording } from "./Recorders";
 
 /** The device capabilities that capture, store and transfer evidence files. */
 export interface MediaPlatform {
