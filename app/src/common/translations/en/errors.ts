@@ -28,6 +28,7 @@ export const errors = {
   invalid_change: "Some of these values are not allowed.",
   not_assigned: "You are not assigned to this audit.",
   edited_elsewhere: "A colleague changed the same field first.",
+  evidence_removed: "This evidence was removed on another device.",
   question_changed:
     "The audit was started on another version of the checklist, without this question.",
   audit_closed: "The audit is closed.",

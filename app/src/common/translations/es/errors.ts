@@ -33,6 +33,7 @@ export const errors: Translation<typeof english> = {
   invalid_change: "Algunos de estos valores no están permitidos.",
   not_assigned: "No tienes asignada esta auditoría.",
   edited_elsewhere: "Otra persona cambió antes el mismo campo.",
+  evidence_removed: "Esta evidencia se quitó en otro dispositivo.",
   question_changed:
     "La auditoría se inició con otra versión de la lista, sin esta pregunta.",
   audit_closed: "La auditoría está cerrada.",

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AutosaveTextField } from "@/common/components/AutosaveTextField";
 import { Button } from "@/common/components/Button";
 import { Column } from "@/common/components/Stack";
 import { flushAutosaves } from "@/common/feedback/autosave";
@@ -18,6 +17,7 @@ import type { Evidence } from "@/domain/records";
 import { TEXT_LIMITS } from "@/domain/text";
 
 import { EarlierVersions } from "./EarlierVersions";
+import { EvidenceAutosaveField } from "./EvidenceAutosaveField";
 import { FindingLinkField } from "./FindingLinkField";
 import { TranscribeButton } from "./TranscribeButton";
 import { UploadStatusRow } from "./UploadStatusRow";
@@ -79,7 +79,8 @@ export function EvidenceDetails({
         />
       )}
       {text !== null && (
-        <AutosaveTextField
+        <EvidenceAutosaveField
+          evidenceId={id}
           label={t(kind === "text" ? "text.label" : "viewer.transcript")}
           multiline
           minLines={5}
@@ -90,7 +91,8 @@ export function EvidenceDetails({
         />
       )}
       {(caption !== "" || (file && !readOnly)) && (
-        <AutosaveTextField
+        <EvidenceAutosaveField
+          evidenceId={id}
           label={t("viewer.caption")}
           placeholder={t("viewer.captionPlaceholder")}
           multiline

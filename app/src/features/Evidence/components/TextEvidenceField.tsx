@@ -1,10 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  AutosaveTextField,
-  type AutosaveTextFieldHandle,
-} from "@/common/components/AutosaveTextField";
+import type { AutosaveTextFieldHandle } from "@/common/components/AutosaveTextField";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Stack";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
@@ -17,6 +14,7 @@ import { TEXT_LIMITS } from "@/domain/text";
 import type { EvidenceTarget } from "@/media/MediaService";
 
 import { DictateButton } from "./DictateButton";
+import { EvidenceAutosaveField } from "./EvidenceAutosaveField";
 
 interface TextEvidenceFieldProps {
   id: string;
@@ -70,8 +68,9 @@ export function TextEvidenceField({
     </Row>
   );
   return (
-    <AutosaveTextField
+    <EvidenceAutosaveField
       ref={fieldRef}
+      evidenceId={id}
       label={t("text.label")}
       placeholder={t("text.placeholder")}
       multiline
