@@ -47,6 +47,7 @@ export interface AccountStorage {
   saveAccount(account: Account): Promise<void>;
   findLastUse(): Promise<{ account: Account; isSignedIn: boolean } | null>;
   saveLastUse(account: Account, isSignedIn: boolean): Promise<void>;
+  deleteLastUse(): Promise<void>;
   findTokens(userId: string): Promise<Tokens | null>;
   saveTokens(userId: string, tokens: Tokens): Promise<void>;
   deleteTokens(userId: string): Promise<void>;
@@ -92,6 +93,7 @@ export const createAccountStorage = ({
         accountKey: getAccountKey(user.email),
         isSignedIn,
       } satisfies LastUse),
+    deleteLastUse: () => preferenceStore.removeItem("lastUse"),
 
     findTokens: (userId) => readJson(secureStore, `tokens.${userId}`),
     saveTokens: (userId, { sessionToken, refreshToken }) =>

@@ -144,6 +144,18 @@ export const createSessionManager = ({
     await beginSession({ account, tokens, credentials: null });
   };
 
+  const signOut = async (): Promise<void> => {
+    if (!current && store.getState().status === "failed") {
+      // The stored session was unreadable. The next launch must not restore it.
+      await storage.deleteLastUse();
+      await media.files.clearCache();
+      publishState(toSignedOutState(undefined, null));
+      return;
+    }
+    await getSession().flushEdits();
+    await endSession(null);
+  };
+
   const signInWith = (verify: () => Promise<Authentication>): Promise<void> =>
     runTransition(async () => {
       // A second tap on the button queues a second sign-in.
@@ -225,10 +237,6 @@ export const createSessionManager = ({
     listUnsentChanges: () => enqueue(() => getSession().listUnsentChanges()),
     sendUnsentChanges: (signal) =>
       enqueue(() => getSession().sendUnsentChanges(signal)),
-    signOut: () =>
-      runTransition(async () => {
-        await getSession().flushEdits();
-        await endSession(null);
-      }),
+    signOut: () => runTransition(signOut),
   };
 };

@@ -157,3 +157,35 @@ test("a user whose database cannot be opened can log out", async () => {
 
   expect(session.store.getState().status).toBe("signedOut");
 });
+
+describe.each(["secureStore", "preferenceStore"] as const)(
+  "after a launch with an unreadable %s",
+  (storeName) => {
+    async function failToLaunch() {
+      const { session, core } = await createTestSession();
+      jest
+        .spyOn(core[storeName], "getItem")
+        .mockRejectedValueOnce(new Error("read failed"));
+      await session.start();
+      expect(session.store.getState().status).toBe("failed");
+      return session;
+    }
+
+    test("logout leads to Sign-in", async () => {
+      const session = await failToLaunch();
+
+      await session.signOut();
+
+      expect(session.store.getState().status).toBe("signedOut");
+    });
+
+    test("logout also holds once the store is readable again", async () => {
+      const session = await failToLaunch();
+      await session.signOut();
+
+      await session.start();
+
+      expect(session.store.getState().status).toBe("signedOut");
+    });
+  },
+);
