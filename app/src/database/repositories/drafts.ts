@@ -2,7 +2,7 @@ import { desc, eq, sql } from "drizzle-orm";
 
 import type { LocalStore } from "../LocalStore";
 import { drafts } from "../schema/local";
-import { markChanged } from "../Transaction";
+import { markChanged, type Transaction } from "../Transaction";
 
 /** `value` is any JSON. An older build may have written it, so validate it. */
 export type Draft = typeof drafts.$inferSelect;
@@ -46,9 +46,14 @@ export function saveDraft(
   });
 }
 
+export async function removeDraftRow(
+  tx: Transaction,
+  key: string,
+): Promise<void> {
+  await tx.db.delete(drafts).where(eq(drafts.key, key));
+  markChanged(tx, "drafts");
+}
+
 export function deleteDraft(store: LocalStore, key: string): Promise<void> {
-  return store.write(async (tx) => {
-    await tx.db.delete(drafts).where(eq(drafts.key, key));
-    markChanged(tx, "drafts");
-  });
+  return store.write((tx) => removeDraftRow(tx, key));
 }

@@ -6,8 +6,14 @@ import {
 } from "@/domain/templateDraft";
 
 import type { LocalStore } from "../LocalStore";
-import { deleteDraft, getDraft, listDrafts, saveDraft } from "./drafts";
-import { getLatestTemplate, saveTemplate } from "./templates";
+import {
+  deleteDraft,
+  getDraft,
+  listDrafts,
+  removeDraftRow,
+  saveDraft,
+} from "./drafts";
+import { insertTemplateVersion, selectLatestTemplate } from "./templates";
 
 const KEY_PREFIX = "template:";
 
@@ -66,15 +72,17 @@ export function deleteTemplateDraft(
 }
 
 /** Adds a version. The draft of a deleted template becomes a new template. */
-export async function publishTemplateDraft(
+export function publishTemplateDraft(
   store: LocalStore,
   draft: TemplateDraft,
 ): Promise<void> {
-  const latest = await getLatestTemplate(store, draft.templateId);
-  await saveTemplate(store, {
-    id: latest?.deleted ? undefined : draft.templateId,
-    name: draft.name,
-    sections: getPublishableSections(draft),
+  return store.write(async (tx) => {
+    const latest = await selectLatestTemplate(tx, draft.templateId);
+    await insertTemplateVersion(tx, {
+      id: latest?.deleted ? undefined : draft.templateId,
+      name: draft.name,
+      sections: getPublishableSections(draft),
+    });
+    await removeDraftRow(tx, KEY_PREFIX + draft.templateId);
   });
-  await deleteTemplateDraft(store, draft.templateId);
 }

@@ -35,6 +35,14 @@ export interface TemplateSummary extends Omit<ChecklistTemplate, "sections"> {
   auditCount: number;
 }
 
+interface TemplateInput {
+  id?: string;
+  name: string;
+  sections: SectionDraft[];
+}
+
+type VersionIds = Pick<ChecklistTemplate, "id" | "versionId">;
+
 /** A subquery for the id of the newest version of `templateId`. */
 export function getLatestVersionIdSql(templateId: SQLWrapper | string): SQL {
   return sql`(
@@ -43,7 +51,7 @@ export function getLatestVersionIdSql(templateId: SQLWrapper | string): SQL {
     order by latest.version desc, latest.createdAt desc limit 1)`;
 }
 
-async function selectLatestTemplate(
+export async function selectLatestTemplate(
   tx: Transaction,
   templateId: string,
 ): Promise<ChecklistTemplate | null> {
@@ -152,35 +160,40 @@ export function getTemplateVersion(
 }
 
 /** Creates a template, or adds a version to the template `input.id`. */
+export async function insertTemplateVersion(
+  tx: Transaction,
+  input: TemplateInput,
+): Promise<VersionIds> {
+  assertPlanner(tx);
+  const id = input.id ?? tx.createId();
+  const previous = await selectLatestTemplate(tx, id);
+  assertRule(!previous?.deleted, "not_found", `template ${id} is deleted`);
+  const versionId = tx.createId();
+  const payload = {
+    id,
+    versionId,
+    name: parseRequiredText("name", input.name, TEXT_LIMITS.name),
+    sections: buildVersionSections(
+      input.sections,
+      previous?.sections ?? [],
+      tx.createId,
+    ),
+    createdAt: tx.timestamp,
+  };
+  await queueChange(
+    tx,
+    null,
+    { entity: "template", entityId: versionId, op: "upsert", payload },
+    (previous?.version ?? 0) + 1,
+  );
+  return { id, versionId };
+}
+
 export function saveTemplate(
   store: LocalStore,
-  input: { id?: string; name: string; sections: SectionDraft[] },
-): Promise<{ id: string; versionId: string }> {
-  return store.write(async (tx) => {
-    assertPlanner(tx);
-    const id = input.id ?? tx.createId();
-    const previous = await selectLatestTemplate(tx, id);
-    assertRule(!previous?.deleted, "not_found", `template ${id} is deleted`);
-    const versionId = tx.createId();
-    const payload = {
-      id,
-      versionId,
-      name: parseRequiredText("name", input.name, TEXT_LIMITS.name),
-      sections: buildVersionSections(
-        input.sections,
-        previous?.sections ?? [],
-        tx.createId,
-      ),
-      createdAt: tx.timestamp,
-    };
-    await queueChange(
-      tx,
-      null,
-      { entity: "template", entityId: versionId, op: "upsert", payload },
-      (previous?.version ?? 0) + 1,
-    );
-    return { id, versionId };
-  });
+  input: TemplateInput,
+): Promise<VersionIds> {
+  return store.write((tx) => insertTemplateVersion(tx, input));
 }
 
 export function deleteTemplate(store: LocalStore, id: string): Promise<void> {
