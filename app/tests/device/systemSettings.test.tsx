@@ -1,10 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { showMessage } from "@/common/feedback/messages";
 
-import { pressButton } from "../support/interactions";
+import { layOutViews, pressButton } from "../support/interactions";
 import {
   openAuditForm,
   openPrompt,
@@ -88,6 +88,20 @@ describe("a screen reader", () => {
 
     const [alert] = await screen.findAllByRole("alert");
     expect(listAnnouncements()).toContain(alert?.children[0]);
+  });
+
+  test("announces the whole date that is chosen in the calendar", async () => {
+    await openAuditForm();
+    await pressButton(/^Start date/);
+    await layOutViews();
+
+    // The calendar renders the previous, current and next month.
+    const [, day] = await screen.findAllByRole("button", { name: "15" });
+    if (day) await fireEvent.press(day);
+
+    expect(listAnnouncements()).toContainEqual(
+      expect.stringMatching(/[A-Z][a-z]{2} 15, \d{4}$/),
+    );
   });
 
   test("announces a message", async () => {

@@ -91,7 +91,11 @@ export function createTestCorePlatform() {
       recordError: (error, source) =>
         void reportedErrors.push({ error, source }),
     },
-    device: { getLocale: () => "en-US", getAppVersion: () => "1.2.3" },
+    device: {
+      getLocale: () => "en-US",
+      getFirstWeekday: (): number => 1,
+      getAppVersion: () => "1.2.3",
+    },
     appearance: { setTheme: (theme) => void systemThemes.push(theme) },
   } satisfies CorePlatform;
 

@@ -11,6 +11,12 @@ import { browserDatabaseFiles } from "./browserDatabaseFiles";
 import { browserSecureStore } from "./browserSecureStore";
 import { consoleCrashReporter } from "./consoleCrashReporter";
 
+/** In a browser, expo-localization numbers the days from Monday, as Intl does. */
+const getFirstWeekday = (): number => {
+  const { firstDay } = new Intl.Locale(navigator.language).getWeekInfo();
+  return (firstDay % 7) + 1;
+};
+
 export const createPreviewCorePlatform = (): CorePlatform => ({
   databases: browserDatabaseFiles,
   secureStore: browserSecureStore,
@@ -20,7 +26,7 @@ export const createPreviewCorePlatform = (): CorePlatform => ({
   lifecycle: expoAppLifecycle,
   haptics: expoHaptics,
   crashReporter: consoleCrashReporter,
-  device: expoDeviceInfo,
+  device: { ...expoDeviceInfo, getFirstWeekday },
   appearance: {
     setTheme(theme) {
       document.documentElement.style.colorScheme =

@@ -5,10 +5,14 @@ import { Calendar } from "react-native-paper-dates";
 
 import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { useServices } from "@/common/hooks/useServices";
 import { toCalendarDate } from "@/domain/time";
 
 import { Dialog } from "./Dialog";
+import { LiveRegion } from "./LiveRegion";
 import { PickerField, type PickerFieldProps } from "./PickerField";
+
+const MONDAY = 2;
 
 interface DateFieldProps extends Pick<
   PickerFieldProps,
@@ -26,22 +30,30 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatter();
+  const { device } = useServices().core;
   const [isOpen, setIsOpen] = useState(false);
+  // `Calendar` labels a day with its number only, so the choice is announced.
+  const [announcement, setAnnouncement] = useState<string>();
 
   function selectDate({ date }: { date: Date | undefined }): void {
     setIsOpen(false);
-    if (date) onChange(toCalendarDate(date));
+    if (!date) return;
+    const day = toCalendarDate(date);
+    setAnnouncement(`${fieldProps.label}: ${formatDate(day)}`);
+    onChange(day);
   }
 
   return (
     <>
-      <PickerField
-        {...fieldProps}
-        icon="calendar-blank-outline"
-        valueText={value ? formatDate(value) : undefined}
-        placeholder={t("choose")}
-        onPress={() => setIsOpen(true)}
-      />
+      <LiveRegion message={announcement}>
+        <PickerField
+          {...fieldProps}
+          icon="calendar-blank-outline"
+          valueText={value ? formatDate(value) : undefined}
+          placeholder={t("choose")}
+          onPress={() => setIsOpen(true)}
+        />
+      </LiveRegion>
       {isOpen && (
         <Dialog
           title={fieldProps.label}
@@ -53,7 +65,8 @@ export function DateField({
             <Calendar
               mode="single"
               locale={i18n.language}
-              startWeekOnMonday
+              // The only other start that `Calendar` offers is Sunday.
+              startWeekOnMonday={device.getFirstWeekday() === MONDAY}
               date={value ? parseCalendarDate(value) : undefined}
               onChange={selectDate}
             />
