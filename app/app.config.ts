@@ -40,6 +40,13 @@ function readApiUrl(profile: Profile): string {
   return apiUrl;
 }
 
+/** Expo's packages declare these, but Android's photo picker needs none. */
+const storagePermissions = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+];
+
 const firebasePlugins = [
   "@react-native-firebase/app",
   "@react-native-firebase/crashlytics",
@@ -79,11 +86,13 @@ export default function createConfig(): ExpoConfig {
       versionCode: 1,
       // A restored database is unreadable: its key never leaves the Keystore.
       allowBackup: false,
-      // Only the development menu draws over other apps.
-      blockedPermissions:
-        profile === profiles.development
+      blockedPermissions: [
+        ...storagePermissions,
+        // Only the development menu draws over other apps.
+        ...(profile === profiles.development
           ? []
-          : ["android.permission.SYSTEM_ALERT_WINDOW"],
+          : ["android.permission.SYSTEM_ALERT_WINDOW"]),
+      ],
       googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
       adaptiveIcon: {
         foregroundImage: "./assets/adaptive-icon.png",
@@ -109,7 +118,7 @@ export default function createConfig(): ExpoConfig {
       ["expo-localization", { supportedLocales: ["en", "es"] }],
       [
         "expo-media-library",
-        { savePhotosPermission: false, granularPermissions: ["photo"] },
+        { savePhotosPermission: false, granularPermissions: [] },
       ],
       ["expo-secure-store", { faceIDPermission: false }],
       [

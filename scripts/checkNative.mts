@@ -116,6 +116,10 @@ async function checkNativeProjects(): Promise<void> {
   const infoPlist = "ios/Clausemark/Info.plist";
   assertContains(directory, manifest, /allowBackup="false"/);
   assertContains(directory, manifest, /usesCleartextTraffic="false"/);
+  assert.doesNotMatch(
+    readFileSync(path.join(directory, manifest), "utf8"),
+    /READ_MEDIA_IMAGES/,
+  );
   assertContains(directory, "android/gradle.properties", /useSQLCipher=true/);
   assertContains(
     directory,
