@@ -1,4 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from "react-native-reanimated";
 
 import {
   getTemplateDraft,
@@ -18,6 +22,10 @@ import { createTestSession } from "../../support/testSession";
 
 import { fillField, pressButton } from "../../support/interactions";
 import { pressOption } from "./pressOption";
+
+// react-native-sortables causes two Reanimated warnings: it passes dependency
+// arrays, which only the web uses, and reads a view tag, which Jest lacks.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const questions = buildQuestions(3);
 const template = buildTemplate({ questions });
