@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
@@ -27,7 +27,7 @@ interface AvatarProps {
   text?: string;
 }
 
-export function Avatar({
+export const Avatar = memo(function Avatar({
   name,
   size = 40,
   tone = "primary",
@@ -50,7 +50,7 @@ export function Avatar({
       </Text>
     </View>
   );
-}
+});
 
 export function AvatarGroup({ names }: { names: string[] }): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,7 +21,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone = "neutral",
   icon,
@@ -35,7 +35,7 @@ export function Badge({
       </Text>
     </View>
   );
-}
+});
 
 export function StatusBadge({ status }: { status: AuditStatus }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ComponentProps, ReactNode } from "react";
+import { memo, type ComponentProps, type ReactNode } from "react";
 
 import { useTheme } from "@/common/theme/theme";
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** A decorative glyph. Its control or neighboring text carries the label. */
-export function Icon({ name, size = 22, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -22,4 +26,4 @@ export function Icon({ name, size = 22, color }: IconProps): ReactNode {
       color={color ?? colors.text}
     />
   );
-}
+});

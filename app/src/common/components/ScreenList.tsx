@@ -1,19 +1,18 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+
+import { VirtualList } from "./VirtualList";
 
 /** The virtualized list that fills a `Screen` with `isScrollable={false}`. */
 export function ScreenList<Item extends { id: string }>(
   props: FlashListProps<Item>,
 ): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      // Otherwise a filter or a new first row leaves the list scrolled down.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -6,7 +6,6 @@ import {
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type { ToneName } from "@/common/theme/palettes";
-import { useTheme } from "@/common/theme/theme";
 import { textVariants } from "@/common/theme/tokens";
 
 interface TextProps extends NativeTextProps {
@@ -22,11 +21,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
-  let color = colors.text;
-  if (tone)
-    color = tone === "muted" ? colors.mutedText : colors.tones[tone].text;
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "display" ? 1.4 : undefined}
@@ -34,7 +30,7 @@ export function Text({
       style={[
         styles.text,
         styles[variant],
-        { color },
+        colorStyles[tone ?? "plain"],
         isCentered && styles.centered,
         style,
       ]}
@@ -51,4 +47,15 @@ const useStyles = createStyleHook(({ isPhone }) => ({
   },
   text: { flexShrink: 1 },
   centered: { textAlign: "center" },
+}));
+
+const useColorStyles = createStyleHook(({ colors }) => ({
+  plain: { color: colors.text },
+  muted: { color: colors.mutedText },
+  primary: { color: colors.tones.primary.text },
+  positive: { color: colors.tones.positive.text },
+  negative: { color: colors.tones.negative.text },
+  neutral: { color: colors.tones.neutral.text },
+  warning: { color: colors.tones.warning.text },
+  information: { color: colors.tones.information.text },
 }));

@@ -14,7 +14,7 @@ import { assertRule } from "@/domain/RuleError";
 import type { LocalStore } from "../LocalStore";
 import { queueChange, queueDelete } from "../replica/queueChange";
 import { actions, audits, findings } from "../schema/records";
-import type { Transaction } from "../Transaction";
+import { isIn, type Transaction } from "../Transaction";
 import { requireLiveRecord } from "./guards";
 
 export interface ActionItem extends CorrectiveAction {
@@ -113,9 +113,16 @@ export function listActions(
   return store.read((tx) => selectActionItems(tx, filter));
 }
 
-/** The actions that are not done yet, by due date. */
-export function listOpenActions(store: LocalStore): Promise<ActionItem[]> {
-  return store.read((tx) => selectActionItems(tx, eq(actions.status, "open")));
+/** The audits' actions that are not done yet, by due date. */
+export function listOpenActions(
+  store: LocalStore,
+  auditIds: readonly string[],
+): Promise<ActionItem[]> {
+  const filter = and(
+    eq(actions.status, "open"),
+    isIn(actions.auditId, auditIds),
+  );
+  return store.read((tx) => selectActionItems(tx, filter));
 }
 
 export async function getAction(

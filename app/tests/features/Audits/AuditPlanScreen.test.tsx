@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
 
 import { saveAnswer } from "@/database/repositories/answers";
 
@@ -31,6 +36,8 @@ async function renderPlan() {
   await screen.findByText("Calibration");
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("a row shows the audit's progress", async () => {
   await renderPlan();
 
@@ -45,6 +52,24 @@ test("only an unfinished audit past its end date is overdue", async () => {
   expect(screen.getByRole("button", { name: /Overdue/ })).toHaveTextContent(
     /Waste storage/,
   );
+});
+
+test("an audit becomes overdue when the app resumes on a later day", async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const device = await createTestSession();
+  await seedAudit(device.workspace.store, {
+    title: "Calibration",
+    startDate: "2099-01-07",
+    endDate: "2099-01-07",
+  });
+  await renderApp(device);
+  await screen.findByText("Calibration");
+  await act(() => device.core.setForeground(false));
+
+  jest.setSystemTime(new Date("2099-01-08T09:00:00"));
+  await act(() => device.core.setForeground(true));
+
+  expect(screen.getByText("Overdue")).toBeOnTheScreen();
 });
 
 test("the status filter hides the other audits", async () => {

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/common/components/Badge";
 import { Text } from "@/common/components/Text";
-import { countDays, getToday } from "@/common/format/calendarDate";
+import { countDays } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { useToday } from "@/common/hooks/useToday";
 import type { CorrectiveAction } from "@/domain/records";
 
 import { getActionState, stateAppearances } from "../services/actionState";
@@ -15,7 +16,7 @@ interface ActionProps {
 
 export function ActionStateBadge({ action }: ActionProps): ReactNode {
   const { t } = useTranslation("actions");
-  const state = getActionState(action);
+  const state = getActionState(action, useToday());
   return <Badge label={t(`state.${state}`)} {...stateAppearances[state]} />;
 }
 
@@ -23,7 +24,7 @@ export function ActionStateBadge({ action }: ActionProps): ReactNode {
 export function DueLabel({ action }: ActionProps): ReactNode {
   const { t } = useTranslation("actions");
   const { formatDate } = useFormatter();
-  const daysLate = countDays(action.dueDate, getToday());
+  const daysLate = countDays(action.dueDate, useToday());
   if (action.status !== "open" || daysLate < 0) {
     return (
       <Text variant="caption" tone="muted">

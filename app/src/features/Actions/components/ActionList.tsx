@@ -1,18 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { ChipGroup } from "@/common/components/ChipGroup";
 import { EmptyState } from "@/common/components/EmptyState";
+import { ListControls } from "@/common/components/ListControls";
 import { ScreenList } from "@/common/components/ScreenList";
 import { SearchField } from "@/common/components/SearchField";
-import { Column } from "@/common/components/Stack";
-import { getToday } from "@/common/format/calendarDate";
 import { matchesSearch } from "@/common/format/matchesSearch";
+import { useToday } from "@/common/hooks/useToday";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
-import { createStyleHook } from "@/common/theme/createStyleHook";
-import { useTheme } from "@/common/theme/theme";
 import type { ActionItem } from "@/database/repositories/actions";
 
 import { useOwnerName } from "../hooks/actionQueries";
@@ -25,10 +23,8 @@ import { ActionRow } from "./ActionRow";
 
 export function ActionList({ actions }: { actions: ActionItem[] }): ReactNode {
   const { t } = useTranslation(["actions", "common"]);
-  const { isLarge } = useTheme();
-  const styles = useStyles();
   const getOwnerName = useOwnerName();
-  const context = { userId: useWorkspace().store.userId, today: getToday() };
+  const context = { userId: useWorkspace().store.userId, today: useToday() };
   const [filter, setFilter] = useState<ActionFilter>(
     () =>
       ACTION_FILTERS.find(
@@ -44,8 +40,8 @@ export function ActionList({ actions }: { actions: ActionItem[] }): ReactNode {
   });
 
   const controls = (
-    <View style={styles.controls}>
-      <Column fill={isLarge}>
+    <ListControls
+      filter={
         <ChipGroup
           label={t("list.filter")}
           isScrollable
@@ -56,15 +52,16 @@ export function ActionList({ actions }: { actions: ActionItem[] }): ReactNode {
             label: `${t(`list.filters.${value}`)} ${filterActions(matchingActions, value, context).length}`,
           }))}
         />
-      </Column>
-      <View style={styles.search}>
+      }
+      search={
         <SearchField
           label={t("list.search")}
           value={search}
           onChangeText={setSearch}
         />
-      </View>
-    </View>
+      }
+      style={styles.controls}
+    />
   );
   const emptyState =
     search === "" ? (
@@ -85,11 +82,4 @@ export function ActionList({ actions }: { actions: ActionItem[] }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ isLarge }) => ({
-  controls: {
-    flexDirection: isLarge ? "row" : "column-reverse",
-    gap: isLarge ? 16 : 6,
-    paddingBottom: 12,
-  },
-  search: isLarge ? { width: 320 } : {},
-}));
+const styles = StyleSheet.create({ controls: { paddingBottom: 12 } });

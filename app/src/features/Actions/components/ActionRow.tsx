@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "@/common/components/Avatar";
@@ -9,6 +9,7 @@ import { IconTile } from "@/common/components/IconTile";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
+import { useToday } from "@/common/hooks/useToday";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
@@ -18,11 +19,16 @@ import { useOwnerName } from "../hooks/actionQueries";
 import { getActionState, stateAppearances } from "../services/actionState";
 import { ActionStateBadge, DueLabel } from "./ActionBadges";
 
-export function ActionRow({ action }: { action: ActionItem }): ReactNode {
+export const ActionRow = memo(function ActionRow({
+  action,
+}: {
+  action: ActionItem;
+}): ReactNode {
   const { colors, isWide, isLarge } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const ownerName = useOwnerName()(action);
+  const state = getActionState(action, useToday());
   const { audit, finding } = action;
   const actionText = action.action.trim();
   return (
@@ -33,7 +39,7 @@ export function ActionRow({ action }: { action: ActionItem }): ReactNode {
         }
         style={styles.content}
       >
-        {isLarge && <IconTile {...stateAppearances[getActionState(action)]} />}
+        {isLarge && <IconTile {...stateAppearances[state]} />}
         <Column fill={isWide} gap={4}>
           <Text variant="heading" numberOfLines={2}>
             {actionText || finding.description}
@@ -66,7 +72,7 @@ export function ActionRow({ action }: { action: ActionItem }): ReactNode {
       </Touchable>
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook(({ isWide }) => ({
   card: { marginBottom: 10 },

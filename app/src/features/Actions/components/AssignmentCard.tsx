@@ -9,6 +9,7 @@ import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { useToday } from "@/common/hooks/useToday";
 import type { CorrectiveAction } from "@/domain/records";
 
 import { useOwnerName } from "../hooks/actionQueries";
@@ -27,6 +28,7 @@ export function AssignmentCard({
   onEdit,
 }: AssignmentCardProps): ReactNode {
   const { t } = useTranslation("actions");
+  const today = useToday();
   const { formatDate } = useFormatter();
   const ownerName = useOwnerName()(action);
   return (
@@ -63,7 +65,9 @@ export function AssignmentCard({
             value={formatDate(action.dueDate)}
           />
         </Column>
-        {getActionState(action) === "overdue" && <DueLabel action={action} />}
+        {getActionState(action, today) === "overdue" && (
+          <DueLabel action={action} />
+        )}
       </Row>
     </Card>
   );

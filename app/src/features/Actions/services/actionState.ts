@@ -1,5 +1,4 @@
 import type { IconName } from "@/common/components/Icon";
-import { getToday } from "@/common/format/calendarDate";
 import type { ToneName } from "@/common/theme/palettes";
 import { isActionOverdue } from "@/domain/actions";
 import type { ActionStatus, CorrectiveAction } from "@/domain/records";
@@ -16,6 +15,9 @@ export const stateAppearances: Record<
   verified: { tone: "positive", icon: "check-decagram" },
 };
 
-export function getActionState(action: CorrectiveAction): ActionState {
-  return isActionOverdue(action, getToday()) ? "overdue" : action.status;
+export function getActionState(
+  action: CorrectiveAction,
+  today: string,
+): ActionState {
+  return isActionOverdue(action, today) ? "overdue" : action.status;
 }

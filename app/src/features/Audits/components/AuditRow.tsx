@@ -9,8 +9,9 @@ import { DoneCount, ResultBar } from "@/common/components/ResultProgress";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
-import { getToday, parseCalendarDate } from "@/common/format/calendarDate";
+import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { useToday } from "@/common/hooks/useToday";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { useTheme } from "@/common/theme/theme";
 import type { AuditSummary } from "@/database/repositories/auditQueries";
@@ -24,7 +25,7 @@ function AuditHeading({ audit }: { audit: AuditSummary }): ReactNode {
   const { t } = useTranslation("audits");
   const { formatMonth } = useFormatter();
   const styles = useAuditRowStyles();
-  const today = getToday();
+  const today = useToday();
   const startDate = parseCalendarDate(audit.startDate);
   const isOtherYear =
     startDate.getFullYear() !== parseCalendarDate(today).getFullYear();

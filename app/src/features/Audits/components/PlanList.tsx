@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { ChipGroup } from "@/common/components/ChipGroup";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Icon } from "@/common/components/Icon";
+import { ListControls } from "@/common/components/ListControls";
 import { QueryView } from "@/common/components/QueryView";
 import { ScreenList } from "@/common/components/ScreenList";
 import { SearchField } from "@/common/components/SearchField";
@@ -13,7 +14,6 @@ import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useMemberName, useSystems } from "@/common/hooks/companyQueries";
 import { categoryIcons } from "@/common/theme/appearances";
-import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import type { AuditSummary } from "@/database/repositories/auditQueries";
 
@@ -37,8 +37,7 @@ const FILTERS: StatusFilter[] = [
 
 export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
   const { t } = useTranslation(["audits", "common"]);
-  const { colors, isLarge, isPhone } = useTheme();
-  const styles = useStyles();
+  const { colors, isPhone } = useTheme();
   const systemsQuery = useSystems();
   const getMemberName = useMemberName();
   const [filter, setFilter] = useState<StatusFilter>("all");
@@ -86,8 +85,8 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
   }
 
   const controls = (
-    <View style={styles.controls}>
-      <Column fill={isLarge}>
+    <ListControls
+      filter={
         <ChipGroup
           label={t("plan.filter")}
           isScrollable
@@ -98,15 +97,15 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
             label: `${value === "all" ? t("plan.all") : t(`common:status.${value}`)} ${filterByStatus(matchingAudits, value).length}`,
           }))}
         />
-      </Column>
-      <View style={styles.search}>
+      }
+      search={
         <SearchField
           label={t("plan.search")}
           value={search}
           onChangeText={setSearch}
         />
-      </View>
-    </View>
+      }
+    />
   );
   const noMatch = (
     <EmptyState
@@ -144,11 +143,6 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ isLarge }) => ({
-  controls: {
-    flexDirection: isLarge ? "row" : "column-reverse",
-    gap: isLarge ? 16 : 6,
-  },
-  search: isLarge ? { width: 290 } : {},
+const styles = StyleSheet.create({
   systemHeader: { minHeight: 52, paddingTop: 4 },
-}));
+});

@@ -10,9 +10,9 @@ import { Screen } from "@/common/components/Screen";
 import { Row } from "@/common/components/Stack";
 import { StatisticsCard } from "@/common/components/StatisticsCard";
 import { runTask } from "@/common/feedback/messages";
-import { getToday } from "@/common/format/calendarDate";
 import { useAudit } from "@/common/hooks/auditQueries";
 import { useSystems } from "@/common/hooks/companyQueries";
+import { useToday } from "@/common/hooks/useToday";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { useTheme } from "@/common/theme/theme";
@@ -35,6 +35,7 @@ export function AuditDetailScreen({
   const { t } = useTranslation(["audits", "common"]);
   const { isPhone } = useTheme();
   const { store } = useWorkspace();
+  const today = useToday();
   const auditQuery = useAudit(auditId);
   const systems = useSystems().data;
   const audit = auditQuery.data;
@@ -85,7 +86,7 @@ export function AuditDetailScreen({
       badge={
         <>
           <StatusBadge status={audit.status} />
-          {isAuditOverdue(audit, getToday()) && (
+          {isAuditOverdue(audit, today) && (
             <Badge
               label={t("overdue")}
               tone="warning"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, SeverityBadge } from "@/common/components/Badge";
@@ -25,7 +25,7 @@ interface FindingRowProps {
   needsReview: boolean;
 }
 
-export function FindingRow({
+export const FindingRow = memo(function FindingRow({
   finding,
   question,
   thumbnail,
@@ -87,7 +87,7 @@ export function FindingRow({
       />
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { marginBottom: 12 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { createStyleHook } from "@/common/theme/createStyleHook";
@@ -12,7 +12,11 @@ import { RepeatedFailuresCard } from "./RepeatedFailuresCard";
 import { ScoreTrendCard } from "./ScoreTrendCard";
 import { SeverityCard } from "./SeverityCard";
 
-export function Dashboard({ insights }: { insights: Insights }): ReactNode {
+export const Dashboard = memo(function Dashboard({
+  insights,
+}: {
+  insights: Insights;
+}): ReactNode {
   const styles = useStyles();
   return (
     <>
@@ -31,7 +35,7 @@ export function Dashboard({ insights }: { insights: Insights }): ReactNode {
       </View>
     </>
   );
-}
+});
 
 const useStyles = createStyleHook(({ isWide }) => ({
   pair: { flexDirection: isWide ? "row" : "column", gap: 16 },

@@ -8,8 +8,8 @@ import { Icon } from "@/common/components/Icon";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
-import { getToday } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
+import { useToday } from "@/common/hooks/useToday";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { useTheme } from "@/common/theme/theme";
 import type { InsightFinding } from "@/database/repositories/insights";
@@ -100,11 +100,12 @@ function FindingRecordRow({ finding }: { finding: InsightFinding }): ReactNode {
 
 export function InsightRow({ item }: { item: InsightItem }): ReactNode {
   const { t } = useTranslation(["common", "insights"]);
+  const today = useToday();
   switch (item.kind) {
     case "audit":
       return (
         <AuditRecordRow audit={item}>
-          {isAuditOverdue(item, getToday()) && (
+          {isAuditOverdue(item, today) && (
             <Badge tone="warning" label={t("insights:overdueAudit")} />
           )}
           <StatusBadge status={item.status} />

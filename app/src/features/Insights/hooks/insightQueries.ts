@@ -1,9 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { getToday } from "@/common/format/calendarDate";
 import { CHECKLIST_ENTITIES } from "@/common/hooks/auditQueries";
 import { useSystems } from "@/common/hooks/companyQueries";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
+import { useToday } from "@/common/hooks/useToday";
 import type { Entity } from "@/database/Transaction";
 import type { InsightFilter, InsightSubject } from "@/domain/insights";
 
@@ -22,7 +22,7 @@ const INSIGHT_ENTITIES: Entity[] = [
 ];
 
 export function useInsights(filter: InsightFilter): UseQueryResult<Insights> {
-  const today = getToday();
+  const today = useToday();
   return useStoreQuery({
     key: ["insights", filter, today],
     entities: INSIGHT_ENTITIES,
@@ -35,7 +35,7 @@ export function useInsightItems(
   filter: InsightFilter,
   subject: InsightSubject,
 ): UseQueryResult<InsightItem[]> {
-  const today = getToday();
+  const today = useToday();
   return useStoreQuery({
     key: ["insightItems", filter, subject, today],
     entities: INSIGHT_ENTITIES,

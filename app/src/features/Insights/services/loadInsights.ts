@@ -66,10 +66,8 @@ async function listOverdueActions(
   audits: AuditSummary[],
   today: string,
 ): Promise<ActionItem[]> {
-  const auditIds = new Set(getIds(audits));
-  return (await listOpenActions(store)).filter(
-    (action) => auditIds.has(action.auditId) && isActionOverdue(action, today),
-  );
+  const actions = await listOpenActions(store, getIds(audits));
+  return actions.filter((action) => isActionOverdue(action, today));
 }
 
 export function filterByDelay(

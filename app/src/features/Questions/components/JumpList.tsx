@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import {
   memo,
   useCallback,
@@ -17,6 +17,8 @@ import { IconButton } from "@/common/components/IconButton";
 import { SearchField } from "@/common/components/SearchField";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { VirtualList } from "@/common/components/VirtualList";
+import { useAnswerMarks } from "@/common/hooks/auditQueries";
 import { isFlagged, type AnswerMarks } from "@/domain/answers";
 import type { Checklist, NumberedQuestion } from "@/domain/checklist";
 
@@ -29,8 +31,8 @@ import {
 import { QuestionRow, SectionRow } from "./JumpListRows";
 
 interface JumpListProps {
+  auditId: string;
   checklist: Checklist;
-  answers: AnswerMarks;
   conflictQuestionIds: ReadonlySet<string>;
   currentQuestion: NumberedQuestion;
   onSelect: (questionId: string) => void;
@@ -42,7 +44,7 @@ const JumpListContent = memo(function JumpListContent({
   conflictQuestionIds,
   currentQuestion,
   onSelect,
-}: JumpListProps): ReactNode {
+}: JumpListProps & { answers: AnswerMarks }): ReactNode {
   const { t } = useTranslation("questions");
   const listRef = useRef<FlashListRef<JumpListItem>>(null);
   const [filter, setFilter] = useState<JumpListFilter>("all");
@@ -157,15 +159,13 @@ const JumpListContent = memo(function JumpListContent({
           />
         )}
       </Column>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={({ kind, id }) => `${kind}:${id}`}
         getItemType={({ kind }) => kind}
         onLoad={revealCurrentQuestion}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <Text tone="muted" isCentered style={styles.empty}>
@@ -179,7 +179,7 @@ const JumpListContent = memo(function JumpListContent({
 
 export function JumpList(props: JumpListProps): ReactNode {
   // Deferred, so that a tap in the question does not wait for the list.
-  const answers = useDeferredValue(props.answers);
+  const answers = useDeferredValue(useAnswerMarks(props.auditId));
   const currentQuestion = useDeferredValue(props.currentQuestion);
   return (
     <JumpListContent

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -7,16 +7,13 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Dialog } from "@/common/components/Dialog";
 import { Row } from "@/common/components/Stack";
 import {
-  useAnswerMarks,
   useFindings,
   useUnreviewedConflicts,
 } from "@/common/hooks/auditQueries";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
-import { calculateStatistics } from "@/domain/progress";
 
 import { useStepNavigation, type StepSource } from "../hooks/useStepNavigation";
-import { findNextToDo } from "../services/jumpListItems";
 import { JumpList } from "./JumpList";
 import { QuestionPane } from "./QuestionPane";
 import { StepFooter } from "./StepFooter";
@@ -35,32 +32,26 @@ export function QuestionStep({
   const { isWide } = useTheme();
   const styles = useStyles();
   const { audit } = source;
-  const { checklist } = audit;
   const [isJumpListOpen, setIsJumpListOpen] = useState(false);
-  const answers = useAnswerMarks(audit.id);
-  const findings = useFindings(audit.id).data;
+  const { data: findings, isPending } = useFindings(audit.id);
   const conflicts = useUnreviewedConflicts(audit.id).data;
-  const { progress } = useMemo(
-    () => calculateStatistics(checklist, [...answers.values()]),
-    [answers, checklist],
-  );
 
   const { question, blockedCount, openQuestion } = useStepNavigation(
     source,
     requestedQuestionId,
-    (questionId) =>
-      answers.get(questionId)?.result === "negative" &&
-      !findings?.some((finding) => finding.questionId === questionId),
+    findings,
   );
 
   const conflictQuestionIds = useMemo(
     () => new Set(conflicts?.map(({ questionId }) => questionId)),
     [conflicts],
   );
+  // The side pane fills after the question, which needs the findings.
+  const hasSideList = useDeferredValue(!isPending, false);
   const jumpListProps = {
-    checklist,
+    auditId: audit.id,
+    checklist: audit.checklist,
     conflictQuestionIds,
-    answers,
     currentQuestion: question,
   };
 
@@ -69,7 +60,6 @@ export function QuestionStep({
       <StepHeader
         audit={audit}
         question={question}
-        progress={progress}
         findingCount={findings?.length ?? 0}
         onOpenJumpList={() => setIsJumpListOpen(true)}
       />
@@ -80,7 +70,9 @@ export function QuestionStep({
             behavior="padding"
             style={styles.sidePane}
           >
-            <JumpList {...jumpListProps} onSelect={openQuestion} />
+            {hasSideList && (
+              <JumpList {...jumpListProps} onSelect={openQuestion} />
+            )}
           </KeyboardAvoidingView>
         )}
         <View style={styles.mainPane}>
@@ -94,7 +86,6 @@ export function QuestionStep({
               <StepFooter
                 audit={audit}
                 question={question}
-                nextToDo={findNextToDo(checklist, answers, question)}
                 onOpenQuestion={openQuestion}
               />
             }

@@ -3,31 +3,33 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/common/components/Button";
 import { Column, Row } from "@/common/components/Stack";
+import { useAnswerMarks } from "@/common/hooks/auditQueries";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
 import type { NumberedQuestion } from "@/domain/checklist";
 
+import { findNextToDo } from "../services/jumpListItems";
 import { SavedLabel } from "./SavedLabel";
 
 interface StepFooterProps {
   audit: AuditDetail;
   question: NumberedQuestion;
-  nextToDo: NumberedQuestion | undefined;
   onOpenQuestion: (questionId: string) => void;
 }
 
 export const StepFooter = memo(function StepFooter({
   audit,
   question,
-  nextToDo,
   onOpenQuestion,
 }: StepFooterProps): ReactNode {
   const { t } = useTranslation("questions");
   const { isLarge } = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const answers = useAnswerMarks(audit.id);
+  const nextToDo = findNextToDo(audit.checklist, answers, question);
   const previous = audit.checklist.questions[question.number - 2];
   const next = audit.checklist.questions[question.number];
   // Below the large size, the button takes room only when it differs from Next.

@@ -6,7 +6,6 @@ import { Badge } from "@/common/components/Badge";
 import { Button } from "@/common/components/Button";
 import { CountBadge } from "@/common/components/CountBadge";
 import { IconButton } from "@/common/components/IconButton";
-import { ResultBar } from "@/common/components/ResultProgress";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useIsOnline } from "@/common/hooks/useServices";
@@ -15,12 +14,12 @@ import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
 import type { NumberedQuestion } from "@/domain/checklist";
-import type { Progress } from "@/domain/progress";
+
+import { StepProgress } from "./StepProgress";
 
 interface StepHeaderProps {
   audit: AuditDetail;
   question: NumberedQuestion;
-  progress: Progress;
   findingCount: number;
   onOpenJumpList: () => void;
 }
@@ -28,7 +27,6 @@ interface StepHeaderProps {
 export function StepHeader({
   audit,
   question,
-  progress,
   findingCount,
   onOpenJumpList,
 }: StepHeaderProps): ReactNode {
@@ -39,7 +37,7 @@ export function StepHeader({
   const isOnline = useIsOnline();
   const position = t("common:countOfTotal", {
     count: question.number,
-    total: progress.total,
+    total: audit.checklist.questions.length,
   });
 
   let stateBadge = !isOnline && (
@@ -75,12 +73,7 @@ export function StepHeader({
         {isWide && (
           <>
             {stateBadge}
-            <View style={styles.wideBar}>
-              <ResultBar progress={progress} />
-            </View>
-            <Text variant="captionStrong">
-              {t("common:percent", { value: progress.percent })}
-            </Text>
+            <StepProgress audit={audit} />
           </>
         )}
         <Button
@@ -108,9 +101,7 @@ export function StepHeader({
       </Row>
       {!isWide && (
         <Row style={styles.narrowBar}>
-          <Column fill>
-            <ResultBar progress={progress} />
-          </Column>
+          <StepProgress audit={audit} />
           {stateBadge}
         </Row>
       )}
@@ -125,6 +116,5 @@ const useStyles = createStyleHook(({ colors, isWide }) => ({
     paddingHorizontal: isWide ? 20 : 4,
     paddingVertical: isWide ? 10 : 6,
   },
-  wideBar: { width: "15%" },
   narrowBar: { minHeight: 26, paddingHorizontal: 12 },
 }));

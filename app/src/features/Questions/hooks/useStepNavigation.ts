@@ -12,8 +12,10 @@ import {
   type AuditDetail,
 } from "@/database/repositories/auditQueries";
 import type { NumberedQuestion } from "@/domain/checklist";
+import type { Finding } from "@/domain/records";
 
 import { isFindingOwed } from "../services/isFindingOwed";
+import { useAnswer } from "./useAnswer";
 
 export interface StepSource {
   audit: AuditDetail;
@@ -31,7 +33,7 @@ interface StepNavigation {
 export function useStepNavigation(
   { audit, resumedQuestion }: StepSource,
   requestedQuestionId: string | undefined,
-  isRemovalGuarded: (questionId: string) => boolean,
+  findings: Finding[] | undefined,
 ): StepNavigation {
   const { store } = useWorkspace();
   const { haptics } = useServices().core;
@@ -69,7 +71,13 @@ export function useStepNavigation(
       );
   });
 
-  usePreventRemove(isEditable && isRemovalGuarded(questionId), ({ data }) =>
+  const isNegative =
+    useAnswer({ auditId, questionId }, ({ result }) => result === "negative")
+      .data ?? false;
+  const hasFinding = findings?.some(
+    (finding) => finding.questionId === questionId,
+  );
+  usePreventRemove(isEditable && isNegative && !hasFinding, ({ data }) =>
     leaveQuestion(() => navigation.dispatch(data.action)),
   );
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Badge, SeverityBadge } from "@/common/components/Badge";
 import { Card } from "@/common/components/Card";
@@ -13,7 +13,7 @@ import { describeSubject, listActionTexts } from "../services/reportText";
 import { EvidenceList } from "./EvidenceList";
 import { TextBlock } from "./TextBlock";
 
-export function FindingCard({
+export const FindingCard = memo(function FindingCard({
   finding,
 }: {
   finding: ReportFinding;
@@ -50,7 +50,7 @@ export function FindingCard({
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { marginBottom: 12 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/common/components/Button";
@@ -23,7 +23,11 @@ import { ClosingNotice } from "./ClosingNotice";
 import { SignaturesCard } from "./SignaturesCard";
 import { TextBlock } from "./TextBlock";
 
-export function ReportSummary({ report }: { report: Report }): ReactNode {
+export const ReportSummary = memo(function ReportSummary({
+  report,
+}: {
+  report: Report;
+}): ReactNode {
   const context = useTextContext();
   const { t } = context;
   const { isWide } = useTheme();
@@ -99,7 +103,7 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },

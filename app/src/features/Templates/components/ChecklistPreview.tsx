@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/common/components/Badge";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { VirtualList } from "@/common/components/VirtualList";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import type {
   ImportedQuestion,
@@ -70,11 +70,10 @@ export function ChecklistPreview({
 }): ReactNode {
   const items = useMemo(() => listItems(sections), [sections]);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       tabIndex={0}
       getItemType={(item) => ("title" in item ? "section" : "question")}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) =>
         "title" in item ? (
           <SectionHeading section={item} />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -7,6 +6,7 @@ import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { QueryView } from "@/common/components/QueryView";
 import { Screen } from "@/common/components/Screen";
+import { ScreenList } from "@/common/components/ScreenList";
 import { SearchField } from "@/common/components/SearchField";
 import { Column, Row } from "@/common/components/Stack";
 import { matchesSearch } from "@/common/format/matchesSearch";
@@ -54,12 +54,9 @@ function TemplateList({ entries }: { entries: TemplateEntry[] }): ReactNode {
         value={search}
         onChangeText={setSearch}
       />
-      <FlashList
+      <ScreenList
         data={entries.filter(({ name }) => matchesSearch(name, search))}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TemplateRow entry={item} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState icon="magnify" tone="neutral" title={t("noMatches")} />
         }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import {
   memo,
   useDeferredValue,
@@ -16,6 +16,7 @@ import { Card } from "@/common/components/Card";
 import { SearchField } from "@/common/components/SearchField";
 import { Column } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { VirtualList } from "@/common/components/VirtualList";
 import { countQuestions } from "@/domain/checklist";
 import type { DraftSection } from "@/domain/templateDraft";
 
@@ -114,14 +115,12 @@ const OutlineList = memo(function OutlineList({
         />
       )}
       <Card isFlush style={styles.fill}>
-        <FlashList
+        <VirtualList
           ref={list}
           data={items}
           renderItem={renderItem}
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             search === "" ? (
               <Column style={styles.listHeader}>{header}</Column>

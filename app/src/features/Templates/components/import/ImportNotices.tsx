@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -6,6 +5,7 @@ import { ScrollView } from "react-native";
 import { Banner } from "@/common/components/Banner";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ListRow } from "@/common/components/ListRow";
+import { VirtualList } from "@/common/components/VirtualList";
 import type { ImportWarning, SkippedRow } from "@/domain/checklistImport/types";
 
 import { describeWarning } from "../../services/importText";
@@ -49,7 +49,7 @@ export function SkippedRowList({ rows }: { rows: SkippedRow[] }): ReactNode {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       tabIndex={0}
       renderItem={({ item, index }) => (
