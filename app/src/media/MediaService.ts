@@ -16,7 +16,7 @@ export interface EvidenceTarget {
 /**
  * Each save encrypts a cache file, commits its record, deletes the cache file
  * and resolves to the evidence id. A failed save leaves no record. Its photo or
- * recording is kept as an unsaved capture, unless the file is unreadable.
+ * recording is kept as an unsaved capture.
  */
 export interface MediaCaptures {
   /** Rejects with `storage_full` unless a capture of this size can be saved. */

@@ -1,5 +1,5 @@
 import {
-  createEvidence,
+  createCapturedEvidence,
   type NewEvidence,
 } from "@/database/repositories/evidence";
 import { getMediaFile } from "@/database/repositories/media";
@@ -20,7 +20,7 @@ type Capture = Pick<EvidenceFile, "mimeType" | "width" | "height"> & {
 };
 
 /** The file is stored first, so that no record ever lacks its file. */
-async function saveCapture(
+async function storeEvidenceFile(
   { platform: { files }, storage, store }: MediaContext,
   { uri, mimeType, width, height }: Capture,
   fields: NewEvidence & { id: string },
@@ -35,7 +35,7 @@ async function saveCapture(
   };
   await storage.storeFile(id, uri, file);
   try {
-    return await createEvidence(store, { ...fields, file });
+    return await createCapturedEvidence(store, { ...fields, file });
   } catch (error) {
     await storage.deleteFiles(id);
     throw error;
@@ -47,7 +47,7 @@ function saveImage(
   image: ImageFile,
   fields: Omit<NewEvidence, "kind"> & { id: string },
 ): Promise<string> {
-  return saveCapture(
+  return storeEvidenceFile(
     context,
     { ...image, mimeType: "image/jpeg" },
     { ...fields, kind: "photo" },
@@ -91,37 +91,26 @@ async function saveRecording(
     Math.round(durationMs / 1000),
     kind === "video" ? MAX_VIDEO_DURATION_SEC : MAX_AUDIO_DURATION_SEC,
   );
-  await saveCapture(
+  await storeEvidenceFile(
     context,
     { uri, mimeType, width: null, height: null },
     { ...target, id, kind, durationSec },
   );
 }
 
-function isFileUnusable(error: unknown): boolean {
-  return (
-    error instanceof MediaError &&
-    (error.code === "unreadable_image" || error.code === "unplayable_recording")
-  );
-}
-
-/** Deletes the capture's file once it is evidence, or if it never can be. */
+/**
+ * Deletes the capture's file only once it is evidence. A decoder can fail on
+ * an intact file, for example when memory is low.
+ */
 export async function savePendingCapture(
   context: MediaContext,
   capture: PendingCapture,
 ): Promise<string> {
   const { platform, store, reportError } = context;
   const save = capture.mimeType === "image/jpeg" ? savePhoto : saveRecording;
-  const deleteFile = () =>
-    platform.files.deleteCacheFile(capture.uri).catch(reportError);
-  try {
-    // A kill can come between the commit and the deletion.
-    if (!(await getMediaFile(store, capture.id))) await save(context, capture);
-  } catch (error) {
-    if (isFileUnusable(error)) await deleteFile();
-    throw error;
-  }
-  await deleteFile();
+  // A kill can come between the commit and the deletion.
+  if (!(await getMediaFile(store, capture.id))) await save(context, capture);
+  await platform.files.deleteCacheFile(capture.uri).catch(reportError);
   return capture.id;
 }
 

@@ -65,11 +65,14 @@ export function createMediaStorage(
     }
   }
 
+  /** If the encoder fails, the photo serves as its own thumbnail. */
   async function storeThumbnail(id: string, photoUri: string): Promise<void> {
-    const { uri } = await encodeJpeg(photoUri, THUMBNAIL);
+    const name = id + THUMBNAIL_SUFFIX;
+    const thumbnail = await encodeJpeg(photoUri, THUMBNAIL).catch(() => null);
+    if (!thumbnail) return encryptedFiles.encryptFile(photoUri, name);
     await encryptedFiles
-      .encryptFile(uri, id + THUMBNAIL_SUFFIX)
-      .finally(() => files.deleteCacheFile(uri));
+      .encryptFile(thumbnail.uri, name)
+      .finally(() => files.deleteCacheFile(thumbnail.uri));
   }
 
   async function deleteFiles(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, isNull, not, type SQL } from "drizzle-orm";
 
 import { getChangedFields } from "@/domain/fieldPatch";
 import type { Evidence } from "@/domain/records";
-import { assertRule } from "@/domain/RuleError";
+import { assertRule, RuleError } from "@/domain/RuleError";
 import { parseText, TEXT_LIMITS } from "@/domain/text";
 import { getEditTimestamp } from "@/domain/time";
 
@@ -89,7 +89,11 @@ export async function getEvidence(
 /** Evidence of a corrective action stays editable after Close. */
 async function prepareEvidenceEdit(
   tx: Transaction,
-  { auditId, questionId, actionId }: EvidenceOwner,
+  {
+    auditId,
+    questionId,
+    actionId = null,
+  }: Pick<NewEvidence, keyof EvidenceOwner>,
 ): Promise<void> {
   if (actionId !== null) {
     await requireEditableAction(tx, actionId);
@@ -114,6 +118,53 @@ function parseRevision(
   };
 }
 
+async function queueNewEvidence(
+  tx: Transaction,
+  input: NewEvidence,
+): Promise<string> {
+  const { auditId, questionId, kind, actionId = null, file = null } = input;
+  const id = input.id ?? tx.createId();
+  assertRule(
+    (kind === "text") === (file === null),
+    "invalid_change",
+    `file is ${file ? "set" : "null"} but kind is "${kind}"`,
+  );
+  assertRule(
+    !(await selectRecord(tx, "evidence", id)),
+    "invalid_change",
+    `evidence ${id} already exists`,
+  );
+  await queueChange(tx, null, {
+    entity: "evidence",
+    entityId: id,
+    op: "upsert",
+    payload: {
+      id,
+      auditId,
+      questionId,
+      actionId,
+      kind,
+      file,
+      annotatedOf: input.annotatedOf ?? null,
+      durationSec: input.durationSec ?? null,
+      revisionId: input.revisionId ?? tx.createId(),
+      ...parseRevision(kind, input),
+      updatedAt: tx.timestamp,
+    },
+  });
+  if (file) {
+    await tx.db.insert(mediaFiles).values({
+      evidenceId: id,
+      auditId,
+      questionId,
+      file,
+      uploadState: "local",
+    });
+    markChanged(tx, "media", auditId);
+  }
+  return id;
+}
+
 /**
  * Returns the id of the new evidence. Its `file`, if any, must already be
  * stored on the device: the media row commits with the record.
@@ -123,48 +174,25 @@ export function createEvidence(
   input: NewEvidence,
 ): Promise<string> {
   return store.write(async (tx) => {
-    const { auditId, questionId, kind, actionId = null, file = null } = input;
-    const id = input.id ?? tx.createId();
-    assertRule(
-      (kind === "text") === (file === null),
-      "invalid_change",
-      `file is ${file ? "set" : "null"} but kind is "${kind}"`,
-    );
-    assertRule(
-      !(await selectRecord(tx, "evidence", id)),
-      "invalid_change",
-      `evidence ${id} already exists`,
-    );
-    await prepareEvidenceEdit(tx, { auditId, questionId, actionId });
-    await queueChange(tx, null, {
-      entity: "evidence",
-      entityId: id,
-      op: "upsert",
-      payload: {
-        id,
-        auditId,
-        questionId,
-        actionId,
-        kind,
-        file,
-        annotatedOf: input.annotatedOf ?? null,
-        durationSec: input.durationSec ?? null,
-        revisionId: input.revisionId ?? tx.createId(),
-        ...parseRevision(kind, input),
-        updatedAt: tx.timestamp,
-      },
+    await prepareEvidenceEdit(tx, input);
+    return queueNewEvidence(tx, input);
+  });
+}
+
+/**
+ * Like `createEvidence`, but also queues evidence whose audit or action stopped
+ * being editable during the capture. The server then keeps it as a late change
+ * or rejects it, and in both cases the queue keeps its file.
+ */
+export function createCapturedEvidence(
+  store: LocalStore,
+  input: NewEvidence,
+): Promise<string> {
+  return store.write(async (tx) => {
+    await prepareEvidenceEdit(tx, input).catch((error: unknown) => {
+      if (!(error instanceof RuleError)) throw error;
     });
-    if (file) {
-      await tx.db.insert(mediaFiles).values({
-        evidenceId: id,
-        auditId,
-        questionId,
-        file,
-        uploadState: "local",
-      });
-      markChanged(tx, "media", auditId);
-    }
-    return id;
+    return queueNewEvidence(tx, input);
   });
 }
 

@@ -52,6 +52,6 @@ export const errors = {
   file_not_uploaded:
     "This file is still on the device that captured it. It appears here after that device syncs.",
   unplayable_recording:
-    "The app closed during a recording, and that recording could not be recovered. Please record it again.",
-  unreadable_image: "This image could not be read. Try another one.",
+    "The app closed during a recording, and that recording could not be played. If a retry fails, discard it and record it again.",
+  unreadable_image: "This image could not be processed.",
 };

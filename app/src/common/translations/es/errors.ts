@@ -57,6 +57,6 @@ export const errors: Translation<typeof english> = {
   file_not_uploaded:
     "Este archivo sigue en el dispositivo que lo capturó. Aparecerá aquí cuando ese dispositivo se sincronice.",
   unplayable_recording:
-    "La aplicación se cerró durante una grabación y no se pudo recuperar. Vuelve a grabarla.",
-  unreadable_image: "No se pudo leer esta imagen. Prueba con otra.",
+    "La aplicación se cerró durante una grabación y no se pudo reproducir. Si el reintento falla, descártala y vuelve a grabarla.",
+  unreadable_image: "No se pudo procesar esta imagen.",
 };
