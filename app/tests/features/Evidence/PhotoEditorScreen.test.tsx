@@ -15,16 +15,20 @@ import {
   pressButton,
 } from "./evidenceScreens";
 
-async function openEditor() {
-  const device = await createEvidenceDevice();
-  const originalId = await device.savePhoto();
-  await device.openScreen("PhotoEditor", originalId);
+async function waitForEditor() {
   await layOutStage("editor-stage");
   await screen.findByLabelText("Photo to annotate");
   await fireEvent(
     screen.getByTestId("export-photo", { includeHiddenElements: true }),
     "display",
   );
+}
+
+async function openEditor() {
+  const device = await createEvidenceDevice();
+  const originalId = await device.savePhoto();
+  await device.openScreen("PhotoEditor", originalId);
+  await waitForEditor();
   return { ...device, originalId };
 }
 
@@ -50,6 +54,20 @@ test("saving stores a copy at the photo's resolution", async () => {
     { id: device.originalId, annotatedOf: null },
     { annotatedOf: device.originalId, file: { width: 2048, height: 1536 } },
   ]);
+});
+
+test("after Save, the viewer shows the annotated copy", async () => {
+  const device = await createEvidenceDevice();
+  await device.openScreen("EvidenceViewer", await device.savePhoto());
+  await pressButton("Annotate");
+  await waitForEditor();
+  await dragOnPhoto();
+
+  await pressButton("Save");
+
+  expect(
+    await screen.findByRole("heading", { name: "Annotated photo" }),
+  ).toBeOnTheScreen();
 });
 
 test("Undo removes the mark, which leaves nothing to save", async () => {

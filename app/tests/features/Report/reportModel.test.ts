@@ -62,6 +62,41 @@ test("an annotated photo replaces its original", async () => {
   expect(photos).toMatchObject([{ id: copy.id }]);
 });
 
+test.each([
+  { copyCaption: "", expected: "Oil leak" },
+  { copyCaption: "Marked leak", expected: "Marked leak" },
+])(
+  "an annotated photo with caption '$copyCaption' is printed with '$expected'",
+  async ({ copyCaption, expected }) => {
+    const { buildPhoto, loadWith } = await openReportFixture();
+    const original = buildPhoto(0, { caption: "Oil leak" });
+    const copy = buildPhoto(0, {
+      annotatedOf: original.id,
+      caption: copyCaption,
+    });
+
+    const { photos } = await loadWith({ evidence: [original, copy] });
+
+    expect(photos).toMatchObject([{ id: copy.id, caption: expected }]);
+  },
+);
+
+test("a general finding shows only the evidence linked to it", async () => {
+  const { auditId, loadWith } = await openReportFixture();
+  const owner = { auditId, questionId: null };
+  const finding = buildFinding(owner);
+  const linked = buildEvidence({ ...owner, findingId: finding.id });
+
+  const { findings } = await loadWith({
+    findings: [finding],
+    evidence: [linked, buildEvidence(owner)],
+  });
+
+  expect(findings.find(({ id }) => id === finding.id)?.evidence).toMatchObject([
+    { id: linked.id },
+  ]);
+});
+
 test("the checklist cites an unlinked photo that a finding shows", async () => {
   const { buildPhoto, loadWith } = await openReportFixture();
 

@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewInstance } from "react-native";
@@ -61,6 +62,16 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
     if (phase === "editing") setMarks((previous) => [...previous, mark]);
   }
 
+  /** The report prints the copy, so the next caption must go to it. */
+  function selectInViewer(evidenceId: string): void {
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (previousRoute?.name !== "EvidenceViewer") return;
+    navigation.dispatch({
+      ...CommonActions.setParams({ evidenceId }),
+      source: previousRoute.key,
+    });
+  }
+
   async function saveCopy(): Promise<void> {
     if (!exportRef.current) return;
     setPhase("saving");
@@ -69,7 +80,7 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
         maxSize: Math.max(photo.width, photo.height),
         quality,
       });
-      await media.saveAnnotatedPhoto(original, image);
+      selectInViewer(await media.saveAnnotatedPhoto(original, image));
       showMessage(t("editor.saved"));
       setPhase("saved");
     } catch (error) {

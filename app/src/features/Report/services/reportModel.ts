@@ -107,6 +107,17 @@ function createEvidenceIndex() {
   return { photos, addEvidence };
 }
 
+/** An annotated copy without a caption takes the caption of its original. */
+function inheritCaptions(evidence: EvidenceItem[]): EvidenceItem[] {
+  const captions = new Map<string | null, string>();
+  // `evidence` is in creation order, so an original precedes its copies.
+  return evidence.map((item) => {
+    const caption = item.caption || (captions.get(item.annotatedOf) ?? "");
+    captions.set(item.id, caption);
+    return { ...item, caption };
+  });
+}
+
 /** `selectFindingEvidence` does the same for originals linked to a finding. */
 function removeUnlinkedOriginals(evidence: EvidenceItem[]): EvidenceItem[] {
   const originalIds = new Set(evidence.map(({ annotatedOf }) => annotatedOf));
@@ -118,7 +129,7 @@ function removeUnlinkedOriginals(evidence: EvidenceItem[]): EvidenceItem[] {
 export function buildReport(source: ReportSource): Report {
   const { audit, systemName, contentHash, closeCheck } = source;
   const { checklist } = audit;
-  const evidence = removeUnlinkedOriginals(source.evidence);
+  const evidence = removeUnlinkedOriginals(inheritCaptions(source.evidence));
   const { photos, addEvidence } = createEvidenceIndex();
   const actions = groupBy(source.actions, (action) => action.findingId);
   const repeatFindingIds = new Set(source.repeatFindingIds);
