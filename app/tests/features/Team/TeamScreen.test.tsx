@@ -9,6 +9,7 @@ import {
 } from "../../support/fakeHttpServer";
 import { fillField, pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
+import { queueChange } from "../../support/sessionActions";
 import { createTestSession, createTestUser } from "../../support/testSession";
 
 const planner: Member = {
@@ -107,6 +108,20 @@ test("an auditor can be made a planner", async () => {
 
   await screen.findByText("Quality Auditor is now a planner.");
   expect(server.listRequests(route)[0]?.body).toEqual({ role: "planner" });
+});
+
+test("with automatic sync off, a role change sends no queued work", async () => {
+  const { server, session } = await renderTeam();
+  await act(() => queueChange(session));
+  server.setRoute(
+    `PATCH /team/members/${auditor.id}`,
+    okResponse({ ...auditor, role: "planner" }),
+  );
+
+  await chooseMenuItem("Quality Auditor", /Make planner/);
+
+  await screen.findByText("Quality Auditor is now a planner.");
+  expect(server.listRequests("POST /sync/changes")).toEqual([]);
 });
 
 test("a member is removed only after a confirmation", async () => {

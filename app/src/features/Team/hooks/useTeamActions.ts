@@ -28,7 +28,7 @@ export function useTeamActions(): TeamActions {
 
   /** The device's member list and the user's own role follow from a pull. */
   function reportMemberChange(message: string): Promise<void> {
-    void sync.sync();
+    sync.requestSync();
     return reportChange(message);
   }
 
