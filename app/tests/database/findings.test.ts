@@ -10,7 +10,7 @@ import {
   listFindings,
   saveFinding,
 } from "@/database/repositories/findings";
-import { countQueue } from "@/database/repositories/queue";
+import { listPendingMedia } from "@/database/repositories/media";
 
 import { openAuditFixture } from "../support/auditFixture";
 import { buildFinding, buildPhotoFile } from "../support/recordBuilders";
@@ -102,10 +102,10 @@ describe("evidence", () => {
     const { store, getKey } = await openAuditFixture();
 
     const id = await createEvidence(store, { ...getKey(0), ...photo });
-    expect((await countQueue(store)).mediaCount).toBe(1);
+    expect(await listPendingMedia(store)).toHaveLength(1);
 
     await deleteEvidence(store, id);
-    expect((await countQueue(store)).mediaCount).toBe(0);
+    expect(await listPendingMedia(store)).toHaveLength(0);
   });
 
   test("of kind photo needs a file", async () => {

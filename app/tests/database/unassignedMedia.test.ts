@@ -42,7 +42,7 @@ describe("the unsent file of an unassigned auditor", () => {
 
     await acknowledgeAndUnassign();
 
-    expect(await countQueue(store)).toMatchObject({ mediaCount: 1 });
+    expect(await countQueue(store)).toMatchObject({ pendingCount: 1 });
   });
 
   it("is uploadable even after the retention period", async () => {

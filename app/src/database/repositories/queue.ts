@@ -15,8 +15,6 @@ import { isPendingMedia, MAX_ATTEMPTS, removeMediaRow } from "./media";
 export interface QueueCounts {
   /** Pending changes plus unsent files: the number on the sync button. */
   pendingCount: number;
-  /** The part of `pendingCount` that is files. */
-  mediaCount: number;
   /** The part of `pendingCount` that has failed `MAX_ATTEMPTS` times. */
   failedCount: number;
   rejectedCount: number;
@@ -68,7 +66,6 @@ export function countQueue(store: LocalStore): Promise<QueueCounts> {
       .where(isPendingMedia);
     return {
       pendingCount: queue.pending + media.pending,
-      mediaCount: media.pending,
       failedCount: queue.failed + media.failed,
       rejectedCount: queue.rejected,
     };

@@ -8,6 +8,7 @@ export { DictateButton } from "./components/DictateButton";
 export { EvidencePanel } from "./components/EvidencePanel";
 export { EvidenceThumbnail } from "./components/EvidenceThumbnail";
 export { useCaptureRecovery } from "./hooks/useCaptureRecovery";
+export { KIND_ICONS } from "./services/evidenceKinds";
 
 export const evidenceScreens: StackScreens = {
   Camera: CameraScreen,

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useServices } from "@/common/hooks/useServices";
 import type { MediaService } from "@/media/MediaService";
 
-import { retryUnsavedCaptures } from "../services/saveCapture";
+import { retryUnsavedCaptures } from "../services/captureRetry";
 
 /** Retries when the workspace opens, and when the user returns to the app. */
 export function useCaptureRecovery(media: MediaService): void {

@@ -9,7 +9,7 @@ import type { EvidenceTarget } from "@/media/MediaService";
 import { MAX_AUDIO_DURATION_SEC } from "@/media/quality";
 import type { AudioRecorder } from "@/platform/media/Recorders";
 
-import { saveCapture } from "../services/saveCapture";
+import { saveOrOfferRetry } from "../services/captureRetry";
 import { usePermission } from "./usePermission";
 import { useQualityPreset } from "./useQualityPreset";
 
@@ -58,7 +58,7 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
       const findingId = findingIdRef.current;
       const recording = await stopRecorder();
       if (!recording) return;
-      await saveCapture(media, async () => {
+      await saveOrOfferRetry(media, async () => {
         const owner = { auditId, questionId, actionId, findingId };
         await media.saveRecording(owner, recording);
         haptics.play("impact");
@@ -68,13 +68,13 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
     [auditId, questionId, actionId, media, haptics, stopRecorder, t],
   );
 
-  // Counts departures, to detect one that happens while the recorder starts.
-  const departureCountRef = useRef(0);
+  // Detects a blur or a target change that happens while the recorder starts.
+  const blurCountRef = useRef(0);
   useEffect(() => unsavedEdits.register(keepAudio), [unsavedEdits, keepAudio]);
   useFocusEffect(
     useCallback(
       () => () => {
-        departureCountRef.current += 1;
+        blurCountRef.current += 1;
         runTask(keepAudio);
       },
       [keepAudio],
@@ -93,7 +93,7 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
     async startRecording(start) {
       if (isStartingRef.current) return;
       isStartingRef.current = true;
-      const departureCount = departureCountRef.current;
+      const blurCount = blurCountRef.current;
       try {
         if (!(await ensurePermission("microphone"))) return;
         await unsavedEdits.flushAll();
@@ -104,7 +104,7 @@ export function useMicrophone(target: EvidenceTarget): Microphone {
         const created = media.platform.createAudioRecorder(audioBitRate);
         await start(created);
         activeRef.current = created;
-        if (departureCountRef.current === departureCount) setRecorder(created);
+        if (blurCountRef.current === blurCount) setRecorder(created);
         else await discardAudio();
       } finally {
         isStartingRef.current = false;

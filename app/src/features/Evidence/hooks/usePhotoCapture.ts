@@ -5,7 +5,7 @@ import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { EvidenceTarget } from "@/media/MediaService";
 
-import { saveCapture } from "../services/saveCapture";
+import { saveOrOfferRetry } from "../services/captureRetry";
 import { usePermission } from "./usePermission";
 
 /** A 12 MP photo before compression. */
@@ -48,7 +48,7 @@ export function usePhotoCapture(target: EvidenceTarget): PhotoCapture {
         await media.assertFreeSpace(CAPTURED_PHOTO_BYTE_SIZE);
         const { uri } = await camera.takePictureAsync({ quality: 0.95 });
         haptics.play("impact");
-        void saveCapture(media, () => savePhoto(uri));
+        void saveOrOfferRetry(media, () => savePhoto(uri));
       } finally {
         setIsExposing(false);
       }
@@ -57,7 +57,7 @@ export function usePhotoCapture(target: EvidenceTarget): PhotoCapture {
       if (!(await ensurePermission("library"))) return;
       const uris = await media.platform.photoLibrary.pickPhotos();
       await Promise.all(
-        uris.map((uri) => saveCapture(media, () => savePhoto(uri))),
+        uris.map((uri) => saveOrOfferRetry(media, () => savePhoto(uri))),
       );
     },
   };

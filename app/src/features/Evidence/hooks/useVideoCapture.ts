@@ -10,7 +10,7 @@ import type { EvidenceTarget } from "@/media/MediaService";
 import { MAX_VIDEO_BYTE_SIZE, MAX_VIDEO_DURATION_SEC } from "@/media/quality";
 import type { Recording } from "@/platform/media/Recorders";
 
-import { saveCapture } from "../services/saveCapture";
+import { saveOrOfferRetry } from "../services/captureRetry";
 import { useQualityPreset } from "./useQualityPreset";
 
 interface ActiveVideo {
@@ -46,7 +46,7 @@ export function useVideoCapture(target: EvidenceTarget): VideoCapture {
   async function saveVideo(recording: Recording): Promise<void> {
     setPhase("saving");
     haptics.play("impact");
-    await saveCapture(media, async () => {
+    await saveOrOfferRetry(media, async () => {
       await media.saveRecording(target, recording);
       setSavedCount((count) => count + 1);
     });

@@ -13,7 +13,6 @@ import type { NumberedQuestion } from "@/domain/checklist";
 
 const NO_COUNTS: QueueCounts = {
   pendingCount: 0,
-  mediaCount: 0,
   failedCount: 0,
   rejectedCount: 0,
 };

@@ -1,12 +1,8 @@
 import type { TFunction } from "i18next";
 
 import type { IconName } from "@/common/components/Icon";
-import type {
-  ActionFields,
-  AuditFields,
-  Change,
-  EvidenceKind,
-} from "@/domain/records";
+import type { ActionFields, AuditFields, Change } from "@/domain/records";
+import { KIND_ICONS } from "@/features/Evidence";
 
 const TEXT_FIELDS = [
   "title",
@@ -24,13 +20,6 @@ const TEXT_FIELDS = [
   "action",
 ] as const;
 const DATE_FIELDS = ["startDate", "endDate", "dueDate"] as const;
-
-const EVIDENCE_ICONS: Record<EvidenceKind, IconName> = {
-  text: "text",
-  photo: "camera-outline",
-  video: "video-outline",
-  audio: "waveform",
-};
 
 interface ChangeDescription {
   icon: IconName;
@@ -74,7 +63,7 @@ export function describeChange(
   if (change.entity === "evidence") {
     const { kind, text, caption } = change.payload;
     return {
-      icon: EVIDENCE_ICONS[kind],
+      icon: KIND_ICONS[kind],
       title: t(`change.evidence.${kind}`),
       lines: [text ?? "", caption].filter(Boolean),
     };

@@ -34,7 +34,7 @@ async function offerRetry(media: MediaService, error: unknown): Promise<void> {
  * Runs `save` and offers a retry if it fails. It does not wait for that answer,
  * which would block a logout.
  */
-export async function saveCapture(
+export async function saveOrOfferRetry(
   media: MediaService,
   save: () => Promise<unknown>,
 ): Promise<void> {
@@ -46,7 +46,7 @@ export async function saveCapture(
 }
 
 export function retryUnsavedCaptures(media: MediaService): Promise<void> {
-  return saveCapture(media, async () => {
+  return saveOrOfferRetry(media, async () => {
     const count = await media.saveUnsavedCaptures();
     if (count > 0) showMessage(i18next.t("evidence:unsaved.saved", { count }));
   });
