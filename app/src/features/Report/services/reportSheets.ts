@@ -1,3 +1,4 @@
+import { isFlagged } from "@/domain/answers";
 import type { CellValue, SheetContent } from "@/domain/spreadsheet/writeXlsx";
 import { sanitizeText } from "@/domain/text";
 
@@ -99,7 +100,7 @@ function buildAnswersSheet(report: Report, context: TextContext): SheetContent {
     ),
     createColumn(t("sheets.note"), 50, (row) => row.answer.note),
     createColumn(t("flagged"), 10, (row) =>
-      row.answer.flagged ? t("sheets.yes") : null,
+      isFlagged(row.answer) ? t("sheets.yes") : null,
     ),
     createColumn(t("common:findings"), 14, (row) =>
       row.findingReferences.join(", "),

@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { IconName } from "@/common/components/Icon";
 import type { Formatter } from "@/common/format/createFormatter";
 import { formatDuration } from "@/common/format/formatDuration";
+import { isFlagged } from "@/domain/answers";
 import type { Score } from "@/domain/progress";
 import type { CorrectiveAction } from "@/domain/records";
 
@@ -180,7 +181,7 @@ export function describeAttributes(
   return joinParts([
     clause !== "" && t("common:clause", { clause }),
     ...findingReferences,
-    answer.flagged && t("flagged"),
+    isFlagged(answer) && t("flagged"),
   ]);
 }
 
