@@ -11,7 +11,7 @@ export const TEMPLATE_LIMITS = {
 
 type QuestionContent = Omit<Question, "id" | "key" | "order">;
 
-/** `key` names the question of the previous version that this one edits. */
+/** `key` names the question of an earlier version that this one edits. */
 export type QuestionDraft = QuestionContent & { key?: string };
 
 /** Sections and questions are in display order. */
@@ -71,17 +71,18 @@ function assertTemplateSize(drafts: SectionDraft[]): void {
 /**
  * Builds the sections of a new version. A reworded or rescored question keeps
  * its `key` and gets a new `id`. A question whose `key` is absent, unknown or
- * repeated is new.
+ * repeated is new. `publishedSections` holds those of every earlier version,
+ * oldest first, so a question that returns after its deletion keeps its `key`.
  */
 export function buildVersionSections(
   drafts: SectionDraft[],
-  previousSections: Section[],
+  publishedSections: Section[],
   createId: () => string,
 ): Section[] {
   assertTemplateSize(drafts);
-  const unusedSectionIds = new Set(previousSections.map(({ id }) => id));
+  const unusedSectionIds = new Set(publishedSections.map(({ id }) => id));
   const unusedQuestions = new Map(
-    previousSections.flatMap(({ questions }) =>
+    publishedSections.flatMap(({ questions }) =>
       questions.map((question) => [question.key, question] as const),
     ),
   );

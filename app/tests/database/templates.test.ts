@@ -1,15 +1,23 @@
 import {
   deleteTemplate,
+  getLatestTemplate,
   listTemplates,
   listTemplateVersions,
   saveTemplate,
 } from "@/database/repositories/templates";
+import type { Section } from "@/domain/records";
 
 import { openAuditFixture } from "../support/auditFixture";
 import { buildTemplate } from "../support/recordBuilders";
 import { openTestStore } from "../support/testStore";
 
 const { name, sections } = buildTemplate();
+
+function listKeys(versionSections: Section[]) {
+  return versionSections.flatMap(({ questions }) =>
+    questions.map(({ key }) => key),
+  );
+}
 
 test("the list shows the newest version with the template's usage", async () => {
   const { store, template } = await openAuditFixture();
@@ -30,6 +38,33 @@ test("earlier versions stay, each with its own usage", async () => {
     { version: 2, auditCount: 0 },
     { version: 1, auditCount: 1 },
   ]);
+});
+
+test("a question restored from an earlier version keeps its key", async () => {
+  const { store, template } = await openAuditFixture();
+  const shortened = template.sections.map((section) => ({
+    ...section,
+    questions: section.questions.slice(1),
+  }));
+  await saveTemplate(store, { ...template, sections: shortened });
+
+  await saveTemplate(store, template);
+
+  const latest = await getLatestTemplate(store, template.id);
+  expect(listKeys(latest?.sections ?? [])).toEqual(listKeys(template.sections));
+});
+
+test("a copy of a template shares no key with it", async () => {
+  const { store, template } = await openAuditFixture();
+
+  const { id } = await saveTemplate(store, {
+    name,
+    sections: template.sections,
+  });
+
+  const copy = await getLatestTemplate(store, id);
+  const allSections = [...template.sections, ...(copy?.sections ?? [])];
+  expect(new Set(listKeys(allSections)).size).toBe(6);
 });
 
 test("deleting a template removes all its versions from the list", async () => {

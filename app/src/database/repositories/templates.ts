@@ -11,7 +11,7 @@ import {
 
 import { assertPlanner } from "@/domain/access";
 import { buildChecklist, type Checklist } from "@/domain/checklist";
-import type { ChecklistTemplate } from "@/domain/records";
+import type { ChecklistTemplate, Section } from "@/domain/records";
 import { assertRule } from "@/domain/RuleError";
 import {
   buildVersionSections,
@@ -159,6 +159,19 @@ export function getTemplateVersion(
   return store.read((tx) => selectRecord(tx, "templates", versionId));
 }
 
+/** The sections of every version of `templateId`, oldest version first. */
+async function selectPublishedSections(
+  tx: Transaction,
+  templateId: string,
+): Promise<Section[]> {
+  const versions = await tx.db
+    .select({ sections: templates.sections })
+    .from(templates)
+    .where(eq(templates.id, templateId))
+    .orderBy(templates.version, templates.createdAt);
+  return versions.flatMap(({ sections }) => sections);
+}
+
 /** Creates a template, or adds a version to the template `input.id`. */
 export async function insertTemplateVersion(
   tx: Transaction,
@@ -175,7 +188,7 @@ export async function insertTemplateVersion(
     name: parseRequiredText("name", input.name, TEXT_LIMITS.name),
     sections: buildVersionSections(
       input.sections,
-      previous?.sections ?? [],
+      await selectPublishedSections(tx, id),
       tx.createId,
     ),
     createdAt: tx.timestamp,
