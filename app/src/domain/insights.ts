@@ -115,7 +115,13 @@ export function calculateCompletion(
   };
 }
 
-/** Each audit weighs the same, whatever the length of its checklist. */
+/** Exceeds the error of a sum of ratios: 0.29 * 100 is 28.999999999999996. */
+const PERCENT_EPSILON = 1e-9;
+
+/**
+ * A whole percentage, rounded down: 100 only with full marks. Each audit weighs
+ * the same, whatever the length of its checklist.
+ */
 export function calculateAveragePercent(
   audits: readonly { score: Score }[],
 ): number {
@@ -123,7 +129,7 @@ export function calculateAveragePercent(
     (sum, { score }) => sum + score.total / score.max,
     0,
   );
-  return Math.round((ratioSum * 100) / audits.length);
+  return Math.floor((ratioSum * 100) / audits.length + PERCENT_EPSILON);
 }
 
 function groupItems<Item>(

@@ -1,5 +1,6 @@
 import {
   buildSiteTrends,
+  calculateAveragePercent,
   calculateCompletion,
   filterAudits,
 } from "@/domain/insights";
@@ -91,4 +92,22 @@ test("a site's trend averages the audits of each month with equal weight", () =>
       ],
     },
   ]);
+});
+
+test("an average is rounded down, so 100 means full marks", () => {
+  expect(calculateAveragePercent([{ score: { total: 344, max: 345 } }])).toBe(
+    99,
+  );
+});
+
+test("floating-point error does not lower a whole percentage", () => {
+  const totals = Array.from({ length: 101 }, (_, total) => total);
+
+  const percentages = totals.map((total) =>
+    calculateAveragePercent(
+      Array.from({ length: 7 }, () => ({ score: { total, max: 100 } })),
+    ),
+  );
+
+  expect(percentages).toEqual(totals);
 });

@@ -18,7 +18,7 @@ interface StatisticProps {
   label: string;
   icon: IconName;
   tone: ToneName;
-  value: number;
+  value: number | string;
   suffix?: string;
 }
 
@@ -64,6 +64,7 @@ export function StatisticsCard({
 }: StatisticsCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isScored = score.max > 0;
   return (
     <Card style={styles.card}>
       <View style={styles.ring}>
@@ -109,8 +110,8 @@ export function StatisticsCard({
             label={t("score")}
             icon="star"
             tone="information"
-            value={score.total}
-            suffix={t("outOf", { max: score.max })}
+            value={isScored ? score.total : "–"}
+            suffix={isScored ? t("outOf", { max: score.max }) : undefined}
           />
         </View>
       </View>

@@ -3,6 +3,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { getAudit } from "@/database/repositories/auditQueries";
 import type { Role } from "@/domain/records";
 
+import { buildQuestions } from "../../support/recordBuilders";
 import { renderApp } from "../../support/renderApp";
 import { createTestSession } from "../../support/testSession";
 import { seedAudit, seedRecords } from "../../support/testStore";
@@ -59,4 +60,19 @@ test("an audit that is cancelled while open says so", async () => {
   expect(
     await screen.findByText("This audit is not available"),
   ).toBeOnTheScreen();
+});
+
+test("a checklist without scores shows a dash as its score", async () => {
+  const device = await createTestSession();
+  const { auditId } = await seedAudit(device.workspace.store, {
+    questions: buildQuestions(2, { scorable: false }),
+  });
+
+  await renderApp(device, {
+    route: { name: "AuditDetail", params: { auditId } },
+  });
+
+  expect(await screen.findByLabelText(/^Score: /)).toHaveAccessibleName(
+    "Score: –",
+  );
 });
