@@ -1,15 +1,10 @@
-import { z } from "zod";
-
+import { isValidEmail } from "./email";
 import type { ActionFields, CorrectiveAction } from "./records";
 import { assertRule } from "./RuleError";
 import { parseText, TEXT_LIMITS } from "./text";
 import { assertCalendarDate } from "./time";
 
 export type NewActionFields = ActionFields & { dueDate: string };
-
-export function isOwnerEmailValid(email: string): boolean {
-  return z.email().safeParse(email).success;
-}
 
 /** Returns every field of a corrective action, valid and sanitized. */
 export function parseActionFields(
@@ -35,7 +30,7 @@ export function parseActionFields(
     "ownerId and ownerName are both empty",
   );
   assertRule(
-    fields.ownerId !== "" || isOwnerEmailValid(fields.ownerEmail),
+    fields.ownerId !== "" || isValidEmail(fields.ownerEmail),
     "invalid_change",
     "ownerId is empty and ownerEmail is not an e-mail address",
   );

@@ -4,6 +4,7 @@ import path from "node:path";
 import { assertValidAnswer } from "@/domain/answers";
 import { deriveStatus } from "@/domain/auditStatus";
 import { computeContentHash, type HashedContent } from "@/domain/contentHash";
+import { isValidEmail } from "@/domain/email";
 import { assignOrdinals } from "@/domain/findings";
 import { findPreviousAuditId } from "@/domain/previousAudit";
 import type { Answer, Audit, Finding, Question } from "@/domain/records";
@@ -62,3 +63,10 @@ test.each(
 )("previous audit: $name", ({ audit, audits, expected }) => {
   expect(findPreviousAuditId(audit, audits)).toBe(expected);
 });
+
+test.each(readVectors<{ email: string }>("email-validity.json"))(
+  "e-mail validity: $name",
+  ({ email, expected }) => {
+    expect(isValidEmail(email)).toBe(expected);
+  },
+);

@@ -68,3 +68,9 @@ func TestPreviousAuditVectors(t *testing.T) {
 		return audit.NewHistory(input.Audits).FindPreviousID(input.Audit)
 	})
 }
+
+func TestEmailValidityVectors(t *testing.T) {
+	runVectors(t, "email-validity.json", func(input struct{ Email string }) bool {
+		return api.IsValidEmail(input.Email)
+	})
+}

@@ -1,7 +1,8 @@
 import i18next from "i18next";
 import { z } from "zod";
 
-import { isOwnerEmailValid, type NewActionFields } from "@/domain/actions";
+import type { NewActionFields } from "@/domain/actions";
+import { isValidEmail } from "@/domain/email";
 import type { CorrectiveAction } from "@/domain/records";
 
 /** The `owner` of an action that is assigned by name and e-mail address. */
@@ -30,7 +31,7 @@ export const assignmentSchema = assignmentShape
   )
   .refine(
     ({ owner, ownerEmail }) =>
-      owner !== EXTERNAL_OWNER || isOwnerEmailValid(ownerEmail.trim()),
+      owner !== EXTERNAL_OWNER || isValidEmail(ownerEmail.trim()),
     { path: ["ownerEmail"], error: () => i18next.t("auth:form.emailInvalid") },
   );
 
