@@ -196,6 +196,62 @@ describe("Restore", () => {
   });
 });
 
+describe("Restore and conflict review", () => {
+  test("a confirmed replacement of a colleague's answer is saved as reviewed", async () => {
+    const fixture = await openAuditFixture();
+    await fixture.saveAnswerAt(0, { result: "na" });
+    const snapshot = await getNewestSnapshot(fixture);
+    await seedRecords(fixture.store, {
+      answers: [fixture.buildColleagueAnswer(1)],
+    });
+
+    await restoreSnapshot(fixture.store, {
+      ...snapshot,
+      colleagueQuestionIds: [fixture.getQuestionId(1)],
+    });
+
+    expect((await fixture.listChanges()).at(-1)).toMatchObject({
+      payload: { questionId: fixture.getQuestionId(1), reviewed: true },
+    });
+  });
+
+  test("undoing an own edit does not review the colleague's answer under it", async () => {
+    const fixture = await openAuditFixture();
+    await seedRecords(fixture.store, {
+      answers: [fixture.buildColleagueAnswer(0)],
+    });
+    await fixture.saveAnswerAt(0, { result: "na" });
+    const snapshot = await getNewestSnapshot(fixture);
+    await fixture.saveAnswerAt(0, { result: "negative" });
+
+    await restoreSnapshot(fixture.store, snapshot);
+
+    const change = (await fixture.listChanges()).at(-1);
+    expect(change).toMatchObject({ payload: { result: "na" } });
+    expect(change).not.toHaveProperty("payload.reviewed");
+  });
+
+  test("restoring a conflict's answer clears the badge", async () => {
+    const { store, auditId, snapshotId, getQuestionId } = await openConflict();
+
+    await restoreSnapshot(store, {
+      auditId,
+      snapshotId,
+      colleagueQuestionIds: [getQuestionId(0)],
+    });
+
+    expect(await listUnreviewedConflicts(store, auditId)).toEqual([]);
+  });
+
+  test("a conflict whose answer was not restored keeps the badge", async () => {
+    const { store, auditId, snapshotId } = await openConflict();
+
+    await restoreSnapshot(store, { auditId, snapshotId });
+
+    expect(await listUnreviewedConflicts(store, auditId)).toHaveLength(1);
+  });
+});
+
 describe("resolving a conflict", () => {
   test("for the current answer clears the badge", async () => {
     const { store, auditId, snapshotId, listChanges } = await openConflict();

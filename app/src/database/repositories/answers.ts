@@ -34,7 +34,7 @@ interface AnswerEdit {
   questionId: string;
   patch: Partial<AnswerContent>;
   /** The user compared the displayed answer and chose to replace it. */
-  reviewed?: true;
+  reviewed?: boolean;
 }
 
 const getAnswerQuery = definePreparedQuery((db) =>

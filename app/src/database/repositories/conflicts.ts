@@ -3,6 +3,7 @@ import { desc, eq } from "drizzle-orm";
 import { assertAssigned } from "@/domain/access";
 import { getAnswerContent } from "@/domain/answers";
 import { type Conflict, parseConflict } from "@/domain/conflicts";
+import type { Snapshot } from "@/domain/records";
 
 import type { LocalStore } from "../LocalStore";
 import { queueChange } from "../replica/queueChange";
@@ -32,6 +33,20 @@ export async function listUnreviewedConflicts(
   return conflicts.filter((conflict) => conflict.reviewedAt === null);
 }
 
+export async function markConflictReviewed(
+  tx: Transaction,
+  snapshot: Snapshot,
+): Promise<void> {
+  const { id, auditId, reviewedAt } = snapshot;
+  if (reviewedAt !== null) return;
+  await queueChange(tx, snapshot, {
+    entity: "snapshotReview",
+    entityId: id,
+    op: "upsert",
+    payload: { id, auditId },
+  });
+}
+
 /** Keeps one version of a conflict and marks the conflict as reviewed. */
 export function resolveConflict(
   store: LocalStore,
@@ -39,7 +54,7 @@ export function resolveConflict(
 ): Promise<void> {
   return store.write(async (tx) => {
     const snapshot = await requireLiveRecord(tx, "snapshots", input.snapshotId);
-    const { id, auditId, questionId } = snapshot;
+    const { auditId, questionId } = snapshot;
     assertAssigned(tx, await requireLiveRecord(tx, "audits", auditId));
     if (input.keep === "displaced") {
       const patch = getAnswerContent(parseConflict(snapshot).displacedAnswer);
@@ -47,13 +62,6 @@ export function resolveConflict(
         { questionId, patch, reviewed: true },
       ]);
     }
-    if (snapshot.reviewedAt === null) {
-      await queueChange(tx, snapshot, {
-        entity: "snapshotReview",
-        entityId: id,
-        op: "upsert",
-        payload: { id, auditId },
-      });
-    }
+    await markConflictReviewed(tx, snapshot);
   });
 }

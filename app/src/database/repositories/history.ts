@@ -14,11 +14,12 @@ import type { Answer } from "@/domain/records";
 import { compareStrings } from "@/domain/text";
 
 import type { LocalStore } from "../LocalStore";
+import { selectRecord } from "../replica/recordTables";
 import { answerVersions, historySnapshots } from "../schema/local";
 import type { Transaction } from "../Transaction";
 import { selectAnswers, writeAnswers } from "./answers";
 import { selectAuditChecklist } from "./auditQueries";
-import { selectConflicts } from "./conflicts";
+import { markConflictReviewed, selectConflicts } from "./conflicts";
 import { requireLiveRecord } from "./guards";
 import { insertHistorySnapshot } from "./historySnapshots";
 
@@ -153,23 +154,40 @@ export function previewSnapshot(
   return store.read((tx) => selectSnapshotAnswers(tx, key));
 }
 
+/** Those of `answers` that Restore replaces. */
+export function filterRestoredAnswers(
+  answers: readonly SnapshotAnswer[],
+  colleagueQuestionIds: readonly string[],
+): SnapshotAnswer[] {
+  const confirmedIds = new Set(colleagueQuestionIds);
+  return answers.filter(({ isDifferent, isColleagueAnswer, question }) =>
+    isColleagueAnswer ? confirmedIds.has(question.id) : isDifferent,
+  );
+}
+
 /**
  * Writes a snapshot of the current answers, then saves the answers that differ
  * from `snapshotId`. It replaces a colleague's answer only if the question is
  * in `colleagueQuestionIds`, so one that arrived after the preview is safe.
+ * Such a replacement raises no new badge, and restoring the answer of a
+ * conflict reviews that conflict.
  */
 export function restoreSnapshot(
   store: LocalStore,
   input: SnapshotKey & { colleagueQuestionIds?: readonly string[] },
 ): Promise<void> {
   return store.write(async (tx) => {
-    const confirmedIds = new Set(input.colleagueQuestionIds);
-    const edits = (await selectSnapshotAnswers(tx, input))
-      .filter(({ isDifferent, isColleagueAnswer, question }) =>
-        isColleagueAnswer ? confirmedIds.has(question.id) : isDifferent,
-      )
-      .map((item) => ({ questionId: item.question.id, patch: item.restored }));
+    const conflict = await selectRecord(tx, "snapshots", input.snapshotId);
+    const edits = filterRestoredAnswers(
+      await selectSnapshotAnswers(tx, input),
+      input.colleagueQuestionIds ?? [],
+    ).map(({ question, restored, isColleagueAnswer }) => ({
+      questionId: question.id,
+      patch: restored,
+      reviewed: isColleagueAnswer || conflict !== null,
+    }));
     await insertHistorySnapshot(tx, input.auditId, "beforeRestore", []);
     await writeAnswers(tx, input.auditId, "restore", edits);
+    if (conflict && edits.length > 0) await markConflictReviewed(tx, conflict);
   });
 }
