@@ -7,6 +7,7 @@ import {
 
 import { ApiError, type ApiErrorCode } from "@/api/ApiError";
 import { getErrorMessage } from "@/common/feedback/getErrorMessage";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 
 interface FormSubmitOptions<Values extends FieldValues> {
   /** The field that shows each refusal. Others go to `errorMessage`. */
@@ -23,13 +24,14 @@ export interface FormSubmit {
 /** Validates `form`, sends its values and keeps a refusal in the form. */
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values) => unknown,
   {
     errorFields = {},
     describeError = getErrorMessage,
   }: FormSubmitOptions<Values> = {},
 ): FormSubmit {
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
+  const { isSubmitted, submit } = useSingleSubmission({ isRepeatable: true });
 
   const handleSubmit = form.handleSubmit(async (values) => {
     try {
@@ -41,9 +43,8 @@ export function useFormSubmit<Values extends FieldValues>(
   });
 
   return {
-    // The keyboard's return key stays active while the button is disabled.
-    submit: () => void (isSubmitting || handleSubmit()),
-    isSubmitting,
+    submit: () => submit(handleSubmit),
+    isSubmitting: isSubmitted,
     errorMessage: errors.root?.message,
   };
 }

@@ -4,6 +4,7 @@ import { flushAutosaves } from "@/common/feedback/autosave";
 import { getToday } from "@/common/format/calendarDate";
 import { getAudit, listAudits } from "@/database/repositories/auditQueries";
 
+import { doubleTapButton } from "../../support/doubleTap";
 import { fillField, pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
 import { createTestSession } from "../../support/testSession";
@@ -124,4 +125,16 @@ test("Schedule again copies the plan to today", async () => {
       startDate: getToday(),
     },
   ]);
+});
+
+test("a double tap schedules one audit", async () => {
+  const { device, store } = await prepareAudit();
+  await renderApp(device, { route: { name: "AuditForm" } });
+  await fillField("Title", "Warehouse");
+  await fillField("Site", "South plant");
+
+  await doubleTapButton("Schedule audit");
+
+  await screen.findByRole("button", { name: "Start" });
+  expect(await listAudits(store)).toHaveLength(2);
 });

@@ -8,6 +8,7 @@ import { getAuditContent } from "@/database/repositories/auditClosing";
 import { listSignatures } from "@/database/repositories/signatures";
 import type { Audit } from "@/domain/records";
 
+import { doubleTapButton } from "../../support/doubleTap";
 import { fillField, pressButton } from "../../support/interactions";
 import { TIMESTAMP } from "../../support/recordBuilders";
 import { renderApp, setWindowSize } from "../../support/renderApp";
@@ -112,4 +113,15 @@ test("a closed audit has no pad", async () => {
   await renderSignature({ closedAt: TIMESTAMP });
 
   expect(screen.getByText("This audit cannot be signed")).toBeOnTheScreen();
+});
+
+test("a double tap saves one signature", async () => {
+  const { store, auditId } = await renderSignature();
+  await fillSigner();
+  await drawStroke();
+
+  await doubleTapButton("Save");
+
+  await screen.findByRole("heading", { name: "Audit Plan" });
+  expect(await listSignatures(store, auditId)).toHaveLength(1);
 });

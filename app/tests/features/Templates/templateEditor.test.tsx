@@ -16,6 +16,7 @@ import {
 } from "@/database/repositories/templates";
 import { createDraftFromVersion } from "@/domain/templateDraft";
 
+import { doubleTapButton } from "../../support/doubleTap";
 import { buildQuestions, buildTemplate } from "../../support/recordBuilders";
 import { renderApp } from "../../support/renderApp";
 import { createTestSession } from "../../support/testSession";
@@ -61,15 +62,8 @@ async function publishQuestionTexts(
 it("publishes one version after a double tap", async () => {
   const store = await renderEditor();
   await fillField("Question", "Is the gate locked?");
-  const { onClick } = screen.getByRole("button", { name: "Publish" }).props as {
-    onClick: () => void;
-  };
 
-  // One `act`, so that both taps arrive before the next render.
-  await act(() => {
-    onClick();
-    onClick();
-  });
+  await doubleTapButton("Publish");
   await screen.findByText(/was published\. Planned audits/);
 
   expect((await getLatestTemplate(store, template.id))?.version).toBe(2);

@@ -22,9 +22,10 @@ import { ScheduleFields } from "./ScheduleFields";
 export function AuditForm({ source }: { source: AuditFormSource }): ReactNode {
   const { t } = useTranslation("audits");
   const { company } = useWorkspace();
-  const { form, hasRestoredDraft, discardDraft, submit } = useAuditForm(source);
+  const { form, hasRestoredDraft, discardDraft, isSubmitted, submit } =
+    useAuditForm(source);
   const { editedAudit } = source;
-  const { isSubmitting, errors } = form.formState;
+  const { errors } = form.formState;
   return (
     <FormProvider {...form}>
       <Screen
@@ -42,7 +43,7 @@ export function AuditForm({ source }: { source: AuditFormSource }): ReactNode {
               variant="primary"
               icon="check"
               label={t(editedAudit ? "form.save" : "form.schedule")}
-              isLoading={isSubmitting}
+              isLoading={isSubmitted}
               onPress={() => runTask(submit)}
             />
           </>

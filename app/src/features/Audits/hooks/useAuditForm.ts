@@ -1,3 +1,4 @@
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
@@ -28,6 +29,7 @@ interface AuditFormController {
   form: UseFormReturn<AuditFormValues>;
   hasRestoredDraft: boolean;
   discardDraft: () => void;
+  isSubmitted: boolean;
   submit: () => Promise<void>;
 }
 
@@ -41,6 +43,7 @@ export function useAuditForm({
   const { store } = useWorkspace();
   const navigation = useAppNavigation();
   const autosaver = useAutosaver();
+  const { isSubmitted, submit } = useSingleSubmission();
   const [hasRestoredDraft, setHasRestoredDraft] = useState(
     Object.keys(draft ?? {}).length > 0,
   );
@@ -86,6 +89,9 @@ export function useAuditForm({
       form.reset(values);
       autosaver.schedule(() => deleteDraft(store, draftKey));
     },
-    submit: form.handleSubmit(saveAudit),
+    isSubmitted,
+    submit: form.handleSubmit((submitted) =>
+      submit(() => saveAudit(submitted)),
+    ),
   };
 }

@@ -8,9 +8,10 @@ import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { fitSize, type Point } from "@/common/drawing/geometry";
-import { showError, showMessage } from "@/common/feedback/messages";
+import { showMessage } from "@/common/feedback/messages";
 import { useDiscardGuard } from "@/common/hooks/useDiscardGuard";
 import { useMeasuredSize } from "@/common/hooks/useMeasuredSize";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import type { Evidence } from "@/domain/records";
@@ -44,12 +45,14 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
   const [colorName, setColorName] = useState<MarkColorName>("red");
   const [labelPosition, setLabelPosition] = useState<Point | null>(null);
   const [isExportReady, setIsExportReady] = useState(false);
-  const [phase, setPhase] = useState<"editing" | "saving" | "saved">("editing");
+  const [isSaved, setIsSaved] = useState(false);
+  const { isSubmitted, submit } = useSingleSubmission();
+  const unsavedPhase = isSubmitted ? "saving" : "editing";
   const color = markColors[colorName];
 
   useDiscardGuard({
     hasEdits: marks.length > 0,
-    phase,
+    phase: isSaved ? "saved" : unsavedPhase,
     prompt: {
       title: t("editor.discardTitle"),
       message: t("editor.discardMessage"),
@@ -59,7 +62,7 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
   });
 
   function addMark(mark: Mark): void {
-    if (phase === "editing") setMarks((previous) => [...previous, mark]);
+    if (!isSubmitted) setMarks((previous) => [...previous, mark]);
   }
 
   /** The report prints the copy, so the next caption must go to it. */
@@ -72,21 +75,19 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
     });
   }
 
-  async function saveCopy(): Promise<void> {
-    if (!exportRef.current) return;
-    setPhase("saving");
-    try {
-      const image = await media.platform.images.captureView(exportRef.current, {
-        maxSize: Math.max(photo.width, photo.height),
-        quality,
-      });
-      selectInViewer(await media.saveAnnotatedPhoto(original, image));
-      showMessage(t("editor.saved"));
-      setPhase("saved");
-    } catch (error) {
-      showError(error);
-      setPhase("editing");
-    }
+  async function saveCopy(canvas: ViewInstance): Promise<void> {
+    const image = await media.platform.images.captureView(canvas, {
+      maxSize: Math.max(photo.width, photo.height),
+      quality,
+    });
+    selectInViewer(await media.saveAnnotatedPhoto(original, image));
+    showMessage(t("editor.saved"));
+    setIsSaved(true);
+  }
+
+  function submitCopy(): void {
+    const canvas = exportRef.current;
+    if (canvas) submit(() => saveCopy(canvas));
   }
 
   return (
@@ -119,15 +120,15 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
           <IconButton
             icon="undo"
             label={t("common:undo")}
-            isDisabled={marks.length === 0 || phase !== "editing"}
+            isDisabled={marks.length === 0 || isSubmitted}
             onPress={() => setMarks(marks.slice(0, -1))}
           />
           <Button
             variant="primary"
             label={t("common:save")}
             isDisabled={marks.length === 0 || !isExportReady}
-            isLoading={phase !== "editing"}
-            onPress={() => void saveCopy()}
+            isLoading={isSubmitted}
+            onPress={submitCopy}
           />
         </Row>
         <Column

@@ -28,8 +28,8 @@ export function SignatureForm({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation(["report", "common"]);
   const { isWide } = useTheme();
   const inkRef = useRef<ViewInstance>(null);
-  const { form, submit } = useSignatureForm(report, inkRef);
-  const { control, formState } = form;
+  const { form, isSubmitted, submit } = useSignatureForm(report, inkRef);
+  const { control } = form;
   const { field, fieldState } = useController({ control, name: "strokes" });
   const summary = <SigningSummary report={report} />;
 
@@ -73,14 +73,14 @@ export function SignatureForm({ report }: { report: Report }): ReactNode {
           <FooterButton
             icon="eraser"
             label={t("signing.clear")}
-            isDisabled={field.value.length === 0 || formState.isSubmitting}
+            isDisabled={field.value.length === 0 || isSubmitted}
             onPress={() => field.onChange([])}
           />
           <FooterButton
             variant="primary"
             icon="check"
             label={t("common:save")}
-            isLoading={formState.isSubmitting}
+            isLoading={isSubmitted}
             onPress={() => runTask(submit)}
           />
         </>

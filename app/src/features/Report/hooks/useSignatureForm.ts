@@ -1,3 +1,4 @@
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
 import { type RefObject, useEffect, useState } from "react";
@@ -28,6 +29,7 @@ type SignatureValues = z.infer<ReturnType<typeof createSignatureSchema>>;
 
 interface SignatureFormController {
   form: UseFormReturn<SignatureValues>;
+  isSubmitted: boolean;
   submit: () => Promise<void>;
 }
 
@@ -40,14 +42,15 @@ export function useSignatureForm(
   const { store, media } = useWorkspace();
   const { haptics } = useServices().core;
   const navigation = useAppNavigation();
+  const { isSubmitted, submit } = useSingleSubmission();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm<SignatureValues>({
     defaultValues: { operatorName: "", operatorRole: "", strokes: [] },
     resolver: zodResolver(createSignatureSchema(t)),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
-  const unsavedPhase = isSubmitting ? "saving" : "editing";
+  const unsavedPhase = isSubmitted ? "saving" : "editing";
   useDiscardGuard({
     hasEdits: isDirty,
     phase: isSaved ? "saved" : unsavedPhase,
@@ -63,25 +66,31 @@ export function useSignatureForm(
     navigation.setOptions({ gestureEnabled: false });
   }, [navigation]);
 
-  async function saveSignature(values: SignatureValues): Promise<void> {
-    if (!inkRef.current) return;
+  async function saveSignature(
+    values: SignatureValues,
+    ink: ViewInstance,
+  ): Promise<void> {
     await addSignature(store, {
       auditId: report.audit.id,
       contentHash: report.contentHash,
       operatorName: values.operatorName,
       operatorRole: values.operatorRole,
-      imagePngBase64: await media.platform.images.capturePngBase64(
-        inkRef.current,
-      ),
+      imagePngBase64: await media.platform.images.capturePngBase64(ink),
     });
     haptics.play("success");
     showMessage(t("signing.saved"));
     setIsSaved(true);
   }
 
+  function submitValues(values: SignatureValues): void {
+    const ink = inkRef.current;
+    if (ink) submit(() => saveSignature(values, ink));
+  }
+
   return {
     form,
+    isSubmitted,
     submit: () =>
-      form.handleSubmit(saveSignature, () => haptics.play("warning"))(),
+      form.handleSubmit(submitValues, () => haptics.play("warning"))(),
   };
 }

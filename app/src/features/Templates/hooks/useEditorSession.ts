@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { runTask, showMessage } from "@/common/feedback/messages";
 import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useServices } from "@/common/hooks/useServices";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { useTheme } from "@/common/theme/theme";
@@ -17,7 +18,6 @@ import { findDraftProblem } from "@/domain/templateDraft";
 import { confirmDiscard } from "../services/confirmDiscard";
 import { createEditor, type Editor } from "../services/editorStore";
 import type { EditableTemplate } from "../services/templateEntries";
-import { useSingleSubmission } from "./useSingleSubmission";
 
 export interface EditorSession {
   editor: Editor;

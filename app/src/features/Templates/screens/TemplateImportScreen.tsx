@@ -6,6 +6,7 @@ import { FooterButton } from "@/common/components/FooterButton";
 import { Screen } from "@/common/components/Screen";
 import { TextField } from "@/common/components/TextField";
 import { showMessage } from "@/common/feedback/messages";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { useTheme } from "@/common/theme/theme";
@@ -20,7 +21,6 @@ import { ImportReview } from "../components/import/ImportReview";
 import { ImportStart } from "../components/import/ImportStart";
 import { MappingForm } from "../components/import/MappingForm";
 import { useChecklistImport } from "../hooks/useChecklistImport";
-import { useSingleSubmission } from "../hooks/useSingleSubmission";
 
 function proposeName(fileName = ""): string {
   return fileName.replace(/(?!^)\.\w+$/, "").slice(0, TEXT_LIMITS.name);
