@@ -4,6 +4,7 @@ import { FindingsScreen } from "./screens/FindingsScreen";
 import { GeneralFindingsScreen } from "./screens/GeneralFindingsScreen";
 
 export { FindingEditors } from "./components/FindingEditors";
+export { useAnswerReplacement } from "./hooks/useAnswerReplacement";
 
 export const findingsScreens: StackScreens = {
   Findings: FindingsScreen,

@@ -27,6 +27,8 @@ export const questions = {
     title_other: "Delete the {{count}} findings?",
     message:
       "This question is no longer negative. Its evidence stays either way.",
+    severalQuestions:
+      "{{questionCount}} questions are no longer negative. Their evidence stays either way.",
     keep_one: "Keep finding",
     keep_other: "Keep findings",
     delete_one: "Delete finding",

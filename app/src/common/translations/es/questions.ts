@@ -30,6 +30,8 @@ export const questions: Translation<typeof english> = {
     title_other: "¿Eliminar los {{count}} hallazgos?",
     message:
       "Esta pregunta deja de ser no conforme. Sus evidencias se conservan en cualquier caso.",
+    severalQuestions:
+      "{{questionCount}} preguntas dejan de ser no conformes. Sus evidencias se conservan en cualquier caso.",
     keep_one: "Conservar hallazgo",
     keep_other: "Conservar hallazgos",
     delete_one: "Eliminar hallazgo",

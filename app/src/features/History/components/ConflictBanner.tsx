@@ -8,13 +8,14 @@ import { Dialog } from "@/common/components/Dialog";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { flushAutosaves } from "@/common/feedback/autosave";
-import { runTask } from "@/common/feedback/messages";
 import { useMemberName } from "@/common/hooks/companyQueries";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { resolveConflict } from "@/database/repositories/conflicts";
 import type { NumberedQuestion } from "@/domain/checklist";
 import type { Conflict } from "@/domain/conflicts";
 import type { Answer } from "@/domain/records";
+import { useAnswerReplacement } from "@/features/Findings";
 
 import { AnswerVersion } from "./AnswerVersion";
 
@@ -35,16 +36,28 @@ export function ConflictBanner({
   const { t } = useTranslation("history");
   const { store } = useWorkspace();
   const getMemberName = useMemberName();
+  const replaceAnswers = useAnswerReplacement(conflict.auditId);
+  const { submit } = useSingleSubmission({ isRepeatable: true });
   const [isComparing, setIsComparing] = useState(false);
   const { displacedAnswer } = conflict;
   const colleagueId = [answer.updatedBy, displacedAnswer.updatedBy].find(
     (userId) => userId !== store.userId,
   );
 
-  async function keepVersion(keep: "current" | "displaced"): Promise<void> {
-    setIsComparing(false);
-    await flushAutosaves();
-    await resolveConflict(store, { snapshotId: conflict.id, keep });
+  function keepVersion(
+    keep: "current" | "displaced",
+    kept: Answer,
+  ): Promise<void> {
+    const change = {
+      questionId: question.id,
+      before: answer.result,
+      after: kept.result,
+    };
+    return replaceAnswers([change], async () => {
+      setIsComparing(false);
+      await flushAutosaves();
+      await resolveConflict(store, { snapshotId: conflict.id, keep });
+    });
   }
 
   function renderVersion(version: "current" | "displaced", shown: Answer) {
@@ -58,7 +71,7 @@ export function ConflictBanner({
             <Button
               variant="tonal"
               label={t("conflict.keep")}
-              onPress={() => runTask(() => keepVersion(version))}
+              onPress={() => submit(() => keepVersion(version, shown))}
             />
           )
         }

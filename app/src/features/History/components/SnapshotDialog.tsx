@@ -10,17 +10,20 @@ import { QueryView } from "@/common/components/QueryView";
 import { ScreenList } from "@/common/components/ScreenList";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
-import { runTask, showMessage } from "@/common/feedback/messages";
+import { showMessage } from "@/common/feedback/messages";
 import { useMemberName } from "@/common/hooks/companyQueries";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useStoreQuery } from "@/common/hooks/useStoreQuery";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { AuditSummary } from "@/database/repositories/auditQueries";
 import {
+  filterRestoredAnswers,
   previewSnapshot,
   restoreSnapshot,
   type HistoryEntry,
   type SnapshotAnswer,
 } from "@/database/repositories/history";
+import { useAnswerReplacement } from "@/features/Findings";
 
 import { AnswerVersion } from "./AnswerVersion";
 
@@ -42,6 +45,8 @@ export function SnapshotDialog({
   const { t } = useTranslation(["history", "common"]);
   const { store } = useWorkspace();
   const getMemberName = useMemberName();
+  const replaceAnswers = useAnswerReplacement(audit.id);
+  const { submit } = useSingleSubmission({ isRepeatable: true });
   const [confirmedIds, setConfirmedIds] = useState<string[]>([]);
   const snapshotKey = { auditId: audit.id, snapshotId: entry.id };
   const differencesQuery = useStoreQuery({
@@ -57,9 +62,12 @@ export function SnapshotDialog({
   });
   const differences = differencesQuery.data ?? [];
   const isLong = differences.length > MAX_INLINE_DIFFERENCES;
-  const canRestore = differences.some(
-    ({ id, isColleagueAnswer }) =>
-      !isColleagueAnswer || confirmedIds.includes(id),
+  const changes = filterRestoredAnswers(differences, confirmedIds).map(
+    ({ question, current, restored }) => ({
+      questionId: question.id,
+      before: current.result,
+      after: restored.result,
+    }),
   );
 
   async function restore(): Promise<void> {
@@ -129,8 +137,8 @@ export function SnapshotDialog({
               variant="primary"
               icon="restore"
               label={t("preview.restore")}
-              isDisabled={!canRestore}
-              onPress={() => runTask(restore)}
+              isDisabled={changes.length === 0}
+              onPress={() => submit(() => replaceAnswers(changes, restore))}
             />
           </>
         )
