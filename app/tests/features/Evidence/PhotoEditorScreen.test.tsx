@@ -9,6 +9,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
+import { doubleTapButton } from "../../support/doubleTap";
 import {
   createEvidenceDevice,
   layOutStage,
@@ -112,4 +113,28 @@ test("a full disk keeps the editor open with its marks", async () => {
 
   await screen.findByText(/not enough free space/);
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
+});
+
+test("a double tap saves one copy", async () => {
+  const device = await openEditor();
+  await dragOnPhoto();
+
+  await doubleTapButton("Save");
+
+  await screen.findByRole("heading", { name: "Audit Plan" });
+  expect(await device.listStoredEvidence()).toHaveLength(2);
+});
+
+test("closing the label dialog with typed text asks first", async () => {
+  await openEditor();
+  await userEvent.press(screen.getByRole("radio", { name: "Label" }));
+  await dragOnPhoto();
+  await fireEvent.changeText(
+    await screen.findByLabelText("Label text"),
+    "Leak",
+  );
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });

@@ -90,3 +90,16 @@ test("reopening records the reason and offers Apply", async () => {
     reopenings: [{ reason: "Late conclusion" }],
   });
 });
+
+test("a typed reason is still there after the dialog was closed", async () => {
+  await renderLateConclusion("planner");
+  await pressButton("Reopen audit");
+  await fillField("Reason", "Late conclusion");
+
+  await pressButton("Cancel");
+  await pressButton("Reopen audit");
+
+  expect(await screen.findByLabelText("Reason")).toHaveDisplayValue(
+    "Late conclusion",
+  );
+});

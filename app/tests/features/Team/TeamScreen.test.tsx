@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Member } from "@/domain/records";
 
+import { doubleTapButton } from "../../support/doubleTap";
 import {
   errorResponse,
   noContentResponse,
@@ -167,4 +168,51 @@ test("a failed load can be retried", async () => {
   await pressButton("Retry");
 
   expect(await screen.findByText("1 member")).toBeOnTheScreen();
+});
+
+test("a double tap sends one invitation", async () => {
+  const { server } = await renderTeam();
+  server.setRoute("POST /team/invitations", okResponse(invitation));
+  await pressButton("Invite");
+  await fillField("E-mail", invitation.email);
+
+  await doubleTapButton("Send invitation");
+
+  await waitFor(() => expect(screen.queryByLabelText("E-mail")).toBeNull());
+  expect(server.listRequests("POST /team/invitations")).toHaveLength(1);
+});
+
+describe("closing the invitation dialog", () => {
+  async function closeDialogWith(email: string) {
+    await renderTeam();
+    await pressButton("Invite");
+    await fillField("E-mail", email);
+    await pressButton("Close");
+  }
+
+  test("keeps typed text after Keep editing", async () => {
+    await closeDialogWith("safety@");
+
+    await pressButton("Keep editing");
+
+    expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue(
+      "safety@",
+    );
+  });
+
+  test("drops typed text after Discard", async () => {
+    await closeDialogWith("safety@");
+
+    await pressButton("Discard");
+
+    await pressButton("Invite");
+    expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue("");
+  });
+
+  test("asks nothing when nothing was typed", async () => {
+    await closeDialogWith("");
+
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+    expect(screen.queryByLabelText("E-mail")).toBeNull();
+  });
 });

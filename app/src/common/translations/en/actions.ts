@@ -46,10 +46,6 @@ export const actions = {
       "The owner gets an e-mail when someone else assigns the action, and when it is overdue.",
     assign: "Assign",
     change: "Change owner or due date",
-    discardTitle: "Discard what you typed?",
-    discardMessage: "The action keeps its present owner and due date.",
-    discard: "Discard",
-    keepEditing: "Keep editing",
   },
   fields: {
     correction: "Correction",

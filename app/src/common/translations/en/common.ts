@@ -55,6 +55,12 @@ export const common = {
     yesterdayAt: "yesterday at {{time}}",
     dateAt: "{{date}} at {{time}}",
   },
+  discardPrompt: {
+    title: "Discard your changes?",
+    message: "What you entered has not been saved.",
+    discard: "Discard",
+    keepEditing: "Keep editing",
+  },
   crash: {
     title: "Something went wrong",
     message: "Your saved work is safe on this device.",

@@ -116,9 +116,6 @@ export const templates = {
       "The audit plan is grouped by system, such as Quality · ISO 9001.",
     inUse: "An audit uses this system, so it cannot be deleted.",
     removeMessage: "The system is deleted for everyone.",
-    discardTitle: "Discard your changes?",
-    discardMessage: "The system has not been saved.",
-    discard: "Discard",
     categories: {
       quality: "Quality",
       environment: "Environment",

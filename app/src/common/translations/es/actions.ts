@@ -49,10 +49,6 @@ export const actions: Translation<typeof english> = {
       "El responsable recibe un correo cuando otra persona le asigna la acción y cuando vence.",
     assign: "Asignar",
     change: "Cambiar responsable o fecha",
-    discardTitle: "¿Descartar lo que has escrito?",
-    discardMessage: "La acción conserva su responsable y su fecha límite.",
-    discard: "Descartar",
-    keepEditing: "Seguir editando",
   },
   fields: {
     correction: "Corrección",

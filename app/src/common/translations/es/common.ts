@@ -58,6 +58,12 @@ export const common: Translation<typeof english> = {
     yesterdayAt: "ayer, {{time}}",
     dateAt: "{{date}}, {{time}}",
   },
+  discardPrompt: {
+    title: "¿Descartar los cambios?",
+    message: "Lo que has introducido no se ha guardado.",
+    discard: "Descartar",
+    keepEditing: "Seguir editando",
+  },
   crash: {
     title: "Algo salió mal",
     message: "El trabajo guardado está a salvo en este dispositivo.",

@@ -122,9 +122,6 @@ export const templates: Translation<typeof english> = {
       "El plan de auditorías se agrupa por sistema, como Calidad · ISO 9001.",
     inUse: "Una auditoría usa este sistema, así que no se puede eliminar.",
     removeMessage: "El sistema se elimina para todos.",
-    discardTitle: "¿Descartar los cambios?",
-    discardMessage: "El sistema no se ha guardado.",
-    discard: "Descartar",
     categories: {
       quality: "Calidad",
       environment: "Medio ambiente",

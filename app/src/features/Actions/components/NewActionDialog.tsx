@@ -1,12 +1,11 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Dialog } from "@/common/components/Dialog";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
-import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
@@ -64,12 +63,13 @@ export function NewActionDialog({
   });
 
   return (
-    <Dialog
+    <FormDialog
+      keepsValues
       title={t("add")}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("form.assign")}
       onDismiss={onDismiss}
-      actions={
-        <SubmitButton label={t("form.assign")} submission={submission} />
-      }
     >
       <Text tone="muted" numberOfLines={3}>
         {description}
@@ -83,6 +83,6 @@ export function NewActionDialog({
         multiline
         maxLength={TEXT_LIMITS.longText}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,12 +1,9 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Dialog } from "@/common/components/Dialog";
-import { runTask } from "@/common/feedback/messages";
-import { askConfirmation } from "@/common/feedback/prompts";
-import { SubmitButton } from "@/common/forms/SubmitButton";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { updateAction } from "@/database/repositories/actions";
@@ -47,30 +44,15 @@ export function ReassignDialog({
     onDismiss();
   });
 
-  async function confirmDismissal(): Promise<void> {
-    const changes = getChangedFields(initialValues, form.getValues());
-    const hasTypedText = Boolean(changes.ownerName || changes.ownerEmail);
-    const isConfirmed =
-      !hasTypedText ||
-      (await askConfirmation({
-        title: t("form.discardTitle"),
-        message: t("form.discardMessage"),
-        confirmLabel: t("form.discard"),
-        cancelLabel: t("form.keepEditing"),
-        isDestructive: true,
-      }));
-    if (isConfirmed) onDismiss();
-  }
-
   return (
-    <Dialog
+    <FormDialog
       title={t("form.change")}
-      onDismiss={() => runTask(confirmDismissal)}
-      actions={
-        <SubmitButton label={t("common:save")} submission={submission} />
-      }
+      control={form.control}
+      submission={submission}
+      submitLabel={t("common:save")}
+      onDismiss={onDismiss}
     >
       <AssignmentFields control={form.control} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,9 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
-import { TextField } from "@/common/components/TextField";
+import { FormTextField } from "@/common/components/FormTextField";
+import { FormDialog } from "@/common/forms/FormDialog";
+import { useFormSubmit } from "@/common/forms/useFormSubmit";
 
 import { MAX_LABEL_LENGTH } from "../services/annotation";
 
@@ -12,44 +15,35 @@ interface LabelDialogProps {
   onDismiss: () => void;
 }
 
-function LabelForm({
-  onSubmit,
-}: Pick<LabelDialogProps, "onSubmit">): ReactNode {
-  const { t } = useTranslation("evidence");
-  const [text, setText] = useState("");
-  const isBlank = text.trim() === "";
-  const submitLabel = (): void => {
-    if (!isBlank) onSubmit(text.trim());
-  };
-  return (
-    <>
-      <TextField
-        autoFocus
-        label={t("editor.labelText")}
-        value={text}
-        maxLength={MAX_LABEL_LENGTH}
-        returnKeyType="done"
-        onChangeText={setText}
-        onSubmitEditing={submitLabel}
-      />
-      <Button
-        variant="primary"
-        label={t("editor.addLabel")}
-        isDisabled={isBlank}
-        onPress={submitLabel}
-      />
-    </>
-  );
-}
-
 export function LabelDialog({
   onSubmit,
   onDismiss,
 }: LabelDialogProps): ReactNode {
-  const { t } = useTranslation("evidence");
+  const { t } = useTranslation(["evidence", "common"]);
+  const form = useForm({
+    defaultValues: { text: "" },
+    resolver: zodResolver(
+      z.object({ text: z.string().trim().min(1, t("common:required")) }),
+    ),
+  });
+  const submission = useFormSubmit(form, ({ text }) => onSubmit(text));
   return (
-    <Dialog title={t("editor.tool.label")} onDismiss={onDismiss}>
-      <LabelForm onSubmit={onSubmit} />
-    </Dialog>
+    <FormDialog
+      title={t("editor.tool.label")}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("editor.addLabel")}
+      onDismiss={onDismiss}
+    >
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="text"
+        label={t("editor.labelText")}
+        maxLength={MAX_LABEL_LENGTH}
+        returnKeyType="done"
+        onSubmitEditing={submission.submit}
+      />
+    </FormDialog>
   );
 }

@@ -1,3 +1,4 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import i18next from "i18next";
 import type { ReactNode } from "react";
@@ -5,9 +6,6 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
 import { FormTextField } from "@/common/components/FormTextField";
 import { MailLanguageField } from "@/common/forms/MailLanguageField";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
@@ -38,33 +36,18 @@ export function ProfileDialog({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: user.displayName, language: user.language },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async (values) => {
-      await session.updateProfile(values);
-      onDismiss();
-    },
-  );
+  const submission = useFormSubmit(form, async (values) => {
+    await session.updateProfile(values);
+    onDismiss();
+  });
 
   return (
-    <Dialog
+    <FormDialog
       title={t("account.editProfile")}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("common:save")}
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button
-            variant="text"
-            label={t("common:cancel")}
-            onPress={onDismiss}
-          />
-          <Button
-            variant="primary"
-            label={t("common:save")}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
     >
       <FormTextField
         control={form.control}
@@ -74,7 +57,7 @@ export function ProfileDialog({
         autoCapitalize="words"
         autoComplete="name"
         maxLength={TEXT_LIMITS.name}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Controller
         control={form.control}
@@ -83,7 +66,6 @@ export function ProfileDialog({
           <MailLanguageField value={field.value} onChange={field.onChange} />
         )}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-    </Dialog>
+    </FormDialog>
   );
 }

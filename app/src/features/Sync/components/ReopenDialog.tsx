@@ -1,12 +1,10 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
@@ -35,37 +33,22 @@ export function ReopenDialog({
     ),
   });
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async ({ reason }) => {
-      await reopenAudit(store, { auditId, reason });
-      form.reset();
-      onDismiss();
-    },
-  );
+  const submission = useFormSubmit(form, async ({ reason }) => {
+    await reopenAudit(store, { auditId, reason });
+    form.reset();
+    onDismiss();
+  });
 
   if (!isOpen) return null;
   return (
-    <Dialog
+    <FormDialog
+      keepsValues
       title={t("reopen.button")}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("reopen.confirm")}
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button
-            variant="text"
-            label={t("common:cancel")}
-            onPress={onDismiss}
-          />
-          <Button
-            variant="primary"
-            label={t("reopen.confirm")}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
     >
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
       <Text tone="muted">{t("reopen.message")}</Text>
       <FormTextField
         control={form.control}
@@ -75,6 +58,6 @@ export function ReopenDialog({
         autoFocus
         maxLength={TEXT_LIMITS.reason}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,13 +1,11 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/common/components/Banner";
-import { Button } from "@/common/components/Button";
 import { ChipGroup } from "@/common/components/ChipGroup";
-import { Dialog } from "@/common/components/Dialog";
 import { Field } from "@/common/components/Field";
 import { FormTextField } from "@/common/components/FormTextField";
 import { emailInputProps, emailSchema } from "@/common/forms/emailField";
@@ -37,7 +35,7 @@ export function InviteDialog({
     resolver: zodResolver(inviteSchema),
     defaultValues: { email: "", role: "auditor", language },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async (values) => {
       await inviteMember(values);
@@ -47,25 +45,13 @@ export function InviteDialog({
   );
 
   return (
-    <Dialog
+    <FormDialog
       title={t("invite.title")}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("invite.submit")}
+      submitIcon="send-outline"
       onDismiss={onDismiss}
-      actions={
-        <>
-          <Button
-            variant="text"
-            label={t("common:cancel")}
-            onPress={onDismiss}
-          />
-          <Button
-            variant="primary"
-            icon="send-outline"
-            label={t("invite.submit")}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
     >
       <FormTextField
         {...emailInputProps}
@@ -74,7 +60,7 @@ export function InviteDialog({
         label={t("auth:form.email")}
         icon="email-outline"
         autoComplete="off"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Controller
         control={form.control}
@@ -100,7 +86,6 @@ export function InviteDialog({
           <MailLanguageField value={field.value} onChange={field.onChange} />
         )}
       />
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
-    </Dialog>
+    </FormDialog>
   );
 }

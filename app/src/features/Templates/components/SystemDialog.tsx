@@ -1,13 +1,12 @@
+import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/common/components/Banner";
 import { Button } from "@/common/components/Button";
 import { ChipGroup } from "@/common/components/ChipGroup";
-import { Dialog } from "@/common/components/Dialog";
 import { Field } from "@/common/components/Field";
 import { FormTextField } from "@/common/components/FormTextField";
 import { runTask } from "@/common/feedback/messages";
@@ -61,26 +60,10 @@ export function SystemDialog({
       category: system?.category ?? "quality",
     },
   });
-  const { isDirty } = form.formState;
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async (values) => {
-      await saveSystem(store, { id: system?.id, ...values });
-      onClose();
-    },
-  );
-
-  async function dismissDialog(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await askConfirmation({
-        title: t("systems.discardTitle"),
-        message: t("systems.discardMessage"),
-        confirmLabel: t("systems.discard"),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
-  }
+  const submission = useFormSubmit(form, async (values) => {
+    await saveSystem(store, { id: system?.id, ...values });
+    onClose();
+  });
 
   async function removeSystem({ id, name }: SystemSummary): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -94,31 +77,23 @@ export function SystemDialog({
     onClose();
   }
 
-  const actions = (
-    <>
-      {system?.auditCount === 0 && (
-        <Button
-          variant="danger"
-          label={t("common:delete")}
-          onPress={() => runTask(() => removeSystem(system))}
-        />
-      )}
-      <Button
-        variant="primary"
-        label={t("common:save")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-    </>
+  const deleteButton = system?.auditCount === 0 && (
+    <Button
+      variant="danger"
+      label={t("common:delete")}
+      onPress={() => runTask(() => removeSystem(system))}
+    />
   );
 
   return (
-    <Dialog
+    <FormDialog
       title={t(system ? "systems.edit" : "systems.add")}
-      actions={actions}
-      onDismiss={() => runTask(dismissDialog)}
+      control={form.control}
+      submission={submission}
+      submitLabel={t("common:save")}
+      extraAction={deleteButton}
+      onDismiss={onClose}
     >
-      {errorMessage && <Banner tone="negative" message={errorMessage} />}
       <FormTextField
         control={form.control}
         name="name"
@@ -127,7 +102,7 @@ export function SystemDialog({
         hint={system?.auditCount ? t("systems.inUse") : undefined}
         autoFocus={!system}
         maxLength={TEXT_LIMITS.name}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Controller
         control={form.control}
@@ -147,6 +122,6 @@ export function SystemDialog({
           </Field>
         )}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
