@@ -110,6 +110,7 @@ export async function openHeadlessDevice({
     keyHex: KEY_HEX,
     getQuality: () => "standard",
     reportError,
+    logError: reportError,
   });
   const engine = createSyncEngine({
     store,

@@ -16,5 +16,8 @@ export interface MediaContext {
   mediaApi: MediaApi;
   progress: TransferProgress;
   getQuality: () => MediaQuality;
+  /** Receives the defects of uploads and downloads, which are part of sync. */
   reportError: (error: unknown) => void;
+  /** Receives other handled errors, which stay on the device. */
+  logError: (error: unknown) => void;
 }

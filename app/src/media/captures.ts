@@ -106,11 +106,11 @@ export async function savePendingCapture(
   context: MediaContext,
   capture: PendingCapture,
 ): Promise<string> {
-  const { platform, store, reportError } = context;
+  const { platform, store, logError } = context;
   const save = capture.mimeType === "image/jpeg" ? savePhoto : saveRecording;
   // A kill can come between the commit and the deletion.
   if (!(await getMediaFile(store, capture.id))) await save(context, capture);
-  await platform.files.deleteCacheFile(capture.uri).catch(reportError);
+  await platform.files.deleteCacheFile(capture.uri).catch(logError);
   return capture.id;
 }
 

@@ -26,7 +26,7 @@ import { uploadPendingFiles } from "./uploads";
 
 interface MediaServiceOptions extends Pick<
   MediaContext,
-  "platform" | "store" | "getQuality" | "reportError"
+  "platform" | "store" | "getQuality" | "reportError" | "logError"
 > {
   api: Pick<CompanyApi, "baseUrl" | "withHeaders">;
   /** Unique to the user and the company, like `keyHex`. */

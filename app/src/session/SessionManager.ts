@@ -43,6 +43,8 @@ export interface UnsentChanges {
   company: Company;
   /** Queued changes and media files that the server does not hold yet. */
   count: number;
+  /** The part of `count` that was refused, which a sync does not send. */
+  rejectedCount: number;
   /** False once the user was removed from the company. */
   isMember: boolean;
 }

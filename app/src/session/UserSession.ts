@@ -1,7 +1,12 @@
 import type { Company, User } from "@/domain/records";
 
 import type { Account } from "./accountStorage";
-import { countUnsent, countUnsentInClosedStore } from "./companyStore";
+import {
+  countUnsent,
+  countUnsentInClosedStore,
+  resetUploadAttempts,
+  type UnsentCounts,
+} from "./companyStore";
 import { applyUser, isMemberOf, withCompanies } from "./memberships";
 import { type OpenWorkspace, openWorkspace } from "./openWorkspace";
 import type { ServerSession } from "./serverSession";
@@ -55,7 +60,7 @@ export class UserSession {
     await this.updateAccount({ activeCompanyId: company.id });
     const { services } = this.workspace;
     await services.media.recoverCache().catch((error: unknown) => {
-      this.context.core.crashReporter.recordError(error, "media");
+      this.context.core.errorLog.logError(error, "media");
     });
     this.subscriptions = [
       services.store.subscribe(({ entities }) => {
@@ -90,7 +95,7 @@ export class UserSession {
     const { workspace } = this;
     if (!workspace) return;
     await this.flushEdits().catch((error: unknown) => {
-      this.context.core.crashReporter.recordError(error, "session");
+      this.context.core.errorLog.logError(error, "session");
     });
     this.workspace = null;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -105,9 +110,9 @@ export class UserSession {
     const { user, formerCompanies } = this.account;
     const entries: UnsentChanges[] = [];
     for (const company of [...user.companies, ...formerCompanies]) {
-      const count = await this.countUnsentChanges(company);
+      const counts = await this.countUnsentChanges(company);
       const isMember = isMemberOf(user, company.id);
-      if (count > 0) entries.push({ company, count, isMember });
+      if (counts.count > 0) entries.push({ company, ...counts, isMember });
     }
     return entries;
   }
@@ -118,8 +123,12 @@ export class UserSession {
       if (!isMember || signal.aborted) continue;
       const activeWorkspace = this.findWorkspace(company);
       const workspace = activeWorkspace ?? (await this.openCompany(company));
-      await Promise.race([workspace.services.sync.sync(), aborted]);
-      if (!activeWorkspace) await workspace.close();
+      try {
+        await resetUploadAttempts(workspace.services.store);
+        await Promise.race([workspace.services.sync.sync(), aborted]);
+      } finally {
+        if (!activeWorkspace) await workspace.close();
+      }
     }
     return this.listUnsentChanges();
   }
@@ -129,7 +138,7 @@ export class UserSession {
     return isActive ? this.workspace : null;
   }
 
-  private countUnsentChanges(company: Company): Promise<number> {
+  private countUnsentChanges(company: Company): Promise<UnsentCounts> {
     const workspace = this.findWorkspace(company);
     return workspace
       ? countUnsent(workspace.services.store)
@@ -170,7 +179,7 @@ export class UserSession {
       removedFrom: formerCompany
         ? {
             companyName: formerCompany.name,
-            unsentCount: await this.countUnsentChanges(formerCompany),
+            unsentCount: (await this.countUnsentChanges(formerCompany)).count,
           }
         : null,
     });

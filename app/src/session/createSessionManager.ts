@@ -71,7 +71,7 @@ export const createSessionManager = ({
         await task();
       } catch (error) {
         if (store.getState().status !== "starting") throw error;
-        core.crashReporter.recordError(error, "session");
+        core.errorLog.logError(error, "session");
         publishState({ status: "failed" });
       }
     });
@@ -93,7 +93,7 @@ export const createSessionManager = ({
       runTransition(async () => {
         if (current === session) await task();
       }).catch((error: unknown) => {
-        core.crashReporter.recordError(error, "session");
+        core.errorLog.logError(error, "session");
       });
     };
     const server = createServerSession({

@@ -51,7 +51,7 @@ export const applyUser = async (
   for (const company of leftCompanies) {
     // A damaged database must not keep the user out of their other companies.
     await dropCompanyData(context, user.id, company).catch((error: unknown) => {
-      context.core.crashReporter.recordError(error, "session");
+      context.core.errorLog.logError(error, "session");
     });
   }
   const updatedAccount = {

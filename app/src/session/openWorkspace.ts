@@ -38,6 +38,8 @@ export const openWorkspace = async (
     companyId: company.id,
     onMembershipEnded,
   });
+  const reportSyncError = (error: unknown) =>
+    core.crashReporter.recordError(error, "sync");
   const keys = await storage.getOrCreateKeys(userId, company.id);
   const store = await openCompanyStore(context, userId, company);
   const media = await openMediaService({
@@ -47,7 +49,8 @@ export const openWorkspace = async (
     directoryName: keys.storageName,
     keyHex: keys.mediaKeyHex,
     getQuality: () => preferences.store.getState().mediaQuality,
-    reportError: (error) => core.crashReporter.recordError(error, "media"),
+    reportError: reportSyncError,
+    logError: (error) => core.errorLog.logError(error, "media"),
   }).catch(async (error: unknown) => {
     await store.close();
     throw error;
@@ -64,7 +67,7 @@ export const openWorkspace = async (
     },
     isOnline: core.network.isOnline(),
     isAutomatic: false,
-    reportError: (error) => core.crashReporter.recordError(error, "sync"),
+    reportError: reportSyncError,
   });
   const live = createLiveClient({
     url: `${api.baseUrl.replace(/^http/, "ws")}/live`,

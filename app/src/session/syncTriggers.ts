@@ -9,7 +9,7 @@ export const startSyncTriggers = (
   { core, preferences }: SessionContext,
   { sync, live, unsavedEdits }: WorkspaceServices,
 ): (() => void) => {
-  const { network, lifecycle, crashReporter } = core;
+  const { network, lifecycle, errorLog } = core;
 
   const updateLiveConnection = () => {
     if (network.isOnline() && lifecycle.isForeground()) live.connect();
@@ -28,7 +28,7 @@ export const startSyncTriggers = (
         return;
       }
       unsavedEdits.flushAll().catch((error: unknown) => {
-        crashReporter.recordError(error, "session");
+        errorLog.logError(error, "session");
       });
     }),
     preferences.store.subscribe((current, previous) => {

@@ -36,6 +36,7 @@ export async function createMediaDevice({
       keyHex: "ab".repeat(32),
       getQuality: () => quality,
       reportError,
+      logError: jest.fn(),
     });
   const media = await openMedia();
 

@@ -1,4 +1,5 @@
 import { saveSystem } from "@/database/repositories/systems";
+import type { RejectionReason } from "@/domain/records";
 import type { SessionManager, SessionState } from "@/session/SessionManager";
 import type { PushRequest } from "@/sync/SyncTransport";
 
@@ -20,6 +21,12 @@ export async function queueChange(session: SessionManager, name = "Quality") {
 export function acceptPushes(server: FakeHttpServer) {
   server.setRoute("POST /sync/changes", ({ body }) =>
     okResponse(createPushResponse(body as PushRequest)),
+  );
+}
+
+export function rejectPushes(server: FakeHttpServer, reason: RejectionReason) {
+  server.setRoute("POST /sync/changes", ({ body }) =>
+    okResponse(createPushResponse(body as PushRequest, {}, reason)),
   );
 }
 

@@ -5,6 +5,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { CorePlatform } from "@/platform/core/CorePlatform";
 import type { ErrorSource } from "@/platform/core/CrashReporter";
+import type { HandledErrorSource } from "@/platform/core/ErrorLog";
 import type { DatabaseFiles } from "@/platform/core/DatabaseFiles";
 import type { HapticFeedback } from "@/platform/core/Haptics";
 import type { SqlConnection } from "@/platform/core/SqlConnection";
@@ -63,6 +64,7 @@ export function createTestCorePlatform() {
   const returnedRowCounts: number[] = [];
   const playedHaptics: HapticFeedback[] = [];
   const systemThemes: string[] = [];
+  const loggedErrors: { error: unknown; source: HandledErrorSource }[] = [];
   const reportedErrors: { error: unknown; source: ErrorSource }[] = [];
 
   const platform = {
@@ -91,6 +93,9 @@ export function createTestCorePlatform() {
       recordError: (error, source) =>
         void reportedErrors.push({ error, source }),
     },
+    errorLog: {
+      logError: (error, source) => void loggedErrors.push({ error, source }),
+    },
     device: {
       getLocale: () => "en-US",
       getFirstWeekday: (): number => 1,
@@ -106,6 +111,7 @@ export function createTestCorePlatform() {
     playedHaptics,
     systemThemes,
     reportedErrors,
+    loggedErrors,
     setOnline: (isOnline: boolean) => onlineState.setState(isOnline),
     setForeground: (isForeground: boolean) =>
       foregroundState.setState(isForeground),

@@ -113,7 +113,7 @@ export async function createTestSession(options?: TestDeviceOptions) {
   await storage.saveLastUse(account, true);
 
   await session.start();
-  const [firstFailure] = core.reportedErrors;
+  const [firstFailure] = [...core.loggedErrors, ...core.reportedErrors];
   if (firstFailure) throw firstFailure.error;
   await getWorkspace(session).sync.sync();
   return { ...device, workspace: getWorkspace(session) };

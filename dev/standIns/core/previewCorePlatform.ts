@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { consoleErrorLog } from "@/platform/core/consoleErrorLog";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
 import { expoAppLifecycle } from "@/platform/core/expoAppLifecycle";
 import { expoDeviceInfo } from "@/platform/core/expoDeviceInfo";
@@ -26,6 +27,7 @@ export const createPreviewCorePlatform = (): CorePlatform => ({
   lifecycle: expoAppLifecycle,
   haptics: expoHaptics,
   crashReporter: consoleCrashReporter,
+  errorLog: consoleErrorLog,
   device: { ...expoDeviceInfo, getFirstWeekday },
   appearance: {
     setTheme(theme) {

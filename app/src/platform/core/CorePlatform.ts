@@ -2,6 +2,7 @@ import type { AppLifecycle } from "./AppLifecycle";
 import type { CrashReporter } from "./CrashReporter";
 import type { DatabaseFiles } from "./DatabaseFiles";
 import type { DeviceInfo } from "./DeviceInfo";
+import type { ErrorLog } from "./ErrorLog";
 import type { Haptics } from "./Haptics";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { Network } from "./Network";
@@ -20,6 +21,7 @@ export interface CorePlatform {
   lifecycle: AppLifecycle;
   haptics: Haptics;
   crashReporter: CrashReporter;
+  errorLog: ErrorLog;
   device: DeviceInfo;
   appearance: SystemAppearance;
 }

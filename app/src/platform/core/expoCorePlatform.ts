@@ -3,6 +3,7 @@ import "react-native-get-random-values";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 
+import { consoleErrorLog } from "./consoleErrorLog";
 import type { CorePlatform } from "./CorePlatform";
 import { createCrashlyticsReporter } from "./crashlyticsReporter";
 import { expoAppLifecycle } from "./expoAppLifecycle";
@@ -25,6 +26,7 @@ export const createExpoCorePlatform = (): CorePlatform => ({
   crashReporter: createCrashlyticsReporter(
     Constants.expoConfig?.extra?.hasFirebase === true,
   ),
+  errorLog: consoleErrorLog,
   device: expoDeviceInfo,
   appearance: expoSystemAppearance,
 });

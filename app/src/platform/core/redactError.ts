@@ -1,4 +1,5 @@
 import type { ErrorSource } from "./CrashReporter";
+import type { HandledErrorSource } from "./ErrorLog";
 
 const IDENTIFIER_PATTERN = /^[A-Za-z_]{1,60}$/;
 /** A position in a script, as Hermes and V8 print it. */
@@ -24,7 +25,10 @@ const describeError = (error: Error): string =>
  * Copies the name, code and stack frames of `error`. The message, cause and
  * other properties are dropped: they can quote SQL parameters or a request.
  */
-export const redactError = (error: unknown, source: ErrorSource): Error => {
+export const redactError = (
+  error: unknown,
+  source: ErrorSource | HandledErrorSource,
+): Error => {
   const isError = error instanceof Error;
   const redacted = new Error(
     `${source}: ${isError ? describeError(error) : typeof error}`,

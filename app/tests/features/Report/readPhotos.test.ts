@@ -15,7 +15,7 @@ function createReader(photoCount: number) {
       media: { readPhotoBase64 },
       signal: controller.signal,
       onProgress: jest.fn(),
-      reportError: jest.fn(),
+      logError: jest.fn(),
     });
   return { photos, readPhotoBase64, controller, read };
 }

@@ -64,7 +64,7 @@ export function useReportExport(auditId: string): ReportExport {
       media,
       signal,
       onProgress: (readCount) => setPhotoProgress({ readCount, totalCount }),
-      reportError: (error) => core.crashReporter.recordError(error, "media"),
+      logError: (error) => core.errorLog.logError(error, "media"),
     });
     setPhotoProgress(null);
     if (signal.aborted) return null;

@@ -12,7 +12,7 @@ interface ReadOptions {
   media: Pick<MediaReader, "readPhotoBase64">;
   signal: AbortSignal;
   onProgress: (readCount: number) => void;
-  reportError: (error: unknown) => void;
+  logError: (error: unknown) => void;
 }
 
 /**
@@ -22,7 +22,7 @@ interface ReadOptions {
  */
 export async function readPhotos(
   photos: readonly Evidence[],
-  { media, signal, onProgress, reportError }: ReadOptions,
+  { media, signal, onProgress, logError }: ReadOptions,
 ): Promise<PhotoContents> {
   const maxSize = Math.min(
     MAX_PHOTO_SIZE,
@@ -36,7 +36,7 @@ export async function readPhotos(
       const image = await media.readPhotoBase64(photo, maxSize);
       if (image) contents.set(photo.id, image.base64);
     } catch (error) {
-      reportError(error);
+      logError(error);
     }
   }
   return contents;
