@@ -12,8 +12,6 @@ export class ApiError extends Error {
     readonly code: ApiErrorCode,
     /** The HTTP status, or null without a response. */
     readonly status: number | null = null,
-    /** The request fields at fault. */
-    readonly fields: readonly string[] = [],
   ) {
     super(`API request failed: code=${code}, status=${status ?? "none"}`);
   }
@@ -32,7 +30,7 @@ const isErrorBody = (body: unknown): body is ErrorBody =>
  */
 export const createResponseError = (status: number, body: unknown): ApiError =>
   isErrorBody(body)
-    ? new ApiError(body.code, status, body.fields)
+    ? new ApiError(body.code, status)
     : new ApiError(status === 413 ? "body_too_large" : "unavailable", status);
 
 export const hasErrorCode = (

@@ -6,6 +6,17 @@ import { assertCalendarDate } from "./time";
 
 export type NewActionFields = ActionFields & { dueDate: string };
 
+/** The texts of an action's response, in display order. */
+export const RESPONSE_FIELDS = ["correction", "rootCause", "action"] as const;
+
+/** The name of the member or the external person who owns an action. */
+export function getActionOwnerName(
+  { ownerId, ownerName }: Pick<CorrectiveAction, "ownerId" | "ownerName">,
+  getMemberName: (userId: string) => string,
+): string {
+  return ownerId === "" ? ownerName : getMemberName(ownerId);
+}
+
 /** Returns every field of a corrective action, valid and sanitized. */
 export function parseActionFields(
   input: NewActionFields,

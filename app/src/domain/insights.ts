@@ -1,4 +1,5 @@
 import { isAuditOverdue } from "./auditStatus";
+import { groupBy } from "./groupBy";
 import { normalizeSite } from "./previousAudit";
 import type { Score } from "./progress";
 import type { Audit, Severity } from "./records";
@@ -132,28 +133,16 @@ export function calculateAveragePercent(
   return Math.floor((ratioSum * 100) / audits.length + PERCENT_EPSILON);
 }
 
-function groupItems<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) group.push(item);
-    else groups.set(getKey(item), [item]);
-  }
-  return [...groups.values()];
-}
-
 /** One monthly trend for each site, the most audited site first. */
 export function buildSiteTrends(audits: readonly ScoredAudit[]): SiteTrend[] {
   const getMonth = ({ startDate }: ScoredAudit) => startDate.slice(0, 7);
-  return groupItems(audits, ({ site }) => normalizeSite(site))
+  const auditsBySite = groupBy(audits, ({ site }) => normalizeSite(site));
+  return [...auditsBySite.values()]
     .map((siteAudits) => ({
       site: siteAudits[0].site,
       auditCount: siteAudits.length,
       averagePercent: calculateAveragePercent(siteAudits),
-      points: groupItems(siteAudits, getMonth)
+      points: [...groupBy(siteAudits, getMonth).values()]
         .map((monthAudits) => ({
           month: getMonth(monthAudits[0]),
           percent: calculateAveragePercent(monthAudits),

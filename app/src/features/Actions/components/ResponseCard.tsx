@@ -7,11 +7,10 @@ import { Field } from "@/common/components/Field";
 import { Text } from "@/common/components/Text";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { updateAction } from "@/database/repositories/actions";
+import { RESPONSE_FIELDS } from "@/domain/actions";
 import type { CorrectiveAction } from "@/domain/records";
 import { TEXT_LIMITS } from "@/domain/text";
 import { EvidencePanel } from "@/features/Evidence";
-
-const FIELD_NAMES = ["correction", "rootCause", "action"] as const;
 
 interface ResponseCardProps {
   action: CorrectiveAction;
@@ -38,7 +37,7 @@ export function ResponseCard({
   if (isReadOnly) {
     return (
       <Card title={t("detail.response")} gap={14}>
-        {FIELD_NAMES.map((name) => (
+        {RESPONSE_FIELDS.map((name) => (
           <Field key={name} label={t(`fields.${name}`)}>
             <Text selectable tone={action[name] ? undefined : "muted"}>
               {action[name] || t("detail.notRecorded")}
@@ -51,7 +50,7 @@ export function ResponseCard({
   }
   return (
     <Card title={t("detail.response")} gap={14}>
-      {FIELD_NAMES.map((name) => (
+      {RESPONSE_FIELDS.map((name) => (
         <AutosaveTextField
           key={`${id}:${name}`}
           label={t(`fields.${name}`)}

@@ -1,3 +1,4 @@
+import { getActionOwnerName } from "@/domain/actions";
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useMemberName } from "@/common/hooks/companyQueries";
@@ -51,6 +52,5 @@ export function useCanManageActions(auditId: string): boolean {
 /** Returns a function from an action to its member's or external owner's name. */
 export function useOwnerName(): (action: CorrectiveAction) => string {
   const getMemberName = useMemberName();
-  return ({ ownerId, ownerName }) =>
-    ownerId === "" ? ownerName : getMemberName(ownerId);
+  return (action) => getActionOwnerName(action, getMemberName);
 }

@@ -24,7 +24,7 @@ import { LateChangesNotice } from "@/features/Sync";
 import { AuditFacts } from "../components/AuditFacts";
 import { AuditMenu } from "../components/AuditMenu";
 import { AuditNotices } from "../components/AuditNotices";
-import { RecentFindings } from "../components/RecentFindings";
+import { FindingsPreview } from "../components/FindingsPreview";
 import { SectionList } from "../components/SectionList";
 
 export function AuditDetailScreen({
@@ -137,7 +137,7 @@ export function AuditDetailScreen({
         side={
           <>
             <AuditFacts audit={audit} />
-            <RecentFindings audit={audit} />
+            <FindingsPreview audit={audit} />
           </>
         }
       />

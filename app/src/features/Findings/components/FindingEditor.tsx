@@ -13,7 +13,7 @@ import { Text } from "@/common/components/Text";
 import { TextField } from "@/common/components/TextField";
 import { severityTones } from "@/common/theme/appearances";
 import { useTheme } from "@/common/theme/theme";
-import type { ReferencedFinding } from "@/domain/findings";
+import { type ReferencedFinding, SEVERITIES } from "@/domain/findings";
 import { TEXT_LIMITS } from "@/domain/text";
 import { AddActionButton, FindingActions } from "@/features/Actions";
 import { DictateButton } from "@/features/Evidence";
@@ -24,7 +24,7 @@ import {
 } from "../hooks/useFindingEditor";
 import { FindingMenu } from "./FindingMenu";
 
-const SEVERITIES = ["observation", "minor", "major"] as const;
+const ASCENDING_SEVERITIES = [...SEVERITIES].reverse();
 
 interface FindingEditorProps {
   values: FindingValues;
@@ -67,7 +67,7 @@ export function FindingEditor({
       label={t("severity")}
       value={severity}
       onChange={changeSeverity}
-      options={SEVERITIES.map((value) => ({
+      options={ASCENDING_SEVERITIES.map((value) => ({
         value,
         label: t(`common:severity.${value}`),
         tone: severityTones[value],

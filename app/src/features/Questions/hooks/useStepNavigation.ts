@@ -14,7 +14,7 @@ import {
 import type { NumberedQuestion } from "@/domain/checklist";
 import type { Finding } from "@/domain/records";
 
-import { isFindingOwed } from "../services/isFindingOwed";
+import { isFindingMissing } from "../services/isFindingMissing";
 import { useAnswer } from "./useAnswer";
 
 export interface StepSource {
@@ -51,7 +51,10 @@ export function useStepNavigation(
   function leaveQuestion(leave: () => void): void {
     runTask(async () => {
       await flushAutosaves();
-      if (isEditable && (await isFindingOwed(store, { auditId, questionId }))) {
+      if (
+        isEditable &&
+        (await isFindingMissing(store, { auditId, questionId }))
+      ) {
         haptics.play("warning");
         setPosition(({ blockedCount }) => ({
           questionId,

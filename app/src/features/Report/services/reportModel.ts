@@ -6,6 +6,7 @@ import type { NumberedQuestion } from "@/domain/checklist";
 import { type CloseCheck, isSignatureOutdated } from "@/domain/closeCheck";
 import { selectFindingEvidence } from "@/domain/findingEvidence";
 import type { ReferencedFinding } from "@/domain/findings";
+import { groupBy } from "@/domain/groupBy";
 import { calculateSectionStatistics, type Statistics } from "@/domain/progress";
 import type {
   Answer,
@@ -69,19 +70,6 @@ export interface Report {
   /** Each photo once, by `photoNumber`. */
   photos: ReportEvidence[];
   signatures: ReportSignature[];
-}
-
-function groupBy<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
 }
 
 /** Call `addEvidence` in reading order, with the finding that shows `items`. */

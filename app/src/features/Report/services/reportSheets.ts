@@ -1,10 +1,10 @@
+import { getActionOwnerName } from "@/domain/actions";
 import { isFlagged } from "@/domain/answers";
 import type { CellValue, SheetContent } from "@/domain/spreadsheet/writeXlsx";
 import { sanitizeText } from "@/domain/text";
 
 import type { Report, ReportEvidence } from "./reportModel";
 import {
-  getActionOwnerName,
   getEvidenceLabel,
   getEvidenceText,
   type TextContext,
@@ -119,7 +119,7 @@ function buildActionsSheet(report: Report, context: TextContext): SheetContent {
   return buildSheet(t("sheets.actions"), actions, [
     createColumn(t("sheets.finding"), 12, (row) => row.reference),
     createColumn(t("sheets.owner"), 24, (row) =>
-      getActionOwnerName(row, context),
+      getActionOwnerName(row, context.getMemberName),
     ),
     createColumn(t("sheets.dueDate"), 14, (row) => row.dueDate),
     createColumn(t("sheets.status"), 14, (row) =>

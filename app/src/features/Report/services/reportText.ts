@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { IconName } from "@/common/components/Icon";
 import type { Formatter } from "@/common/format/createFormatter";
 import { formatDuration } from "@/common/format/formatDuration";
+import { getActionOwnerName, RESPONSE_FIELDS } from "@/domain/actions";
 import { isFlagged } from "@/domain/answers";
 import type { Score } from "@/domain/progress";
 import type { CorrectiveAction } from "@/domain/records";
@@ -22,7 +23,6 @@ export const BACKGROUND_FIELDS = [
 ] as const;
 
 const CONCLUSION_FIELDS = ["conclusion", "disagreements"] as const;
-const ACTION_FIELDS = ["correction", "rootCause", "action"] as const;
 
 export type ReportField =
   (typeof BACKGROUND_FIELDS)[number] | (typeof CONCLUSION_FIELDS)[number];
@@ -134,25 +134,17 @@ export function describeClosing(
   });
 }
 
-export function getActionOwnerName(
-  { ownerId, ownerName }: CorrectiveAction,
-  { getMemberName }: TextContext,
-): string {
-  return ownerId === "" ? ownerName : getMemberName(ownerId);
-}
-
 /** The owner, due date and status, then each field that is filled in. */
 export function listActionTexts(
   action: CorrectiveAction,
-  context: TextContext,
+  { t, formatter, getMemberName }: TextContext,
 ): LabeledText[] {
-  const { t, formatter } = context;
   const summary = joinParts([
-    getActionOwnerName(action, context),
+    getActionOwnerName(action, getMemberName),
     t("action.due", { date: formatter.formatDate(action.dueDate) }),
     t(`action.status.${action.status}`),
   ]);
-  const details = ACTION_FIELDS.map((name) => ({
+  const details = RESPONSE_FIELDS.map((name) => ({
     label: t(`action.${name}`),
     value: action[name],
   }));

@@ -4,9 +4,9 @@ import { listFindings } from "@/database/repositories/findings";
 
 /**
  * True when the user's own negative result has no finding. A colleague's does
- * not hold the user back: that finding may still be on its way.
+ * not block the user: that finding may not have synced yet.
  */
-export async function isFindingOwed(
+export async function isFindingMissing(
   store: LocalStore,
   key: AnswerKey,
 ): Promise<boolean> {

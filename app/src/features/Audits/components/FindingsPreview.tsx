@@ -14,7 +14,7 @@ import type { AuditDetail } from "@/database/repositories/auditQueries";
 
 const VISIBLE_COUNT = 3;
 
-export function RecentFindings({ audit }: { audit: AuditDetail }): ReactNode {
+export function FindingsPreview({ audit }: { audit: AuditDetail }): ReactNode {
   const { t } = useTranslation(["audits", "common"]);
   const styles = useStyles();
   const navigation = useAppNavigation();
