@@ -1,4 +1,10 @@
-import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import {
+  getTableColumns,
+  Placeholder,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { Actor } from "@/domain/access";
@@ -6,6 +12,7 @@ import type { AnswerMarks } from "@/domain/answers";
 import type { Checklist } from "@/domain/checklist";
 import type { Collection } from "@/domain/records";
 
+import { definePreparedQuery } from "./preparedQuery";
 import { syncState } from "./schema/local";
 
 export type StoredSyncState = typeof syncState.$inferSelect;
@@ -77,6 +84,14 @@ export function markChanged(
   }
 }
 
+const getUpdateSyncStateQuery = definePreparedQuery((db) => {
+  const values = Object.entries(getTableColumns(syncState)).map(
+    ([name, column]) =>
+      [name, sql.param(sql.placeholder(name), column).getSQL()] as const,
+  );
+  return db.update(syncState).set(Object.fromEntries(values)).prepare();
+});
+
 export async function updateSyncState(
   tx: Transaction,
   patch: Partial<StoredSyncState>,
@@ -87,14 +102,18 @@ export async function updateSyncState(
       markChanged(tx, field);
     }
   }
-  await tx.db.update(syncState).set(patch);
+  await getUpdateSyncStateQuery(tx).run(next);
   tx.syncState = next;
 }
 
-/** Like `inArray`, but with one parameter for any number of `values`. */
+/**
+ * Like `inArray`, but with one parameter for any number of `values`. A
+ * placeholder takes them as a JSON array.
+ */
 export function isIn(
   column: SQLWrapper,
-  values: readonly (string | number)[],
+  values: readonly (string | number)[] | Placeholder,
 ): SQL {
-  return sql`(${column} in (select value from json_each(${JSON.stringify(values)})))`;
+  const json = values instanceof Placeholder ? values : JSON.stringify(values);
+  return sql`(${column} in (select value from json_each(${json})))`;
 }

@@ -1,7 +1,5 @@
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
-import type { Transaction } from "./Transaction";
-
 /**
  * Returns a getter that calls `prepare` once per store. It is for the queries
  * of every save or sync: building one costs Drizzle more than SQLite needs to
@@ -9,7 +7,7 @@ import type { Transaction } from "./Transaction";
  */
 export function definePreparedQuery<Query>(
   prepare: (db: SqliteRemoteDatabase) => Query,
-): (tx: Transaction) => Query {
+): (tx: { db: SqliteRemoteDatabase }) => Query {
   const queries = new WeakMap<SqliteRemoteDatabase, Query>();
   return ({ db }) => {
     const query = queries.get(db) ?? prepare(db);

@@ -9,39 +9,80 @@ import {
 import { resetVisibilityForUnknownAudits } from "@/database/replica/reset";
 import { updateSyncState } from "@/database/Transaction";
 
-import { sendAndMeasureClock } from "./clockOffset";
+import { sendAndMeasureClock, type TimedResponse } from "./clockOffset";
 import type { SyncContext } from "./SyncContext";
+import type { PushResponse } from "./SyncTransport";
 
-/** The server accepts 1,000 changes and 16 MiB in one request. */
-const BATCH_LIMITS = { changeCount: 1000, byteCount: 1024 * 1024 };
+/**
+ * The server accepts 1,000 changes and 16 MiB in one request. With smaller
+ * batches, it applies one while the device stores the results of the last.
+ */
+const BATCH_LIMITS = { changeCount: 250, byteCount: 1024 * 1024 };
+
+type Batch = readonly BatchItem[];
+
+interface SentBatch extends TimedResponse<PushResponse> {
+  batch: Batch;
+}
 
 async function sendBatch(
   { store, transport }: SyncContext,
-  batch: readonly BatchItem[],
-): Promise<void> {
+  batch: Batch,
+  epoch = store.getSyncState().epoch,
+): Promise<SentBatch> {
   const request = {
     clientId: store.clientId,
     changes: batch.map((item) => item.change),
   };
-  const { response, clockOffsetMs } = await sendAndMeasureClock(store, () =>
-    transport.push(request, store.getSyncState().epoch),
-  );
-  await store.write(async (tx) => {
-    await resetVisibilityForUnknownAudits(tx, batch);
-    await settleBatch(tx, batch, response.results, response.records);
-    await updateSyncState(tx, { epoch: response.epoch, clockOffsetMs });
-  });
+  const send = () => transport.push(request, epoch);
+  return { batch, ...(await sendAndMeasureClock(store, send)) };
+}
+
+/** Counts `error` as an attempt if it is one, and throws it. */
+async function failBatch(
+  context: SyncContext,
+  batch: Batch,
+  error: unknown,
+): Promise<never> {
+  const isAttempt =
+    context.isOnline() &&
+    !context.signal.aborted &&
+    !hasErrorCode(error, "unauthenticated", "not_a_member", "epoch_changed");
+  if (isAttempt) {
+    await context.store.write((tx) => recordFailedAttempt(tx, batch));
+  }
+  throw error;
+}
+
+async function storeResults(
+  context: SyncContext,
+  sent: SentBatch | null,
+): Promise<void> {
+  if (!sent) {
+    return;
+  }
+  const { batch, response, clockOffsetMs } = sent;
+  await context.store
+    .write(async (tx) => {
+      await resetVisibilityForUnknownAudits(tx, batch);
+      await settleBatch(tx, batch, response.results, response.records);
+      await updateSyncState(tx, { epoch: response.epoch, clockOffsetMs });
+    })
+    .catch((error: unknown) => failBatch(context, batch, error));
 }
 
 /** A proxy may have a lower size limit, which must not block the queue. */
 async function splitOversizedBatch(
   context: SyncContext,
-  batch: readonly BatchItem[],
+  batch: Batch,
 ): Promise<void> {
   if (batch.length > 1) {
     const middleIndex = Math.ceil(batch.length / 2);
-    await pushBatch(context, batch.slice(0, middleIndex));
-    await pushBatch(context, batch.slice(middleIndex));
+    const halves = [batch.slice(0, middleIndex), batch.slice(middleIndex)];
+    for (const half of halves) {
+      const sending = sendBatch(context, half);
+      await storeResults(context, await receiveResults(context, half, sending));
+    }
     return;
   }
   const results = batch.map(
@@ -55,25 +96,20 @@ async function splitOversizedBatch(
   await context.store.write((tx) => settleBatch(tx, batch, results, {}));
 }
 
-async function pushBatch(
+/** Resolves with null if `batch` was too large and is now settled in parts. */
+async function receiveResults(
   context: SyncContext,
-  batch: readonly BatchItem[],
-): Promise<void> {
+  batch: Batch,
+  sending: Promise<SentBatch>,
+): Promise<SentBatch | null> {
   try {
-    await sendBatch(context, batch);
+    return await sending;
   } catch (error) {
-    if (hasErrorCode(error, "body_too_large")) {
-      await splitOversizedBatch(context, batch);
-      return;
+    if (!hasErrorCode(error, "body_too_large")) {
+      return failBatch(context, batch, error);
     }
-    const isAttempt =
-      context.isOnline() &&
-      !context.signal.aborted &&
-      !hasErrorCode(error, "unauthenticated", "not_a_member", "epoch_changed");
-    if (isAttempt) {
-      await context.store.write((tx) => recordFailedAttempt(tx, batch));
-    }
-    throw error;
+    await splitOversizedBatch(context, batch);
+    return null;
   }
 }
 
@@ -85,13 +121,26 @@ export async function pushChanges(context: SyncContext): Promise<void> {
   const { store, signal } = context;
   const totalCount = await store.read(countPendingChanges);
   let completedCount = 0;
-  while (completedCount < totalCount && !signal.aborted) {
+  const takeBatchAfter = async (previous: Batch): Promise<Batch> =>
+    completedCount + previous.length < totalCount
+      ? store.read((tx) => takeBatch(tx, BATCH_LIMITS, previous.at(-1)))
+      : [];
+
+  let unstored: SentBatch | null = null;
+  let batch = await takeBatchAfter([]);
+  while (batch.length > 0 && !signal.aborted) {
+    const current = batch;
     context.reportProgress({ completedCount, totalCount });
-    const batch = await store.read((tx) => takeBatch(tx, BATCH_LIMITS));
-    if (batch.length === 0) {
-      return;
-    }
-    await pushBatch(context, batch);
-    completedCount += batch.length;
+    // Only one request is in flight, which keeps the order. If storing fails,
+    // its response is dropped, so that results are stored in order too.
+    const sending = sendBatch(context, current, unstored?.response.epoch);
+    const taking = storeResults(context, unstored).then(() =>
+      takeBatchAfter(current),
+    );
+    await Promise.allSettled([sending, taking]);
+    batch = await taking;
+    unstored = await receiveResults(context, current, sending);
+    completedCount += current.length;
   }
+  await storeResults(context, unstored);
 }

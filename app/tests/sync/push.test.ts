@@ -74,15 +74,63 @@ test("after a lost response the change is sent again unaltered", async () => {
 });
 
 describe("batches", () => {
-  test("hold at most 1,000 changes", async () => {
-    const { engine, saveAnswerAt, listSentBatches } = await openSyncFixture();
-    for (let index = 0; index < 1001; index++) {
-      await saveAnswerAt(index % 2, { note: `Note ${index}` });
+  async function queueTwoBatches() {
+    const fixture = await openSyncFixture();
+    for (let index = 0; index <= 250; index++) {
+      await fixture.saveAnswerAt(index % 2, { note: `Note ${index}` });
     }
+    return fixture;
+  }
+
+  test("hold at most 250 changes", async () => {
+    const { engine, listSentBatches } = await queueTwoBatches();
 
     await engine.sync();
 
-    expect(listSentBatches().map((it) => it.length)).toEqual([1000, 1]);
+    expect(listSentBatches().map((it) => it.length)).toEqual([250, 1]);
+  });
+
+  test("wait behind one that failed", async () => {
+    const { engine, push, listSentBatches } = await queueTwoBatches();
+    push.mockRejectedValueOnce(new ApiError("network"));
+
+    await engine.sync();
+
+    expect(listSentBatches()).toHaveLength(1);
+  });
+
+  test("stay settled when a later one fails", async () => {
+    const { engine, push, listChanges } = await queueTwoBatches();
+    push
+      .mockImplementationOnce(createPushHandler())
+      .mockRejectedValueOnce(new ApiError("network"));
+
+    await engine.sync();
+
+    expect(await listChanges()).toMatchObject([
+      { payload: { note: "Note 250" } },
+    ]);
+  });
+
+  test("stay queued behind one whose results could not be stored", async () => {
+    const { store, engine, listChanges } = await queueTwoBatches();
+    jest.spyOn(store, "write").mockRejectedValueOnce(new Error("SQLITE_FULL"));
+
+    await engine.sync();
+
+    expect(await listChanges()).toHaveLength(251);
+  });
+
+  test("carry the epoch of the response before them", async () => {
+    const { engine, push } = await queueTwoBatches();
+    push.mockImplementationOnce(async (request) => ({
+      ...(await createPushHandler()(request)),
+      epoch: "first",
+    }));
+
+    await engine.sync();
+
+    expect(push).toHaveBeenLastCalledWith(expect.anything(), "first");
   });
 
   test("end once they exceed 1 MiB", async () => {

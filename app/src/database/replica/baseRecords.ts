@@ -2,8 +2,20 @@ import { sql } from "drizzle-orm";
 
 import type { Collection, SyncedRecord } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { baseRecords } from "../schema/local";
 import type { Transaction } from "../Transaction";
+
+const getInsertBasesQuery = definePreparedQuery((db) =>
+  db
+    .insert(baseRecords)
+    .select(
+      sql`select ${sql.placeholder("collection")}, value ->> 0, value ->> 1
+      from jsonb_each(${sql.placeholder("basesJson")}) where true`,
+    )
+    .onConflictDoNothing()
+    .prepare(),
+);
 
 /** Stores each base by its record key, unless that record already has one. */
 export async function insertBaseRecords(
@@ -14,9 +26,6 @@ export async function insertBaseRecords(
   if (bases.length === 0) {
     return;
   }
-  await tx.db.run(sql`
-    insert into ${baseRecords} (collection, recordKey, record)
-    select ${collection}, value ->> 0, value ->> 1
-    from jsonb_each(${JSON.stringify(bases)}) where true
-    on conflict do nothing`);
+  const basesJson = JSON.stringify(bases);
+  await getInsertBasesQuery(tx).run({ collection, basesJson });
 }

@@ -1,5 +1,5 @@
 // The queue as the push sees it.
-import { and, eq, lte, or, sql } from "drizzle-orm";
+import { and, count, eq, gt, lte, or, sql } from "drizzle-orm";
 
 import type { ChangeResult, Records } from "@/domain/records";
 
@@ -21,8 +21,13 @@ export interface BatchLimits {
 
 const isPending = eq(changes.state, "pending");
 
-export function countPendingChanges(tx: Transaction): Promise<number> {
-  return tx.db.$count(changes, isPending);
+const getPendingCountQuery = definePreparedQuery((db) =>
+  db.select({ count: count() }).from(changes).where(isPending).prepare(),
+);
+
+export async function countPendingChanges(tx: Transaction): Promise<number> {
+  const row = await getPendingCountQuery(tx).get();
+  return row?.count ?? 0;
 }
 
 const getBatchQuery = definePreparedQuery((db) => {
@@ -35,7 +40,7 @@ const getBatchQuery = definePreparedQuery((db) => {
       )`.as("byteOffset"),
     })
     .from(changes)
-    .where(isPending)
+    .where(and(isPending, gt(sequence, sql.placeholder("afterSequence"))))
     .orderBy(sequence)
     .limit(sql.placeholder("changeCount"))
     .as("head");
@@ -54,14 +59,17 @@ const getBatchQuery = definePreparedQuery((db) => {
 });
 
 /**
- * Returns the head of the queue and closes it to merging. The first change is
- * included even if it alone exceeds `limits.byteCount`.
+ * Returns the head of the queue, or what follows `after`, and closes it to
+ * merging. The first change is included even if it alone exceeds
+ * `limits.byteCount`.
  */
 export async function takeBatch(
   tx: Transaction,
   limits: BatchLimits,
+  after?: BatchItem,
 ): Promise<BatchItem[]> {
-  const batch = await getBatchQuery(tx).all({ ...limits });
+  const afterSequence = after?.sequence ?? 0;
+  const batch = await getBatchQuery(tx).all({ ...limits, afterSequence });
   tx.memory.sentSequence = Math.max(
     tx.memory.sentSequence,
     batch.at(-1)?.sequence ?? 0,
@@ -105,6 +113,20 @@ async function selectLocalBlanks(
     );
 }
 
+/** `outcomesJson` holds one `[sequence, state, reason]` per change. */
+const getSettleQuery = definePreparedQuery((db) =>
+  db
+    .update(changes)
+    .set({
+      state: sql`value ->> 1`,
+      reason: sql`value ->> 2`,
+      settledAt: sql`${sql.placeholder("settledAt")}`,
+    })
+    .from(sql`jsonb_each(${sql.placeholder("outcomesJson")})`)
+    .where(eq(changes.sequence, sql`value ->> 0`))
+    .prepare(),
+);
+
 /** Takes each change that has a result out of the queue and stores `records`. */
 export async function settleBatch(
   tx: Transaction,
@@ -120,11 +142,10 @@ export async function settleBatch(
       ? [sequence, "rejected", result.reason ?? "invalid_change"]
       : [sequence, "acknowledged", null];
   });
-  await tx.db.run(sql`
-    update ${changes}
-    set state = value ->> 1, reason = value ->> 2, settledAt = ${tx.timestamp}
-    from jsonb_each(${JSON.stringify(outcomes)})
-    where sequence = value ->> 0`);
+  await getSettleQuery(tx).run({
+    outcomesJson: JSON.stringify(outcomes),
+    settledAt: tx.timestamp,
+  });
   settled.forEach((item) => markChanged(tx, "queue", item.auditId));
 
   const localBlanks = await selectLocalBlanks(tx, settled);

@@ -1,8 +1,9 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { applyChange } from "@/domain/changes/applyChange";
 import type { Collection, Records, SyncedRecord } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { baseRecords, changes } from "../schema/local";
 import { isIn, type Transaction } from "../Transaction";
 import { insertBaseRecords } from "./baseRecords";
@@ -18,6 +19,41 @@ export interface RecordReference {
   recordKey: string;
 }
 
+const getCollectionsWithBaseQuery = definePreparedQuery((db) =>
+  db
+    .selectDistinct({ collection: baseRecords.collection })
+    .from(baseRecords)
+    .prepare(),
+);
+
+const getTakeBasesQuery = definePreparedQuery((db) =>
+  db
+    .delete(baseRecords)
+    .where(
+      and(
+        eq(baseRecords.collection, sql.placeholder("collection")),
+        isIn(baseRecords.recordKey, sql.placeholder("keysJson")),
+      ),
+    )
+    .returning({ key: baseRecords.recordKey, record: baseRecords.record })
+    .prepare(),
+);
+
+const getPendingChangesQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(changes)
+    .where(
+      and(
+        eq(changes.state, "pending"),
+        eq(changes.collection, sql.placeholder("collection")),
+        isIn(changes.recordKey, sql.placeholder("keysJson")),
+      ),
+    )
+    .orderBy(changes.sequence)
+    .prepare(),
+);
+
 /**
  * Displays the server's version of each record with its pending changes on
  * top. That version is in `received` or, for `staleKeys`, in `baseRecords`.
@@ -32,30 +68,18 @@ async function rebaseCollection(
   const records = new Map<string, SyncedRecord | null>(
     received.map((record) => [getRecordKey(record), record]),
   );
-  const bases = await tx.db
-    .delete(baseRecords)
-    .where(
-      and(
-        eq(baseRecords.collection, collection),
-        isIn(baseRecords.recordKey, [...records.keys(), ...staleKeys]),
-      ),
-    )
-    .returning({ key: baseRecords.recordKey, record: baseRecords.record });
+  const bases = await getTakeBasesQuery(tx).all({
+    collection,
+    keysJson: JSON.stringify([...records.keys(), ...staleKeys]),
+  });
   for (const { key, record } of bases) {
     records.set(key, records.get(key) ?? record);
   }
 
-  const pendingChanges = await tx.db
-    .select()
-    .from(changes)
-    .where(
-      and(
-        eq(changes.state, "pending"),
-        eq(changes.collection, collection),
-        isIn(changes.recordKey, [...records.keys()]),
-      ),
-    )
-    .orderBy(changes.sequence);
+  const pendingChanges = await getPendingChangesQuery(tx).all({
+    collection,
+    keysJson: JSON.stringify([...records.keys()]),
+  });
   const pendingKeys = new Set(pendingChanges.map((row) => row.recordKey));
   await insertBaseRecords(
     tx,
@@ -84,9 +108,7 @@ export async function storeServerRecords(
   records: Partial<Records>,
   stale: readonly RecordReference[] = [],
 ): Promise<void> {
-  const collectionsWithBase = await tx.db
-    .selectDistinct({ collection: baseRecords.collection })
-    .from(baseRecords);
+  const collectionsWithBase = await getCollectionsWithBaseQuery(tx).all();
 
   for (const collection of COLLECTIONS) {
     const received = records[collection] ?? [];

@@ -70,6 +70,14 @@ function matchKeys(
     from json_each(${keysJson}))`;
 }
 
+function mapCollections<Value>(
+  getValue: (collection: Collection) => Value,
+): Record<Collection, Value> {
+  return Object.fromEntries(
+    COLLECTIONS.map((collection) => [collection, getValue(collection)]),
+  ) as Record<Collection, Value>;
+}
+
 function defineRecordQuery(collection: Collection) {
   return definePreparedQuery((db) =>
     db
@@ -80,9 +88,7 @@ function defineRecordQuery(collection: Collection) {
   );
 }
 
-const recordQueries = Object.fromEntries(
-  COLLECTIONS.map((collection) => [collection, defineRecordQuery(collection)]),
-) as Record<Collection, ReturnType<typeof defineRecordQuery>>;
+const recordQueries = mapCollections(defineRecordQuery);
 
 export async function selectRecord<Name extends Collection>(
   tx: Transaction,
@@ -100,6 +106,34 @@ function toRow(record: SyncedRecord): Record<string, unknown> {
     : record;
 }
 
+const writableColumnNames = mapCollections((collection) =>
+  Object.values(getTableColumns(RECORD_TABLES[collection].table))
+    .filter((column) => !column.generated)
+    .map((column) => column.name),
+);
+
+/** `rowsJson` holds one array of `writableColumnNames` values per record. */
+function defineUpsertQuery(collection: Collection) {
+  const { table, keyColumn } = RECORD_TABLES[collection];
+  const names = writableColumnNames[collection];
+  const values = names.map((_, index) => `value ->> ${index}`).join(", ");
+  // SQLite needs `where true` to tell `on conflict` from a join constraint.
+  const rows = sql`select ${sql.raw(values)}
+    from jsonb_each(${sql.placeholder("rowsJson")}) where true`;
+  const target =
+    collection === "answers"
+      ? [answers.auditId, answers.questionId]
+      : keyColumn;
+  const set = Object.fromEntries(
+    names.map((name) => [name, sql`excluded.${sql.identifier(name)}`]),
+  );
+  return definePreparedQuery((db) =>
+    db.insert(table).select(rows).onConflictDoUpdate({ target, set }).prepare(),
+  );
+}
+
+const upsertQueries = mapCollections(defineUpsertQuery);
+
 /** Inserts `records`, replacing those with the same key. */
 export async function upsertRecords(
   tx: Transaction,
@@ -109,21 +143,9 @@ export async function upsertRecords(
   if (records.length === 0) {
     return;
   }
-  const { table } = RECORD_TABLES[collection];
-  const names = Object.values(getTableColumns(table))
-    .filter((column) => !column.generated)
-    .map((column) => column.name);
+  const names = writableColumnNames[collection];
   const rows = records.map(toRow).map((row) => names.map((name) => row[name]));
-  const joinColumns = (format: (name: string, index: number) => string): SQL =>
-    sql.raw(names.map(format).join(", "));
-
-  // SQLite needs `where true` to tell `on conflict` from a join constraint.
-  await tx.db.run(sql`
-    insert into ${table} (${joinColumns((name) => `"${name}"`)})
-    select ${joinColumns((_, index) => `value ->> ${index}`)}
-    from jsonb_each(${JSON.stringify(rows)}) where true
-    on conflict do update
-    set ${joinColumns((name) => `"${name}" = excluded."${name}"`)}`);
+  await upsertQueries[collection](tx).run({ rowsJson: JSON.stringify(rows) });
 
   for (const record of records) {
     const questionId = "questionId" in record ? record.questionId : null;

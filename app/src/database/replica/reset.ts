@@ -1,10 +1,11 @@
 // Giving up server records: after lost access, and after a server restore.
 // Pending changes always stay.
-import { and, eq, gte, isNull, not, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, gte, isNull, not, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Collection } from "@/domain/records";
 
+import { definePreparedQuery } from "../preparedQuery";
 import { updateMediaRows } from "../repositories/media";
 import {
   baseRecords,
@@ -102,6 +103,14 @@ export async function dropHiddenAudits(
   }
 }
 
+const getAuditCountQuery = definePreparedQuery((db) =>
+  db
+    .select({ count: count() })
+    .from(audits)
+    .where(isIn(audits.id, sql.placeholder("idsJson")))
+    .prepare(),
+);
+
 /**
  * A push response can bring records of an audit that the last pull did not
  * list. The next pull must then list the audits even if they are the same
@@ -112,8 +121,9 @@ export async function resetVisibilityForUnknownAudits(
   sentChanges: readonly { auditId: string | null }[],
 ): Promise<void> {
   const auditIds = new Set(sentChanges.flatMap(({ auditId }) => auditId ?? []));
-  const knownCount = await tx.db.$count(audits, isIn(audits.id, [...auditIds]));
-  if (knownCount < auditIds.size) {
+  const idsJson = JSON.stringify([...auditIds]);
+  const known = await getAuditCountQuery(tx).get({ idsJson });
+  if (known?.count !== auditIds.size) {
     await updateSyncState(tx, { visibilityHash: null });
   }
 }

@@ -3,6 +3,7 @@ import { and, eq, inArray, lt, type SQL, sql } from "drizzle-orm";
 import type { Evidence } from "@/domain/records";
 
 import type { LocalStore } from "../LocalStore";
+import { definePreparedQuery } from "../preparedQuery";
 import { baseRecords, changes, mediaFiles } from "../schema/local";
 import { evidence } from "../schema/records";
 import { markChanged, type Transaction } from "../Transaction";
@@ -56,45 +57,64 @@ export const isDownloadablePhoto = sql`(${evidence.kind} = 'photo'
   and not ${evidence.deleted} and ${evidence.remoteKey} is not null
   and ${evidence.id} not in (select evidenceId from ${mediaFiles}))`;
 
-function listMatchingMedia(
-  store: LocalStore,
-  filter: SQL | undefined,
-): Promise<MediaFile[]> {
-  return store.read(({ db }) =>
-    db.select().from(mediaFiles).where(filter).orderBy(mediaFiles.evidenceId),
+function defineMediaQuery(filter?: SQL) {
+  return definePreparedQuery((db) =>
+    db
+      .select()
+      .from(mediaFiles)
+      .where(filter)
+      .orderBy(mediaFiles.evidenceId)
+      .prepare(),
   );
 }
 
+const getAllMediaQuery = defineMediaQuery();
+const getMediaFileQuery = defineMediaQuery(
+  eq(mediaFiles.evidenceId, sql.placeholder("evidenceId")),
+);
+const getPendingMediaQuery = defineMediaQuery(isPendingMedia);
+const getUploadableMediaQuery = defineMediaQuery(
+  and(
+    isPendingMedia,
+    isEvidenceOnServer,
+    lt(mediaFiles.attempts, MAX_ATTEMPTS),
+  ),
+);
+const getOrphanedMediaQuery = defineMediaQuery(
+  sql`coalesce(${isEvidenceDeleted}, not ${isUnsent})
+    and not exists (${evidenceChanges})`,
+);
+const getDownloadablePhotosQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(evidence)
+    .where(isDownloadablePhoto)
+    .orderBy(sql`${evidence.id} desc`)
+    .prepare(),
+);
+
 export function listMediaFiles(store: LocalStore): Promise<MediaFile[]> {
-  return listMatchingMedia(store, undefined);
+  return store.read((tx) => getAllMediaQuery(tx).all());
 }
 
 export async function getMediaFile(
   store: LocalStore,
   evidenceId: string,
 ): Promise<MediaFile | null> {
-  const [file] = await listMatchingMedia(
-    store,
-    eq(mediaFiles.evidenceId, evidenceId),
+  const file = await store.read((tx) =>
+    getMediaFileQuery(tx).get({ evidenceId }),
   );
   return file ?? null;
 }
 
 /** Every unsent file, those that failed included. */
 export function listPendingMedia(store: LocalStore): Promise<MediaFile[]> {
-  return listMatchingMedia(store, isPendingMedia);
+  return store.read((tx) => getPendingMediaQuery(tx).all());
 }
 
 /** Unsent files whose record the server has, with attempts left. */
 export function listUploadableMedia(store: LocalStore): Promise<MediaFile[]> {
-  return listMatchingMedia(
-    store,
-    and(
-      isPendingMedia,
-      isEvidenceOnServer,
-      lt(mediaFiles.attempts, MAX_ATTEMPTS),
-    ),
-  );
+  return store.read((tx) => getUploadableMediaQuery(tx).all());
 }
 
 /**
@@ -102,22 +122,12 @@ export function listUploadableMedia(store: LocalStore): Promise<MediaFile[]> {
  * uploaded files of an audit that the user may no longer read.
  */
 export function listOrphanedMedia(store: LocalStore): Promise<MediaFile[]> {
-  return listMatchingMedia(
-    store,
-    sql`coalesce(${isEvidenceDeleted}, not ${isUnsent})
-      and not exists (${evidenceChanges})`,
-  );
+  return store.read((tx) => getOrphanedMediaQuery(tx).all());
 }
 
 /** Newest first. */
 export function listDownloadablePhotos(store: LocalStore): Promise<Evidence[]> {
-  return store.read(({ db }) =>
-    db
-      .select()
-      .from(evidence)
-      .where(isDownloadablePhoto)
-      .orderBy(sql`${evidence.id} desc`),
-  );
+  return store.read((tx) => getDownloadablePhotosQuery(tx).all());
 }
 
 export async function updateMediaRows(
