@@ -9,5 +9,6 @@ compatibility:
 output-options:
   # These operations stream, so they are plain Gin handlers.
   exclude-tags: [streaming]
+  exclude-operation-ids: [pushChanges]
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms

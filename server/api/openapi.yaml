@@ -460,7 +460,8 @@ paths:
       summary: Open the live-update WebSocket
       description:
         Carries `LiveClientMessage` and `LiveServerMessage`. Closes with
-        4401 when the session ends and 4403 when the membership does.
+        4401 when the session ends, 4403 when the membership does, and 1013 if
+        the user already has 16 connections to the instance.
       security: []
       responses:
         "101": { description: Switching protocols. }
@@ -1781,6 +1782,7 @@ components:
           audit_cancelled,
           audit_started,
           audit_has_work,
+          action_verified,
           in_use,
           content_changed,
           questions_to_do,
@@ -1825,7 +1827,8 @@ components:
             - { $ref: "#/components/schemas/Records" }
           description:
             The current state of each readable record that the changes wrote or
-            named, also for repeated and rejected changes.
+            named, also for repeated and rejected changes. A snapshot that no
+            conflict caused comes only with the next pull.
         epoch: { $ref: "#/components/schemas/Id" }
         serverTime: { $ref: "#/components/schemas/Timestamp" }
     LiveClientMessage:

@@ -56,6 +56,25 @@ test("a user who is only the owner cannot undo a verification", async () => {
   ).rejects.toMatchObject({ code: "forbidden" });
 });
 
+test("a verified action refuses an edit", async () => {
+  const { store, id } = await openActionFixture("planner");
+  await updateAction(store, { id, fields: { status: "verified" } });
+
+  await expect(
+    updateAction(store, { id, fields: { rootCause: "No training" } }),
+  ).rejects.toMatchObject({ code: "action_verified" });
+});
+
+test("a reopened action is editable again", async () => {
+  const { store, id } = await openActionFixture("planner");
+  await updateAction(store, { id, fields: { status: "verified" } });
+  await updateAction(store, { id, fields: { status: "open" } });
+
+  await updateAction(store, { id, fields: { rootCause: "No training" } });
+
+  expect((await getAction(store, id))?.rootCause).toBe("No training");
+});
+
 test("an auditor of the following audit can verify", async () => {
   const { store, auditId, id } = await openActionFixture("auditor");
   await seedAudit(store, { previousAuditId: auditId });

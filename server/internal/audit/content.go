@@ -9,6 +9,7 @@ import (
 	"strconv"
 
 	"clausemark/server/api"
+	"clausemark/server/internal/pointers"
 )
 
 const contentHashVersion = "clausemark-content-v1"
@@ -39,13 +40,13 @@ func (c Content) ComputeHash() api.Sha256 {
 	}
 	for _, finding := range sortByKey(c.Findings, getFindingID) {
 		if !finding.Deleted {
-			write("finding", finding.ID, getOrZero(finding.QuestionID), string(finding.Severity), finding.Description)
+			write("finding", finding.ID, pointers.GetOrZero(finding.QuestionID), string(finding.Severity), finding.Description)
 		}
 	}
 	for _, evidence := range sortByKey(c.Evidence, func(evidence api.Evidence) string { return evidence.ID }) {
 		if !evidence.Deleted && evidence.ActionID == nil {
-			write("evidence", evidence.ID, getOrZero(evidence.QuestionID), getOrZero(evidence.FindingID),
-				string(evidence.Kind), getOrZero(evidence.Text), evidence.Caption, getOrZero(evidence.File).Sha256)
+			write("evidence", evidence.ID, pointers.GetOrZero(evidence.QuestionID), pointers.GetOrZero(evidence.FindingID),
+				string(evidence.Kind), pointers.GetOrZero(evidence.Text), evidence.Caption, pointers.GetOrZero(evidence.File).Sha256)
 		}
 	}
 	write("conclusion", c.Conclusion, "disagreements", c.Disagreements)
@@ -58,7 +59,7 @@ func (c Content) FindCloseBlocker(reviewedHash api.Sha256, signatures []api.Sign
 	hasFinding := map[string]bool{}
 	for _, finding := range c.Findings {
 		if !finding.Deleted {
-			hasFinding[getOrZero(finding.QuestionID)] = true
+			hasFinding[pointers.GetOrZero(finding.QuestionID)] = true
 		}
 	}
 	isToDo := func(answer api.Answer) bool { return answer.Result == api.AnswerResultNone }
@@ -86,8 +87,8 @@ func (c Content) FindCloseBlocker(reviewedHash api.Sha256, signatures []api.Sign
 func AssignOrdinals(findings []api.Finding) map[string]int {
 	highestByQuestion := map[string]int{}
 	for _, finding := range findings {
-		questionID := getOrZero(finding.QuestionID)
-		highestByQuestion[questionID] = max(highestByQuestion[questionID], getOrZero(finding.Ordinal))
+		questionID := pointers.GetOrZero(finding.QuestionID)
+		highestByQuestion[questionID] = max(highestByQuestion[questionID], pointers.GetOrZero(finding.Ordinal))
 	}
 	ordinals := map[string]int{}
 	for _, finding := range sortByKey(findings, getFindingID) {
@@ -98,7 +99,7 @@ func AssignOrdinals(findings []api.Finding) map[string]int {
 			ordinals[finding.ID] = *finding.Ordinal
 			continue
 		}
-		questionID := getOrZero(finding.QuestionID)
+		questionID := pointers.GetOrZero(finding.QuestionID)
 		highestByQuestion[questionID]++
 		ordinals[finding.ID] = highestByQuestion[questionID]
 	}
@@ -127,11 +128,4 @@ func getFindingID(finding api.Finding) string { return finding.ID }
 
 func sortByKey[Item any](items []Item, getKey func(Item) string) []Item {
 	return slices.SortedFunc(slices.Values(items), func(a, b Item) int { return cmp.Compare(getKey(a), getKey(b)) })
-}
-
-func getOrZero[Value any](pointer *Value) (value Value) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
 }

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"clausemark/server/api"
+	"clausemark/server/internal/pointers"
 )
 
 // MaxPhotoSidePixels limits the long side of a photo.
@@ -88,11 +89,11 @@ func IsValidEvidence(evidence api.EvidencePayload) bool {
 	if evidence.AnnotatedOf != nil && evidence.Kind != api.EvidenceKindPhoto {
 		return false
 	}
-	file := getOrZero(evidence.File)
+	file := pointers.GetOrZero(evidence.File)
 	switch evidence.Kind {
 	case api.EvidenceKindPhoto:
 		return file.MimeType == api.MediaTypeImageJpeg && file.ByteSize <= maxPhotoBytes &&
-			max(getOrZero(file.Width), getOrZero(file.Height)) <= MaxPhotoSidePixels
+			max(pointers.GetOrZero(file.Width), pointers.GetOrZero(file.Height)) <= MaxPhotoSidePixels
 	case api.EvidenceKindVideo:
 		return strings.HasPrefix(string(file.MimeType), "video/") && isWithinDuration(evidence.DurationSec, maxVideoSeconds)
 	case api.EvidenceKindAudio:

@@ -4,6 +4,7 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
 	"clausemark/server/internal/outbox"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -30,7 +31,7 @@ func (c saveAction) save(run *execution, hasNewerEdit bool) error {
 	if err != nil {
 		return err
 	}
-	if err := run.checkActionAccess(c.AuditID, getOrZero(stored).OwnerID); err != nil {
+	if err := run.checkActionAccess(c.AuditID, pointers.GetOrZero(stored).OwnerID); err != nil {
 		return err
 	}
 	if _, err := run.requireLiveAudit(c.AuditID); err != nil {
@@ -49,7 +50,7 @@ func (c saveAction) save(run *execution, hasNewerEdit bool) error {
 		current = api.CorrectiveAction(*stored)
 	}
 	edited := current
-	patch := audit.PatchAction(&edited, c.Fields, getOrZero(c.Base), run.author.userID, editedAt)
+	patch := audit.PatchAction(&edited, c.Fields, pointers.GetOrZero(c.Base), run.author.userID, editedAt)
 
 	switch {
 	case current.Deleted || (stored == nil && c.Base != nil):
@@ -60,6 +61,8 @@ func (c saveAction) save(run *execution, hasNewerEdit bool) error {
 		return errInvalidChange
 	case !patch.HasChanges:
 		return nil
+	case current.Status == api.ActionStatusVerified && edited.Status == api.ActionStatusVerified:
+		return errActionVerified
 	}
 	if (current.Status == api.ActionStatusVerified) != (edited.Status == api.ActionStatusVerified) {
 		if err := run.checkAccessToAllActions(c.AuditID); err != nil {

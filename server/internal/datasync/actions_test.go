@@ -37,6 +37,31 @@ func TestReopeningAnActionClearsItsCompletion(t *testing.T) {
 	require.Equal(t, make([]*string, 4), []*string{stored.DoneBy, stored.DoneAt, stored.VerifiedBy, stored.VerifiedAt})
 }
 
+func TestAVerifiedActionAndItsEvidenceAreReadOnly(t *testing.T) {
+	f := newFixture(t)
+	action := f.addAction(object{"status": "done"})
+	photo := f.photo(object{"actionId": action.getEntityID()})
+	f.lead.apply(photo, editAction(action, "status", "done", "verified"))
+
+	for _, change := range []object{
+		editAction(action, "rootCause", "", "No training"),
+		f.photo(object{"actionId": action.getEntityID()}),
+		newDelete("evidence", photo.getEntityID(), f.auditID),
+	} {
+		f.outsider.requireRejected(api.RejectionReasonActionVerified, change)
+	}
+}
+
+func TestAReopenedActionIsEditableAgain(t *testing.T) {
+	f := newFixture(t)
+	action := f.addAction(object{"status": "verified"})
+	f.lead.apply(editAction(action, "status", "verified", "open"))
+
+	records := f.outsider.apply(editAction(action, "rootCause", "", "No training"))
+
+	require.Equal(t, "No training", records.Actions[0].RootCause)
+}
+
 func TestAnActionKeepsTheTimeOfItsEdit(t *testing.T) {
 	f := newFixture(t)
 	editedAt := minutesAgo(3)

@@ -3,6 +3,7 @@ package datasync
 import (
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -39,7 +40,7 @@ func (c saveAnswer) apply(run *execution) error {
 		AnswerPayload: api.AnswerPayload(c),
 		AuthorID:      run.author.userID,
 		ReceivedAt:    run.author.receivedAt,
-		IsSameClient:  getOrZero(current.ClientID) == run.author.clientID,
+		IsSameClient:  pointers.GetOrZero(current.ClientID) == run.author.clientID,
 	})
 	run.hasConflict = merge.IsConflict
 	if merge.EditWins {

@@ -58,16 +58,17 @@ func TestReplacingAColleaguesAnswerThatWasSeenKeepsItWithoutAConflict(t *testing
 	response := f.second.push(f.answer(0, object{"baseRev": 1, "result": "negative"}))
 
 	require.Equal(t, api.ChangeResultStatusApplied, response.Results[0].Status)
-	require.Nil(t, response.Records.Snapshots[0].ReviewedAt)
+	require.Empty(t, response.Records.Snapshots)
+	require.Nil(t, f.second.pullAll().Snapshots[0].ReviewedAt)
 }
 
 func TestAReviewedReplacementNeedsNoFurtherReview(t *testing.T) {
 	f := newFixture(t)
 	f.lead.apply(f.answer(0, nil))
 
-	records := f.second.apply(f.answer(0, object{"baseRev": 1, "reviewed": true}))
+	f.second.apply(f.answer(0, object{"baseRev": 1, "reviewed": true}))
 
-	require.Equal(t, &f.second.UserID, records.Snapshots[0].ReviewedBy)
+	require.Equal(t, &f.second.UserID, f.second.pullAll().Snapshots[0].ReviewedBy)
 }
 
 func TestAReviewOfAnOutdatedRevDoesNotCount(t *testing.T) {

@@ -7,6 +7,7 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
 	"clausemark/server/internal/outbox"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store"
 	"clausemark/server/internal/store/auditstore"
 )
@@ -116,7 +117,7 @@ func (b *batch) finish() error {
 			return err
 		}
 	}
-	b.tx.AnnouncedAuditIDs = b.listAnnouncedAuditIDs()
+	b.tx.Notice.AuditIDs = b.listAnnouncedAuditIDs()
 	return outbox.Record(b.tx.DB, slices.Collect(maps.Keys(b.mail))...)
 }
 
@@ -178,7 +179,7 @@ func (b *batch) relinkPreviousAudits() error {
 		history := audit.NewHistory(summaries)
 		for _, summary := range summaries {
 			previousID := history.FindPreviousID(summary)
-			if summary.ClosedAt != nil || getOrZero(previousID) == getOrZero(summary.PreviousAuditID) {
+			if summary.ClosedAt != nil || pointers.GetOrZero(previousID) == pointers.GetOrZero(summary.PreviousAuditID) {
 				continue
 			}
 			record, err := b.audits.find(summary.ID)

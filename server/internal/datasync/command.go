@@ -76,5 +76,6 @@ const (
 	errAuditCancelled  = rejection(api.RejectionReasonAuditCancelled)
 	errAuditStarted    = rejection(api.RejectionReasonAuditStarted)
 	errAuditHasWork    = rejection(api.RejectionReasonAuditHasWork)
+	errActionVerified  = rejection(api.RejectionReasonActionVerified)
 	errInUse           = rejection(api.RejectionReasonInUse)
 )

@@ -1,11 +1,11 @@
 package datasync
 
 import (
-	"bytes"
 	"encoding/json"
 	"fmt"
 	"strings"
 
+	"github.com/bytedance/sonic"
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/oapi-codegen/runtime"
 	"golang.org/x/sync/errgroup"
@@ -13,7 +13,14 @@ import (
 	"clausemark/server/api"
 )
 
-const decodeChunkSize = 250
+const decodeChunkSize = 64
+
+var changeParser = sonic.Config{
+	// As a float64, an integer of seven digits would not bind to an int field.
+	UseNumber: true,
+	// Replaces invalid UTF-8, which PostgreSQL refuses, as encoding/json does.
+	ValidateString: true,
+}.Froze()
 
 // change is one item of a push.
 type change struct {
@@ -64,7 +71,7 @@ func newChangeDecoder() (*changeDecoder, error) {
 }
 
 // decodeAll decodes chunks of items in parallel, and keeps their order.
-func (d *changeDecoder) decodeAll(items []api.Change) ([]change, error) {
+func (d *changeDecoder) decodeAll(items []json.RawMessage) ([]change, error) {
 	changes := make([]change, len(items))
 	var group errgroup.Group
 	for start := 0; start < len(items); start += decodeChunkSize {
@@ -74,7 +81,7 @@ func (d *changeDecoder) decodeAll(items []api.Change) ([]change, error) {
 	return changes, group.Wait()
 }
 
-func (d *changeDecoder) decodeChunk(items []api.Change, changes []change) (err error) {
+func (d *changeDecoder) decodeChunk(items []json.RawMessage, changes []change) (err error) {
 	// Gin recovers a panic only on the request's own goroutine.
 	defer func() {
 		if cause := recover(); cause != nil {
@@ -82,11 +89,7 @@ func (d *changeDecoder) decodeChunk(items []api.Change, changes []change) (err e
 		}
 	}()
 	for index, item := range items {
-		rawJSON, err := item.MarshalJSON()
-		if err != nil {
-			return err
-		}
-		changes[index] = d.decode(rawJSON)
+		changes[index] = d.decode(item)
 	}
 	return nil
 }
@@ -96,10 +99,7 @@ func (d *changeDecoder) decodeChunk(items []api.Change, changes []change) (err e
 func (d *changeDecoder) decode(rawJSON []byte) change {
 	decoded := change{rawJSON: rawJSON}
 	var properties map[string]any
-	decoder := json.NewDecoder(bytes.NewReader(rawJSON))
-	// As a float64, an integer of seven digits would not bind to an int field.
-	decoder.UseNumber()
-	if decoder.Decode(&properties) != nil {
+	if changeParser.Unmarshal(rawJSON, &properties) != nil {
 		return decoded
 	}
 	decoded.id, _ = properties["id"].(string)

@@ -4,6 +4,7 @@ import (
 	"github.com/oapi-codegen/runtime"
 
 	"clausemark/server/api"
+	"clausemark/server/internal/pointers"
 )
 
 // deleteRecord writes a permanent tombstone. For a template, key is the id that
@@ -13,7 +14,7 @@ type deleteRecord target
 func decodeDelete(properties map[string]any) (command, error) {
 	var change api.DeleteChange
 	err := runtime.BindJSONValue(properties, &change)
-	return deleteRecord{kind: recordKind(change.Entity), key: change.EntityID, auditID: getOrZero(change.Payload.AuditID)}, err
+	return deleteRecord{kind: recordKind(change.Entity), key: change.EntityID, auditID: pointers.GetOrZero(change.Payload.AuditID)}, err
 }
 
 func (c deleteRecord) isValid() bool {

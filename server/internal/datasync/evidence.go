@@ -5,6 +5,7 @@ import (
 
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -60,7 +61,7 @@ func (c saveEvidence) create(run *execution, record *auditstore.Audit) (*auditst
 		}
 		// An annotated copy is shown in place of its original, so evidence of an
 		// action must not replace a photo that the content hash covers.
-		if original.Kind != api.EvidenceKindPhoto || getOrZero(original.ActionID) != getOrZero(c.ActionID) {
+		if original.Kind != api.EvidenceKindPhoto || pointers.GetOrZero(original.ActionID) != pointers.GetOrZero(c.ActionID) {
 			return nil, errInvalidChange
 		}
 	}
@@ -95,6 +96,9 @@ func (run *execution) requireEvidenceAccess(auditID string, actionID *string) (*
 	if err := run.checkActionAccess(auditID, action.OwnerID); err != nil {
 		return nil, err
 	}
+	if action.Status == api.ActionStatusVerified {
+		return nil, errActionVerified
+	}
 	return run.requireLiveAudit(auditID)
 }
 
@@ -104,7 +108,7 @@ func (run *execution) deleteEvidence(evidenceID, auditID string) error {
 	if err != nil {
 		return err
 	}
-	if _, err := run.requireEvidenceAccess(auditID, getOrZero(evidence).ActionID); err != nil {
+	if _, err := run.requireEvidenceAccess(auditID, pointers.GetOrZero(evidence).ActionID); err != nil {
 		return err
 	}
 	if evidence == nil {

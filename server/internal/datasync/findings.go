@@ -3,6 +3,7 @@ package datasync
 import (
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -40,7 +41,7 @@ func (c saveFinding) apply(run *execution) error {
 	if audit.HasNewerFindingSave((*api.Finding)(finding), c.RevisionID, c.UpdatedAt) {
 		revision.ID = run.change.id
 	}
-	if getOrZero(finding.QuestionID) != getOrZero(c.QuestionID) || !audit.ReviseFinding((*api.Finding)(finding), revision) {
+	if pointers.GetOrZero(finding.QuestionID) != pointers.GetOrZero(c.QuestionID) || !audit.ReviseFinding((*api.Finding)(finding), revision) {
 		return errInvalidChange
 	}
 	run.findings.put(finding)

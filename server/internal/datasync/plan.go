@@ -6,6 +6,7 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
 	"clausemark/server/internal/outbox"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -50,8 +51,8 @@ func (c saveAudit) edit(run *execution, hasNewerEdit bool) error {
 		return err
 	}
 	edited := api.Audit(*current)
-	plan := audit.PatchAuditPlan(&edited, c.Fields, getOrZero(c.Base))
-	text := audit.PatchAuditText(&edited, c.Fields, getOrZero(c.Base))
+	plan := audit.PatchAuditPlan(&edited, c.Fields, pointers.GetOrZero(c.Base))
+	text := audit.PatchAuditText(&edited, c.Fields, pointers.GetOrZero(c.Base))
 
 	switch {
 	case !plan.HasChanges && !text.HasChanges:

@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"database/sql"
 	"encoding/hex"
+	"slices"
 	"strings"
 	"time"
 
@@ -14,6 +15,7 @@ import (
 	"clausemark/server/api"
 	"clausemark/server/internal/apierror"
 	"clausemark/server/internal/auth"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store/auditstore"
 )
 
@@ -24,7 +26,7 @@ const (
 
 // Pull returns the next page of the records that caller may read.
 func (s *Service) Pull(ctx context.Context, caller auth.Principal, params api.PullRecordsParams) (api.SyncPage, error) {
-	since, err := parseCursor(getOrZero(params.Since))
+	since, err := parseCursor(pointers.GetOrZero(params.Since))
 	if err != nil {
 		return api.SyncPage{}, err
 	}
@@ -38,14 +40,14 @@ func (s *Service) Pull(ctx context.Context, caller auth.Principal, params api.Pu
 	}
 
 	var page api.SyncPage
-	if since.Equal(clock.LastStamp) && getOrZero(params.VisibilityHash) != "" {
+	if since.Equal(clock.LastStamp) && pointers.GetOrZero(params.VisibilityHash) != "" {
 		// Access changes only by a stamped write, so the hash that the device
 		// received with this cursor still holds.
 		page = newSyncPage(auditstore.NewRecords(), since)
 		page.VisibilityHash = params.VisibilityHash
 	} else {
 		err = company.DB.Transaction(func(tx *gorm.DB) (err error) {
-			page, err = readPage(auditstore.Company{DB: tx, ID: company.ID}, caller, params, since)
+			page, err = readPage(auditstore.Company{DB: tx, ID: company.ID}, caller, params, since, clock.LastStamp)
 			return err
 		}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	}
@@ -53,16 +55,15 @@ func (s *Service) Pull(ctx context.Context, caller auth.Principal, params api.Pu
 	return page, err
 }
 
-func readPage(company auditstore.Company, caller auth.Principal, params api.PullRecordsParams, since time.Time) (api.SyncPage, error) {
-	visibleAuditIDs, err := company.ListVisibleAuditIDs(caller.UserID, caller.Role)
-	if err != nil {
-		return api.SyncPage{}, err
-	}
+// readPage takes clockStamp from a clock that was read before the transaction.
+func readPage(company auditstore.Company, caller auth.Principal, params api.PullRecordsParams, since, clockStamp time.Time) (api.SyncPage, error) {
+	deviceHash := pointers.GetOrZero(params.VisibilityHash)
 	rows, err := company.ReadPage(auditstore.PageRequest{
-		Since:             since,
-		MaxRowCount:       cmp.Or(getOrZero(params.Limit), defaultPageRowCount),
-		AuditIDs:          visibleAuditIDs,
-		IncludesAllAudits: caller.IsPlanner(),
+		Since:              since,
+		MaxRowCount:        cmp.Or(pointers.GetOrZero(params.Limit), defaultPageRowCount),
+		UserID:             caller.UserID,
+		Role:               caller.Role,
+		KnowsVisibleAudits: deviceHash != "",
 	})
 	if err != nil {
 		return api.SyncPage{}, err
@@ -73,17 +74,16 @@ func readPage(company auditstore.Company, caller auth.Principal, params api.Pull
 		return page, nil
 	}
 
-	// The last cursor is the clock of this snapshot, so that the next pull does
-	// not scan the rows that the caller may not read again.
-	clock, err := company.ReadClock()
-	if err != nil {
-		return api.SyncPage{}, err
+	// The last cursor reaches the clock, so that the next pull does not scan the
+	// rows that the caller may not read again.
+	page := newSyncPage(rows.Records, slices.MaxFunc([]time.Time{rows.LastStamp, clockStamp}, time.Time.Compare))
+	page.VisibilityHash = &deviceHash
+	if rows.VisibleAuditIDs == nil {
+		return page, nil
 	}
-	page := newSyncPage(rows.Records, clock.LastStamp)
-	digest := sha256.Sum256([]byte(strings.Join(visibleAuditIDs, ",")))
-	page.VisibilityHash = new(hex.EncodeToString(digest[:]))
-	if *page.VisibilityHash != getOrZero(params.VisibilityHash) {
-		page.VisibleAuditIds = &visibleAuditIDs
+	digest := sha256.Sum256([]byte(strings.Join(rows.VisibleAuditIDs, ",")))
+	if hash := hex.EncodeToString(digest[:]); hash != deviceHash {
+		page.VisibilityHash, page.VisibleAuditIds = &hash, &rows.VisibleAuditIDs
 	}
 	return page, nil
 }

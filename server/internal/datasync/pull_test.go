@@ -135,6 +135,50 @@ func TestAnUnchangedVisibilityOmitsTheAuditIDs(t *testing.T) {
 	}
 }
 
+// pullAfter continues from page as a device does, with its visibility hash.
+func (d *device) pullAfter(page api.SyncPage) api.SyncPage {
+	return d.pullPage(url.Values{"since": {page.Cursor}, "visibilityHash": {*page.VisibilityHash}})
+}
+
+func TestASmallPullWithAKnownVisibilityFollowsEachGrant(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		grantAccess   func(f *fixture, action object)
+		expectedCount int
+	}{
+		"unrelated audit": {func(f *fixture, _ object) {
+			f.scheduleAnother(object{"auditorIds": []string{f.outsider.UserID}, "site": "Elsewhere"})
+		}, 0},
+		"next audit": {func(f *fixture, _ object) {
+			f.scheduleAnother(object{"auditorIds": []string{f.outsider.UserID}})
+		}, 1},
+		"action owner": {func(f *fixture, action object) {
+			f.lead.apply(editAction(action, "ownerId", f.second.UserID, f.outsider.UserID))
+		}, 1},
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFixture(t)
+			action := f.addAction(object{"ownerId": f.second.UserID})
+			f.completeAndClose()
+			testCase.grantAccess(f, action)
+			last := f.outsider.pullAll()
+
+			f.lead.apply(f.photo(object{"actionId": action.getEntityID()}))
+
+			require.Len(t, f.outsider.pullAfter(last).Evidence, testCase.expectedCount)
+		})
+	}
+}
+
+func TestASmallPullListsTheAuditsAfterALostGrant(t *testing.T) {
+	f := newFixture(t)
+	action := f.addAction(nil)
+	last := f.outsider.pullAll()
+
+	f.lead.apply(editAction(action, "ownerId", f.outsider.UserID, f.second.UserID))
+
+	require.Equal(t, &[]string{}, f.outsider.pullAfter(last).VisibleAuditIds)
+}
+
 func TestARoleChangeShowsInThePage(t *testing.T) {
 	f := newFixture(t)
 	f.outsider.pullChanges()

@@ -2,6 +2,7 @@ package datasync
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 
@@ -12,18 +13,27 @@ import (
 	"clausemark/server/internal/store/auditstore"
 )
 
+// PushRequest is a push whose changes are valid JSON, and otherwise unchecked.
+type PushRequest struct {
+	ClientID string
+	// Epoch is nil for a device without data.
+	Epoch   *string
+	Changes []json.RawMessage
+}
+
 // Push applies the changes of request in order, in one transaction. A change
 // that is invalid or refused gets a result and does not fail the request.
-func (s *Service) Push(ctx context.Context, caller auth.Principal, deviceEpoch *string, request api.PushRequest) (api.PushResponse, error) {
+func (s *Service) Push(ctx context.Context, caller auth.Principal, request PushRequest) (api.PushResponse, error) {
 	changes, err := s.decodeRequest(request)
 	if err != nil {
 		return api.PushResponse{}, err
 	}
 	var response api.PushResponse
 	err = s.store.WriteCompany(ctx, caller.CompanyID, func(tx *store.CompanyTx) (err error) {
-		if err := checkEpoch(deviceEpoch, tx.Epoch); err != nil {
+		if err := checkEpoch(request.Epoch, tx.Epoch); err != nil {
 			return err
 		}
+		tx.Notice.PushingSessionID = caller.SessionID
 		b := newBatch(tx, s.decoder)
 		response, err = b.push(author{userID: caller.UserID, role: caller.Role, clientID: request.ClientID, receivedAt: b.now}, changes)
 		return err
@@ -34,9 +44,12 @@ func (s *Service) Push(ctx context.Context, caller auth.Principal, deviceEpoch *
 
 // decodeRequest runs before the company is locked, so that validation does not
 // delay other writers.
-func (s *Service) decodeRequest(request api.PushRequest) ([]change, error) {
+func (s *Service) decodeRequest(request PushRequest) ([]change, error) {
 	if !api.IsValidID(request.ClientID) {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "clientId must be a UUID in lower case", "clientId")
+	}
+	if request.Epoch != nil && !api.IsValidID(*request.Epoch) {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "X-Sync-Epoch must be a UUID in lower case", "X-Sync-Epoch")
 	}
 	if request.Changes == nil {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "changes must be an array", "changes")

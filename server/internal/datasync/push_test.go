@@ -1,6 +1,7 @@
 package datasync_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"testing"
@@ -103,6 +104,16 @@ func TestTheChangeLogKeepsARejectedPayload(t *testing.T) {
 	require.NoError(t, f.server.Store.DB.Table("change_log").Where("id = ?", change.getID()).Take(&entry).Error)
 	require.Contains(t, string(entry.Payload), `"a\u0000b"`)
 	require.Equal(t, f.lead.UserID, entry.AuthorID)
+}
+
+func TestInvalidUnicodeIsReplaced(t *testing.T) {
+	f := newFixture(t)
+	changeJSON, err := json.Marshal(f.answer(0, object{"note": "NOTE"}))
+	require.NoError(t, err)
+
+	f.lead.apply(json.RawMessage(strings.Replace(string(changeJSON), "NOTE", "a\xffb\\ud800c", 1)))
+
+	require.Equal(t, "a\uFFFDb\uFFFDc", f.readAnswer(0).Note)
 }
 
 func TestAPropertyInAnotherLetterCaseIsIgnored(t *testing.T) {

@@ -100,11 +100,16 @@ func (s *recordSet[Model]) require(key, auditID string) (Model, error) {
 
 // put makes record the state that flush writes and that the response reports.
 func (s *recordSet[Model]) put(record Model) {
+	s.putUnreported(record)
+	s.report(record.GetKey())
+}
+
+// putUnreported is put for a record that its author receives with the next pull.
+func (s *recordSet[Model]) putUnreported(record Model) {
 	key := record.GetKey()
 	s.records[key] = record
 	s.queried.add(key)
 	s.unsaved.add(key)
-	s.reported.add(key)
 	s.editedAudits.add(record.GetAuditID())
 }
 

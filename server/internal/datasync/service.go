@@ -37,10 +37,3 @@ func checkEpoch(deviceEpoch *string, epoch string) error {
 	}
 	return nil
 }
-
-func getOrZero[Value any](pointer *Value) (value Value) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
-}

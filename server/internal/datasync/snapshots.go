@@ -25,7 +25,11 @@ func (run *execution) addSnapshot(displaced api.Answer, isReviewed bool) error {
 	if isReviewed {
 		snapshot.ReviewedBy, snapshot.ReviewedAt = new(run.author.userID), new(run.now)
 	}
-	run.snapshots.put(snapshot)
+	run.snapshots.putUnreported(snapshot)
+	// Without a conflict, the author has seen the displaced answer.
+	if run.hasConflict {
+		run.snapshots.report(snapshot.ID)
+	}
 	return nil
 }
 

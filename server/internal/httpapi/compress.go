@@ -2,11 +2,11 @@ package httpapi
 
 import (
 	"bytes"
-	"compress/gzip"
 	"strings"
 	"sync"
 
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzip"
 )
 
 const minCompressedBytes = 1024

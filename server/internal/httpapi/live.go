@@ -46,9 +46,9 @@ type liveAuthorizer struct {
 	sessions *auth.Sessions
 }
 
-func (a liveAuthorizer) Authenticate(ctx context.Context, credentials live.Credentials) (string, error) {
+func (a liveAuthorizer) Authenticate(ctx context.Context, credentials live.Credentials) (live.Identity, error) {
 	principal, err := a.resolvePrincipal(ctx, credentials)
-	return principal.UserID, err
+	return live.Identity{UserID: principal.UserID, SessionID: principal.SessionID}, err
 }
 
 func (a liveAuthorizer) CanReadAudit(ctx context.Context, credentials live.Credentials, auditID string) (bool, error) {

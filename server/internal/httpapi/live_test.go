@@ -73,7 +73,7 @@ func (f liveFixture) expectClose(socket *websocket.Conn, expectedCode int) {
 
 func TestLiveAnnouncesPush(t *testing.T) {
 	f := newLiveFixture(t)
-	socket := f.openReadySocket(f.auditor)
+	socket := f.openReadySocket(f.planner)
 
 	f.createVideo(videoContent)
 

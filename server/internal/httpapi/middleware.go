@@ -83,19 +83,15 @@ func validateRequest(operations operationIndex) gin.HandlerFunc {
 		for _, parameter := range c.Params {
 			pathParameters[parameter.Key] = parameter.Value
 		}
-		route := operations.findRoute(c)
 		err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
 			Request:    c.Request,
 			PathParams: pathParameters,
-			Route:      route,
+			Route:      operations.findRoute(c),
 			Options: &openapi3filter.Options{
 				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
 				SkipSettingDefaults: true,
 				// Handlers receive the validated value, not a second, case-insensitive decoding.
 				KeepValidatedValue: true,
-				// A push validates each change on its own, so that one
-				// invalid change does not fail the batch.
-				ExcludeRequestBody: route.Path == pushPath,
 			},
 		})
 		if err != nil {

@@ -83,8 +83,10 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	// operation has `security: []`, and a membership if it takes X-Company-Id.
 	authenticated := router.Group("", h.authenticate(operations))
 	h.registerStreamingRoutes(authenticated)
+	// A push validates each change on its own, so that an invalid one does not fail the batch.
+	authenticated.POST(pushPath, limitRequest, compressResponse, h.pushChanges)
 
-	jsonRoutes := authenticated.Group("", limitRequest, limitChangeCount, validateRequest(operations), compressResponse)
+	jsonRoutes := authenticated.Group("", limitRequest, validateRequest(operations), compressResponse)
 	strictHandler := api.NewStrictHandlerWithOptions(h, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		HandlerErrorFunc:         writeError,
@@ -115,7 +117,7 @@ func allowOrigins(allowedOrigins []string) gin.HandlerFunc {
 	return cors.New(cors.Config{
 		AllowOriginFunc: func(origin string) bool { return slices.Contains(allowedOrigins, origin) },
 		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPatch, http.MethodDelete},
-		AllowHeaders:    []string{"Authorization", "Content-Type", "Range", companyHeader, "X-Sync-Epoch"},
+		AllowHeaders:    []string{"Authorization", "Content-Type", "Range", companyHeader, epochHeader},
 		ExposeHeaders:   []string{requestIDHeader, "Retry-After", "Content-Range"},
 		MaxAge:          2 * time.Hour,
 	})

@@ -20,10 +20,16 @@ type Credentials struct {
 	CompanyID string
 }
 
+// Identity is the user and the session that credentials belong to.
+type Identity struct {
+	UserID    string
+	SessionID string
+}
+
 // Authorizer checks credentials against the current state of the database. Each method returns
 // ErrSessionEnded or ErrMembershipEnded if the credentials no longer give access to the company.
 type Authorizer interface {
-	Authenticate(ctx context.Context, credentials Credentials) (userID string, err error)
+	Authenticate(ctx context.Context, credentials Credentials) (Identity, error)
 	CanReadAudit(ctx context.Context, credentials Credentials, auditID string) (bool, error)
 	ListReadableAuditIDs(ctx context.Context, credentials Credentials) ([]string, error)
 }

@@ -3,20 +3,25 @@ package live
 import (
 	"context"
 	"slices"
+
+	"clausemark/server/internal/store"
 )
 
 // maxQueuedChangeCount bounds the queue of a slow client.
 const maxQueuedChangeCount = 16
 
-// queueChange never blocks. A change without auditIDs concerns the whole company, and one that
+// queueChange never blocks. A change without audit ids concerns the whole company, and one that
 // does not fit into the queue is treated alike.
-func (c *connection) queueChange(auditIDs []string) {
-	if len(auditIDs) == 0 {
+func (c *connection) queueChange(notice store.ChangeNotice) {
+	if len(notice.AuditIDs) == 0 {
 		c.dataChanged.raise()
 		return
 	}
+	if notice.PushingSessionID == c.identity.SessionID {
+		return
+	}
 	select {
-	case c.auditsChanged <- auditIDs:
+	case c.auditsChanged <- notice.AuditIDs:
 	default:
 		c.dataChanged.raise()
 	}

@@ -30,9 +30,9 @@ type connection struct {
 	socket *socket
 	id     string
 
-	// credentials and userID are constant once the hub holds the connection.
+	// credentials and identity are constant once the hub holds the connection.
 	credentials Credentials
-	userID      string
+	identity    Identity
 	location    atomic.Pointer[location]
 
 	credentialsReceived chan Credentials
@@ -100,7 +100,7 @@ func (c *connection) authenticate(ctx context.Context) (err error) {
 	timeout := c.hub.options.Timing.AuthenticationTimeout
 	select {
 	case c.credentials = <-c.credentialsReceived:
-		c.userID, err = c.checkAccess(ctx)
+		c.identity, err = c.checkAccess(ctx)
 		return err
 	case err := <-c.readFailed:
 		return err
@@ -113,7 +113,9 @@ func (c *connection) authenticate(ctx context.Context) (err error) {
 
 // runEventLoop returns the cause for closing the connection.
 func (c *connection) runEventLoop(ctx context.Context) error {
-	c.hub.addConnection(c)
+	if err := c.hub.addConnection(c); err != nil {
+		return err
+	}
 	defer c.hub.removeConnection(c)
 	heartbeat := time.NewTicker(c.hub.options.Timing.Heartbeat)
 	defer heartbeat.Stop()
@@ -145,7 +147,7 @@ func (c *connection) runEventLoop(ctx context.Context) error {
 	return err
 }
 
-func (c *connection) checkAccess(ctx context.Context) (userID string, err error) {
+func (c *connection) checkAccess(ctx context.Context) (Identity, error) {
 	ctx, cancel := context.WithTimeout(ctx, c.hub.options.Timing.OperationTimeout)
 	defer cancel()
 	return c.hub.options.Authorizer.Authenticate(ctx, c.credentials)
@@ -163,7 +165,7 @@ func (c *connection) updatePresence(ctx context.Context, isAnnouncementDue bool)
 			return err
 		}
 	}
-	viewers := c.hub.presence.listViewers(c.credentials.CompanyID, current.AuditID, c.userID)
+	viewers := c.hub.presence.listViewers(c.credentials.CompanyID, current.AuditID, c.identity.UserID)
 	if slices.Equal(viewers, c.sentViewers) {
 		return nil
 	}
@@ -196,6 +198,6 @@ func (c *connection) announceLocation(ctx context.Context, current location) err
 	return c.hub.publishAnnouncement(ctx, announcement{
 		ConnectionID: c.id,
 		CompanyID:    c.credentials.CompanyID,
-		Viewer:       viewer{UserID: c.userID, location: current},
+		Viewer:       viewer{UserID: c.identity.UserID, location: current},
 	})
 }

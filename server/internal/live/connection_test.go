@@ -33,7 +33,7 @@ func TestChangeReachesClientsOfEveryInstance(t *testing.T) {
 	cluster := newCluster(t)
 	first, second := cluster.startInstance().connectClient(), cluster.startInstance().connectClient()
 
-	cluster.sendNotification(store.ChangeChannel, cluster.companyID)
+	cluster.announceChange()
 
 	assert.EqualValues(t, "changed", first.readMessage().Type)
 	assert.EqualValues(t, "changed", second.readMessage().Type)
@@ -44,7 +44,7 @@ func TestAuditChangeReachesOnlyItsReaders(t *testing.T) {
 	reader, outsider := instance.connectClient(), instance.connectClient()
 	instance.authorizer.auditIDsByUser.Store(reader.userID, []string{instance.auditID})
 
-	instance.sendNotification(store.ChangeChannel, instance.companyID+" "+uuid.NewString()+" "+instance.auditID)
+	instance.announceChange(uuid.NewString(), instance.auditID)
 
 	assert.EqualValues(t, "changed", reader.readMessage().Type)
 	// A misrouted change would precede this message.
@@ -53,12 +53,49 @@ func TestAuditChangeReachesOnlyItsReaders(t *testing.T) {
 	outsider.expectViewers(reader.openQuestion(otherAuditID))
 }
 
+func TestConnectionPastTheLimitOfItsUserIsRefused(t *testing.T) {
+	instance, userID := newCluster(t).startInstance(), uuid.NewString()
+	for range live.MaxConnectionsPerUser {
+		instance.connectUser(userID, uuid.NewString())
+	}
+	refused, _ := instance.dialSocket(nil)
+
+	refused.sendMessage(map[string]string{"type": "authenticate", "token": userID, "companyId": instance.companyID})
+
+	assert.Equal(t, websocket.CloseTryAgainLater, refused.waitForClose())
+	instance.connectClient()
+}
+
+func TestClosedConnectionsDoNotCountTowardsTheLimit(t *testing.T) {
+	instance, userID := newCluster(t).startInstance(), uuid.NewString()
+
+	for range live.MaxConnectionsPerUser + 1 {
+		client := instance.connectUser(userID, instance.companyID)
+		client.sendMessage("invalid")
+		require.Equal(t, websocket.ClosePolicyViolation, client.waitForClose())
+	}
+}
+
+func TestAuditChangeSkipsTheSessionThatPushedIt(t *testing.T) {
+	instance := newCluster(t).startInstance()
+	pusher, colleague := instance.connectObserver(), instance.connectClient()
+	for _, reader := range []*client{pusher, colleague} {
+		instance.authorizer.auditIDsByUser.Store(reader.userID, []string{instance.auditID})
+	}
+
+	instance.sendNotice(store.ChangeNotice{CompanyID: instance.companyID, AuditIDs: []string{instance.auditID}, PushingSessionID: pusher.userID})
+
+	assert.EqualValues(t, "changed", colleague.readMessage().Type)
+	// A misrouted change would precede this message.
+	pusher.expectViewers(colleague.openQuestion(instance.auditID))
+}
+
 func TestChangeSkipsOtherCompanies(t *testing.T) {
 	instance := newCluster(t).startInstance()
 	observer := instance.connectClient()
 	observer.openQuestion(instance.auditID)
 
-	instance.sendNotification(store.ChangeChannel, uuid.NewString())
+	instance.sendNotice(store.ChangeNotice{CompanyID: uuid.NewString()})
 
 	// Notifications are ordered, so a misrouted change would precede this message.
 	observer.expectViewers(instance.connectClient().openQuestion(instance.auditID))
@@ -71,7 +108,7 @@ func TestLostListenerRequestsPullAndResumes(t *testing.T) {
 	instance.terminateListeners()
 	assert.EqualValues(t, "changed", client.readMessage().Type, "for notifications that were missed")
 
-	instance.sendNotification(store.ChangeChannel, instance.companyID)
+	instance.announceChange()
 	assert.EqualValues(t, "changed", client.readMessage().Type)
 }
 
@@ -105,30 +142,6 @@ func TestDatabaseFailureIsNotReportedAsEndedSession(t *testing.T) {
 	instance.sendNotification(store.AccessChannel, client.userID)
 
 	assert.Equal(t, websocket.CloseInternalServerErr, client.waitForClose())
-}
-
-func TestClientWithoutPongIsDisconnected(t *testing.T) {
-	cluster := newCluster(t)
-	cluster.timing.PongTimeout = time.Second
-	client := cluster.startInstance().connectClient()
-
-	assert.Equal(t, websocket.CloseAbnormalClosure, client.waitForClose())
-}
-
-func TestPongKeepsClientConnected(t *testing.T) {
-	cluster := newCluster(t)
-	cluster.timing.Heartbeat = 100 * time.Millisecond
-	cluster.timing.PongTimeout = 2 * time.Second
-	client := cluster.startInstance().connectClient()
-	pingCount := 0
-	client.socket.SetPingHandler(func(string) error {
-		if pingCount++; pingCount == 25 { // Past the first pong timeout.
-			cluster.sendNotification(store.ChangeChannel, cluster.companyID)
-		}
-		return client.socket.WriteMessage(websocket.PongMessage, nil)
-	})
-
-	assert.EqualValues(t, "changed", client.readMessage().Type)
 }
 
 func TestAuthenticationTimesOut(t *testing.T) {

@@ -17,6 +17,10 @@ import (
 // presenceLifetimeHeartbeats lets an entry survive two lost announcements.
 const presenceLifetimeHeartbeats = 3
 
+// maxConnectionsPerUser applies per instance. It leaves room for several devices, and for their
+// lost connections, which count until PongTimeout.
+const maxConnectionsPerUser = 16
+
 // Timing holds the intervals and timeouts of a Hub.
 type Timing struct {
 	// Heartbeat is the interval of each connection's ping, access check and presence announcement.
@@ -62,21 +66,29 @@ type Hub struct {
 	mutex sync.RWMutex
 	// connections holds the authenticated connections by company id.
 	connections map[string][]*connection
+	// connectionCounts holds their number by user id.
+	connectionCounts map[string]int
+}
+
+// newHub also returns a context that ends with Close.
+func newHub(ctx context.Context, options Options) (*Hub, context.Context) {
+	hubContext, stop := context.WithCancel(context.WithoutCancel(ctx))
+	return &Hub{
+		options:          options,
+		presence:         presenceTable{entries: map[string]map[string]presenceEntry{}},
+		stopped:          hubContext.Done(),
+		stop:             stop,
+		connections:      map[string][]*connection{},
+		connectionCounts: map[string]int{},
+	}, hubContext
 }
 
 // StartHub returns once the hub listens for notifications. It runs until Close.
 func StartHub(ctx context.Context, options Options) (*Hub, error) {
-	hubContext, stop := context.WithCancel(context.WithoutCancel(ctx))
-	hub := &Hub{
-		options:     options,
-		presence:    presenceTable{entries: map[string]map[string]presenceEntry{}},
-		stopped:     hubContext.Done(),
-		stop:        stop,
-		connections: map[string][]*connection{},
-	}
+	hub, hubContext := newHub(ctx, options)
 	listener, err := hub.connectListener(ctx)
 	if err != nil {
-		stop()
+		hub.stop()
 		return nil, fmt.Errorf("start live hub: %w", err)
 	}
 	hub.goroutines.Go(func() { hub.runListener(hubContext, listener) })
@@ -134,11 +146,16 @@ func (h *Hub) isOriginAllowed(request *http.Request) bool {
 		slices.Contains(h.options.AllowedOrigins, origin)
 }
 
-func (h *Hub) addConnection(added *connection) {
+func (h *Hub) addConnection(added *connection) error {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if h.connectionCounts[added.identity.UserID] == maxConnectionsPerUser {
+		return errConnectionLimit
+	}
+	h.connectionCounts[added.identity.UserID]++
 	companyID := added.credentials.CompanyID
 	h.connections[companyID] = append(h.connections[companyID], added)
+	return nil
 }
 
 func (h *Hub) removeConnection(removed *connection) {
@@ -148,6 +165,10 @@ func (h *Hub) removeConnection(removed *connection) {
 	h.connections[companyID] = slices.DeleteFunc(h.connections[companyID], func(c *connection) bool { return c == removed })
 	if len(h.connections[companyID]) == 0 {
 		delete(h.connections, companyID)
+	}
+	userID := removed.identity.UserID
+	if h.connectionCounts[userID]--; h.connectionCounts[userID] == 0 {
+		delete(h.connectionCounts, userID)
 	}
 }
 

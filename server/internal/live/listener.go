@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -93,12 +92,15 @@ func (h *Hub) receiveNotification(ctx context.Context, listener *pgx.Conn) error
 func (h *Hub) dispatchNotification(ctx context.Context, notification *pgconn.Notification) {
 	switch notification.Channel {
 	case store.ChangeChannel:
-		companyID, auditList, _ := strings.Cut(notification.Payload, " ")
-		auditIDs := strings.Fields(auditList)
-		h.visitCompany(companyID, func(c *connection) { c.queueChange(auditIDs) })
+		var notice store.ChangeNotice
+		if err := json.Unmarshal([]byte(notification.Payload), &notice); err != nil {
+			h.options.Logger.WarnContext(ctx, "change notice is not valid JSON", "error", err)
+			return
+		}
+		h.visitCompany(notice.CompanyID, func(c *connection) { c.queueChange(notice) })
 	case store.AccessChannel:
 		h.visitAll(func(c *connection) {
-			if c.userID == notification.Payload {
+			if c.identity.UserID == notification.Payload {
 				c.accessChanged.raise()
 			}
 		})

@@ -19,8 +19,9 @@ const (
 )
 
 var (
-	errHubClosed  = errors.New("server is shutting down")
-	errSocketLost = errors.New("socket closed or timed out")
+	errHubClosed       = errors.New("server is shutting down")
+	errSocketLost      = errors.New("socket closed or timed out")
+	errConnectionLimit = fmt.Errorf("the user already has %d connections", maxConnectionsPerUser)
 )
 
 // socket adds timeouts, input limits and close codes to a WebSocket. It supports one reading and
@@ -100,6 +101,8 @@ func describeClose(cause error) (code int, reason string) {
 		return closeMembershipEnded, ErrMembershipEnded.Error()
 	case errors.Is(cause, errInvalidMessage):
 		return websocket.ClosePolicyViolation, cause.Error()
+	case errors.Is(cause, errConnectionLimit):
+		return websocket.CloseTryAgainLater, errConnectionLimit.Error()
 	case errors.Is(cause, errHubClosed):
 		return websocket.CloseGoingAway, errHubClosed.Error()
 	case errors.Is(cause, errSocketLost):

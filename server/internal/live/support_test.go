@@ -24,24 +24,25 @@ import (
 )
 
 const (
-	waitTimeout   = 20 * time.Second
-	allowedOrigin = "https://desktop.invalid"
+	waitTimeout     = 20 * time.Second
+	allowedOrigin   = "https://desktop.invalid"
+	presenceChannel = "presence_changed"
 )
 
 func TestMain(m *testing.M) { goleak.VerifyTestMain(m) }
 
-// fakeAuthorizer treats a token as a user id and allows whatever a test has not revoked.
+// fakeAuthorizer treats a token as a user id and a session id, and allows whatever a test has not revoked.
 type fakeAuthorizer struct {
 	errorByUser     sync.Map
 	unassignedUsers sync.Map
 	auditIDsByUser  sync.Map
 }
 
-func (a *fakeAuthorizer) Authenticate(_ context.Context, credentials live.Credentials) (string, error) {
+func (a *fakeAuthorizer) Authenticate(_ context.Context, credentials live.Credentials) (live.Identity, error) {
 	if err, isRevoked := a.errorByUser.Load(credentials.Token); isRevoked {
-		return "", err.(error)
+		return live.Identity{}, err.(error)
 	}
-	return credentials.Token, nil
+	return live.Identity{UserID: credentials.Token, SessionID: credentials.Token}, nil
 }
 
 func (a *fakeAuthorizer) CanReadAudit(_ context.Context, credentials live.Credentials, _ string) (bool, error) {
@@ -79,6 +80,21 @@ func (c *cluster) sendNotification(channel, payload string) {
 	require.NoError(c.t, c.store.DB.Exec("SELECT pg_notify(?, ?)", channel, payload).Error)
 }
 
+// announceChange concerns the whole company if there are no auditIDs.
+func (c *cluster) announceChange(auditIDs ...string) {
+	c.sendNotice(store.ChangeNotice{CompanyID: c.companyID, AuditIDs: auditIDs})
+}
+
+func (c *cluster) sendNotice(notice store.ChangeNotice) {
+	c.sendNotification(store.ChangeChannel, encodeJSON(c.t, notice))
+}
+
+func encodeJSON(t testing.TB, value any) string {
+	data, err := json.Marshal(value)
+	require.NoError(t, err)
+	return string(data)
+}
+
 // terminateListeners ends the LISTEN sessions of this cluster's own instances.
 func (c *cluster) terminateListeners() {
 	result := c.store.DB.Exec("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = ? AND query LIKE 'LISTEN%'", c.applicationName)
@@ -99,12 +115,16 @@ func (c *cluster) startInstance() *instance {
 		Logger:         slog.New(slog.DiscardHandler),
 	})
 	require.NoError(c.t, err)
-	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		hub.Serve(writer, request, func(status int, _ error) { writer.WriteHeader(status) })
-	}))
+	server := httptest.NewServer(newSocketHandler(hub))
 	c.t.Cleanup(server.Close)
 	c.t.Cleanup(hub.Close)
 	return &instance{cluster: c, hub: hub, server: server}
+}
+
+func newSocketHandler(hub *live.Hub) http.HandlerFunc {
+	return func(writer http.ResponseWriter, request *http.Request) {
+		hub.Serve(writer, request, func(status int, _ error) { writer.WriteHeader(status) })
+	}
 }
 
 type client struct {

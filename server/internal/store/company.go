@@ -2,23 +2,10 @@ package store
 
 import (
 	"context"
-	"log/slog"
-	"strings"
 	"time"
 
 	"gorm.io/gorm"
 )
-
-// ChangeChannel is the NOTIFY channel that announces a committed change. The
-// payload is the company id and then CompanyTx.AnnouncedAuditIDs, separated by spaces.
-const ChangeChannel = "company_changed"
-
-// maxAnnouncedAuditCount keeps a payload below the 8,000 bytes that NOTIFY allows.
-const maxAnnouncedAuditCount = 100
-
-// AccessChannel is the NOTIFY channel on which triggers announce an ended
-// session or a changed membership. The payload is the user id.
-const AccessChannel = "access_changed"
 
 // CompanyTx is a transaction that holds the lock on a company's clock row.
 type CompanyTx struct {
@@ -27,9 +14,8 @@ type CompanyTx struct {
 	Epoch     string
 	// Now is the time at which the lock was acquired, in UTC.
 	Now time.Time
-	// AnnouncedAuditIDs limits the notification to the readers of these audits.
-	// It must stay empty if the transaction can change who reads an audit.
-	AnnouncedAuditIDs []string
+	// Notice is sent after the commit. A writer may narrow it.
+	Notice ChangeNotice
 
 	lastStamp time.Time
 	stamped   bool
@@ -60,13 +46,13 @@ func (s *Store) WriteCompany(ctx context.Context, companyID string, write func(t
 	// The notification reuses the connection. Waiting for another one could
 	// time out while the pool is exhausted.
 	return s.DB.WithContext(ctx).Connection(func(connection *gorm.DB) error {
-		tx := &CompanyTx{CompanyID: companyID}
+		tx := &CompanyTx{CompanyID: companyID, Notice: ChangeNotice{CompanyID: companyID}}
 		err := connection.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 			tx.DB = db
 			return s.RunLocked(tx, write)
 		})
 		if err == nil && tx.stamped {
-			notifyChange(ctx, connection, companyID, tx.AnnouncedAuditIDs)
+			notifyChange(ctx, connection, tx.Notice)
 		}
 		return err
 	})
@@ -90,19 +76,4 @@ func (s *Store) RunLocked(tx *CompanyTx, write func(tx *CompanyTx) error) error 
 		return err
 	}
 	return tx.DB.Exec("UPDATE company_clocks SET last_stamp = ? WHERE company_id = ?", tx.lastStamp, tx.CompanyID).Error
-}
-
-// notifyChange runs outside the write transaction, because NOTIFY inside it
-// would serialize the commits of all companies. The write is already durable,
-// so a failure is only logged.
-func notifyChange(ctx context.Context, connection *gorm.DB, companyID string, auditIDs []string) {
-	payload := companyID
-	if len(auditIDs) > 0 && len(auditIDs) <= maxAnnouncedAuditCount {
-		payload += " " + strings.Join(auditIDs, " ")
-	}
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), connectTimeout)
-	defer cancel()
-	if err := connection.WithContext(ctx).Exec("SELECT pg_notify(?, ?)", ChangeChannel, payload).Error; err != nil {
-		slog.WarnContext(ctx, "change notification failed", "companyId", companyID, "error", err)
-	}
 }

@@ -2,6 +2,7 @@ package store_test
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"slices"
 	"sync"
@@ -90,11 +91,11 @@ func TestOnlyACommittedStampNotifies(t *testing.T) {
 	reserveStamps(t, database, committedID, 1)
 
 	// Other tests share the channel, so their companies may come first.
-	for actual := ""; actual != committedID; {
+	for actual := (store.ChangeNotice{}); actual.CompanyID != committedID; {
 		notification, err := listener.WaitForNotification(ctx)
 		require.NoError(t, err)
-		actual = notification.Payload
-		require.NotContains(t, []string{rolledBackID, unstampedID}, actual)
+		require.NoError(t, json.Unmarshal([]byte(notification.Payload), &actual))
+		require.NotContains(t, []string{rolledBackID, unstampedID}, actual.CompanyID)
 	}
 }
 

@@ -68,14 +68,21 @@ async function assertManagesActions(
   );
 }
 
+/** A verified action is editable only by a change to another `nextStatus`. */
 export async function requireEditableAction(
   tx: Transaction,
   id: string,
+  nextStatus?: CorrectiveAction["status"],
 ): Promise<CorrectiveAction> {
   const action = await requireLiveRecord(tx, "actions", id);
   if (action.ownerId !== tx.userId) {
     await assertManagesActions(tx, action.auditId);
   }
+  assertRule(
+    action.status !== "verified" || (nextStatus ?? "verified") !== "verified",
+    "action_verified",
+    `action ${id} is verified`,
+  );
   return action;
 }
 
@@ -166,7 +173,11 @@ export function updateAction(
   input: { id: string; fields: ActionFields },
 ): Promise<void> {
   return store.write(async (tx) => {
-    const action = await requireEditableAction(tx, input.id);
+    const action = await requireEditableAction(
+      tx,
+      input.id,
+      input.fields.status,
+    );
     const { id, auditId, findingId } = action;
     const fields = getChangedFields<ActionFields>(
       action,

@@ -13,10 +13,11 @@ func (c Company) selectGrants(userID string, role api.Role) *gorm.DB {
 	grants := c.DB.Raw("SELECT id AS audit_id, ?::integer AS access FROM audits WHERE company_id = ?", audit.AccessWrite, c.ID)
 	if role != api.RolePlanner {
 		grants = c.DB.Raw(`
-			SELECT audit_id, access FROM audits, LATERAL (
-				VALUES (id, CAST(@write AS integer)), (previous_audit_id, CAST(@followUp AS integer))
-			) AS assignment (audit_id, access)
-			WHERE company_id = @company AND jsonb_exists(auditor_ids, @user) AND audit_id IS NOT NULL
+			SELECT id AS audit_id, CAST(@write AS integer) AS access FROM audits
+			WHERE company_id = @company AND jsonb_exists(auditor_ids, @user)
+			UNION ALL
+			SELECT previous_audit_id, CAST(@followUp AS integer) FROM audits
+			WHERE company_id = @company AND jsonb_exists(auditor_ids, @user) AND previous_audit_id IS NOT NULL
 			UNION ALL
 			SELECT audit_id, CAST(@actionOwner AS integer) FROM corrective_actions
 			WHERE company_id = @company AND owner_id = @user AND NOT deleted`,

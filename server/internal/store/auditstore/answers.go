@@ -7,6 +7,7 @@ import (
 
 	"clausemark/server/api"
 	"clausemark/server/internal/audit"
+	"clausemark/server/internal/pointers"
 	"clausemark/server/internal/store"
 )
 
@@ -31,10 +32,10 @@ func (t answerTable) Find(company Company, keys []string) ([]*Answer, error) {
 	}
 	// The LIMIT forces one index lookup per key, whatever the statistics say.
 	query := company.DB.Raw(`
-		SELECT answer.* FROM unnest(?::text[]::uuid[], ?::text[]::uuid[]) AS key (audit_id, question_id), LATERAL (
+		SELECT answer.* FROM unnest(?::uuid[], ?::uuid[]) AS key (audit_id, question_id), LATERAL (
 			SELECT `+answerColumns+`, max_score, allow_na, client_id FROM answers
 			WHERE audit_id = key.audit_id AND question_id = key.question_id AND company_id = ? LIMIT 1
-		) AS answer`, toArray(auditIDs), toArray(questionIDs), company.ID)
+		) AS answer`, toUUIDArray(auditIDs), toUUIDArray(questionIDs), company.ID)
 
 	var answers []*Answer
 	var row Answer
@@ -49,25 +50,25 @@ func (t answerTable) Save(tx *store.CompanyTx, answers []*Answer) error {
 	err := tx.DB.Exec(`
 		INSERT INTO answers (company_id, `+answerColumns+`, max_score, allow_na, client_id, changed_at)
 		SELECT ?::uuid, * FROM unnest(
-			?::text[]::uuid[], ?::text[]::uuid[], ?::text[], ?::smallint[], ?::text[], ?::boolean[], ?::integer[],
-			?::text[]::uuid[], ?::text[]::timestamptz[], ?::smallint[], ?::boolean[], ?::text[]::uuid[], ?::timestamptz[])
+			?::uuid[], ?::uuid[], ?::text[], ?::smallint[], ?::text[], ?::boolean[], ?::integer[],
+			?::uuid[], ?::timestamptz[], ?::smallint[], ?::boolean[], ?::uuid[], ?::timestamptz[])
 		ON CONFLICT (audit_id, question_id, company_id) DO UPDATE SET
 			result = excluded.result, score = excluded.score, note = excluded.note, flagged = excluded.flagged,
 			rev = excluded.rev, updated_by = excluded.updated_by, updated_at = excluded.updated_at,
 			client_id = excluded.client_id, changed_at = excluded.changed_at`,
 		tx.CompanyID,
-		toColumnArray(answers, func(answer *Answer) string { return answer.AuditID }),
-		toColumnArray(answers, func(answer *Answer) string { return answer.QuestionID }),
+		toColumnArray(answers, func(answer *Answer) uuidText { return uuidText(answer.AuditID) }),
+		toColumnArray(answers, func(answer *Answer) uuidText { return uuidText(answer.QuestionID) }),
 		toColumnArray(answers, func(answer *Answer) string { return string(answer.Result) }),
 		toColumnArray(answers, func(answer *Answer) *int { return answer.Score }),
 		toColumnArray(answers, func(answer *Answer) string { return answer.Note }),
 		toColumnArray(answers, func(answer *Answer) bool { return answer.Flagged }),
 		toColumnArray(answers, func(answer *Answer) int { return answer.Rev }),
-		toColumnArray(answers, func(answer *Answer) *string { return answer.UpdatedBy }),
-		toColumnArray(answers, func(answer *Answer) string { return answer.UpdatedAt }),
+		toColumnArray(answers, func(answer *Answer) uuidText { return uuidText(pointers.GetOrZero(answer.UpdatedBy)) }),
+		toColumnArray(answers, func(answer *Answer) timestampText { return timestampText(answer.UpdatedAt) }),
 		toColumnArray(answers, func(answer *Answer) *int { return answer.Limits.MaxScore }),
 		toColumnArray(answers, func(answer *Answer) bool { return answer.Limits.AllowNA }),
-		toColumnArray(answers, func(answer *Answer) *string { return answer.ClientID }),
+		toColumnArray(answers, func(answer *Answer) uuidText { return uuidText(pointers.GetOrZero(answer.ClientID)) }),
 		toColumnArray(answers, func(*Answer) time.Time { return tx.NextStamp() }),
 	).Error
 	return t.wrapError("write", err)

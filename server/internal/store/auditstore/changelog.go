@@ -21,9 +21,9 @@ func (c Company) FindLogEntries(changeIDs []string) ([]LogEntry, error) {
 	var entries []LogEntry
 	// The LIMIT forces one index lookup per id, whatever the statistics say.
 	err := c.DB.Raw(`
-		SELECT entry.* FROM unnest(?::text[]::uuid[]) AS change (id), LATERAL (
+		SELECT entry.* FROM unnest(?::uuid[]) AS change (id), LATERAL (
 			SELECT id, author_id, status, reason FROM change_log WHERE id = change.id AND company_id = ? LIMIT 1
-		) AS entry`, toArray(changeIDs), c.ID).Find(&entries).Error
+		) AS entry`, toUUIDArray(changeIDs), c.ID).Find(&entries).Error
 	return entries, err
 }
 
@@ -31,10 +31,10 @@ func (c Company) FindLogEntries(changeIDs []string) ([]LogEntry, error) {
 func AppendToLog(tx *store.CompanyTx, clientID string, entries []LogEntry) error {
 	return tx.DB.Exec(`
 		INSERT INTO change_log (company_id, client_id, received_at, id, author_id, status, reason, payload)
-		SELECT ?::uuid, ?::uuid, ?::timestamptz, * FROM unnest(?::text[]::uuid[], ?::text[]::uuid[], ?::text[], ?::text[], ?::bytea[])`,
+		SELECT ?::uuid, ?::uuid, ?::timestamptz, * FROM unnest(?::uuid[], ?::uuid[], ?::text[], ?::text[], ?::bytea[])`,
 		tx.CompanyID, clientID, tx.Now,
-		toColumnArray(entries, func(entry LogEntry) string { return entry.ID }),
-		toColumnArray(entries, func(entry LogEntry) string { return entry.AuthorID }),
+		toColumnArray(entries, func(entry LogEntry) uuidText { return uuidText(entry.ID) }),
+		toColumnArray(entries, func(entry LogEntry) uuidText { return uuidText(entry.AuthorID) }),
 		toColumnArray(entries, func(entry LogEntry) string { return string(entry.Status) }),
 		toColumnArray(entries, func(entry LogEntry) string { return string(entry.Reason) }),
 		toColumnArray(entries, func(entry LogEntry) []byte { return entry.Payload }),

@@ -34,9 +34,9 @@ func RestampAudits(tx *store.CompanyTx, auditIDs []string) error {
 			UPDATE `+layout.name+` AS target SET changed_at = ?::timestamptz + (row_number - 1) * interval '1 microsecond'
 			FROM (
 				SELECT ctid, row_number() OVER (ORDER BY changed_at) FROM `+layout.name+`
-				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(ARRAY(SELECT unnest(?::text[]::uuid[])))
+				WHERE company_id = ? AND `+layout.auditColumn+` = ANY(ARRAY(SELECT unnest(?::uuid[])))
 			) AS numbered
-			WHERE target.ctid = numbered.ctid`, firstStamp, tx.CompanyID, toArray(auditIDs))
+			WHERE target.ctid = numbered.ctid`, firstStamp, tx.CompanyID, toUUIDArray(auditIDs))
 		if update.Error != nil {
 			return layout.wrapError("restamp", update.Error)
 		}

@@ -18,36 +18,100 @@ const (
 	smallPageRowCount = 100
 )
 
-// PageRequest selects the rows stamped after Since.
+// PageRequest selects the rows stamped after Since that a user may read.
 type PageRequest struct {
 	Since       time.Time
 	MaxRowCount int
-	// AuditIDs limits the page to these audits, unless IncludesAllAudits.
-	AuditIDs          []string
-	IncludesAllAudits bool
+	UserID      string
+	Role        api.Role
+	// KnowsVisibleAudits reports that the user has the visible audits as of Since.
+	KnowsVisibleAudits bool
 }
 
 // Page is the next run of rows in stamp order.
 type Page struct {
-	Records   api.Records
+	Records api.Records
+	// LastStamp is the zero time if the page covers no row.
 	LastStamp time.Time
 	HasMore   bool
+	// VisibleAuditIDs is nil if they are known to be the same as at Since.
+	VisibleAuditIDs []string
 }
+
+// auditFilter limits query to the rows whose auditColumn holds a readable audit.
+type auditFilter func(query *gorm.DB, auditColumn string) *gorm.DB
 
 // ReadPage returns one page. c.DB must be a REPEATABLE READ transaction.
 func (c Company) ReadPage(request PageRequest) (Page, error) {
-	ranges, err := c.findPageRanges(request)
+	// If all of the company's new rows fit, no filter can move the page's end.
+	ranges, err := c.mergeStamps(request.Since, min(request.MaxRowCount, smallPageRowCount), keepAllAudits)
 	if err != nil {
-		return Page{}, fmt.Errorf("find the end of the page: %w", err)
+		return Page{}, err
 	}
-	page := Page{Records: NewRecords(), LastStamp: request.Since}
+	isSmall := !slices.ContainsFunc(ranges, func(r pageRange) bool { return !r.IsInPage })
+	if isSmall && request.KnowsVisibleAudits && !slices.ContainsFunc(ranges, pageRange.canChangeAccess) {
+		return c.readRanges(request.Since, ranges, c.filterByGrants(request))
+	}
+
+	auditIDs, err := c.ListVisibleAuditIDs(request.UserID, request.Role)
+	if err != nil {
+		return Page{}, err
+	}
+	filter := filterByList(request.Role, auditIDs)
+	if !isSmall {
+		if ranges, err = c.mergeStamps(request.Since, request.MaxRowCount, filter); err != nil {
+			return Page{}, err
+		}
+	}
+	page, err := c.readRanges(request.Since, ranges, filter)
+	page.VisibleAuditIDs = auditIDs
+	return page, err
+}
+
+func keepAllAudits(query *gorm.DB, _ string) *gorm.DB { return query }
+
+// filterByGrants looks up each row's audit, so its cost does not grow with the company.
+func (c Company) filterByGrants(request PageRequest) auditFilter {
+	if request.Role == api.RolePlanner {
+		return keepAllAudits
+	}
+	return func(query *gorm.DB, auditColumn string) *gorm.DB {
+		// A scalar subquery is never planned as a join, which would read all grants.
+		return query.Where("(?)", c.selectGrants(request.UserID, request.Role).Select("true").Where("grants.audit_id = "+auditColumn).Limit(1))
+	}
+}
+
+func filterByList(role api.Role, auditIDs []string) auditFilter {
+	if role == api.RolePlanner {
+		return keepAllAudits
+	}
+	return func(query *gorm.DB, auditColumn string) *gorm.DB {
+		// IS TRUE makes this a hashed filter on the cursor index. As a join, it
+		// could read and sort all rows of the audits for each page.
+		return query.Where("("+auditColumn+" IN (SELECT unnest(?::uuid[]))) IS TRUE", toUUIDArray(auditIDs))
+	}
+}
+
+// pageRange tells up to which stamp a table has rows in the page, or past it.
+type pageRange struct {
+	TableIndex int
+	IsInPage   bool
+	LastStamp  time.Time
+}
+
+func (r pageRange) canChangeAccess() bool {
+	return slices.Contains(accessTables, syncedTables[r.TableIndex].getLayout().name)
+}
+
+func (c Company) readRanges(since time.Time, ranges []pageRange, filter auditFilter) (Page, error) {
+	page := Page{Records: NewRecords()}
 	for _, pageRange := range ranges {
 		if !pageRange.IsInPage {
 			page.HasMore = true
 			continue
 		}
 		table := syncedTables[pageRange.TableIndex]
-		query := c.selectChangedRows(table.getLayout(), request).Where("changed_at <= ?", pageRange.LastStamp)
+		query := c.selectChangedRows(table.getLayout(), since, filter).Where("changed_at <= ?", pageRange.LastStamp)
 		if err := table.appendRows(query, &page.Records); err != nil {
 			return Page{}, err
 		}
@@ -58,37 +122,16 @@ func (c Company) ReadPage(request PageRequest) (Page, error) {
 	return page, nil
 }
 
-type pageRange struct {
-	TableIndex int
-	IsInPage   bool
-	LastStamp  time.Time
-}
-
-// findPageRanges tells which tables have rows in the page and up to which stamp,
-// so that no other table is read.
-func (c Company) findPageRanges(request PageRequest) ([]pageRange, error) {
-	if !request.IncludesAllAudits {
-		// Binding the audit ids for every table costs more than a small page.
-		// If all of the company's new rows fit, the filter cannot move the page's end.
-		ranges, err := c.mergeStamps(PageRequest{
-			Since: request.Since, MaxRowCount: min(request.MaxRowCount, smallPageRowCount), IncludesAllAudits: true,
-		})
-		if err != nil || !slices.ContainsFunc(ranges, func(pageRange pageRange) bool { return !pageRange.IsInPage }) {
-			return ranges, err
-		}
-	}
-	return c.mergeStamps(request)
-}
-
-// mergeStamps merges the stamps of all tables in one statement.
-func (c Company) mergeStamps(request PageRequest) ([]pageRange, error) {
-	arguments := []any{request.MaxRowCount, maxPageBytes}
+// mergeStamps merges the stamps of all tables in one statement, so that only the
+// tables with new rows are read afterwards.
+func (c Company) mergeStamps(since time.Time, maxRowCount int, filter auditFilter) ([]pageRange, error) {
+	arguments := []any{maxRowCount, maxPageBytes}
 	branches := make([]string, len(syncedTables))
 	for index, table := range syncedTables {
 		layout := table.getLayout()
 		columns := fmt.Sprintf("%d AS table_index, changed_at, %s AS byte_count", index, layout.byteCount)
 		branches[index] = "(?)"
-		arguments = append(arguments, c.selectChangedRows(layout, request).Select(columns).Limit(request.MaxRowCount+1))
+		arguments = append(arguments, c.selectChangedRows(layout, since, filter).Select(columns).Limit(maxRowCount+1))
 	}
 	var ranges []pageRange
 	err := c.DB.Raw(`
@@ -98,16 +141,17 @@ func (c Company) mergeStamps(request PageRequest) ([]pageRange, error) {
 			FROM (`+strings.Join(branches, " UNION ALL ")+` ORDER BY changed_at LIMIT ?) AS candidates
 			WINDOW stamps AS (ORDER BY changed_at ROWS UNBOUNDED PRECEDING)
 		) AS numbered
-		GROUP BY table_index, is_in_page`, append(arguments, request.MaxRowCount+1)...).Find(&ranges).Error
-	return ranges, err
+		GROUP BY table_index, is_in_page`, append(arguments, maxRowCount+1)...).Find(&ranges).Error
+	if err != nil {
+		return nil, fmt.Errorf("find the end of the page: %w", err)
+	}
+	return ranges, nil
 }
 
-func (c Company) selectChangedRows(layout tableLayout, request PageRequest) *gorm.DB {
-	query := c.selectFrom(layout.name).Where("changed_at > ?", request.Since).Order("changed_at")
-	if layout.auditColumn != "" && !request.IncludesAllAudits {
-		// IS TRUE makes this a hashed filter on the cursor index. As a join, it
-		// could read and sort all rows of the audits for each page.
-		query = query.Where("("+layout.auditColumn+" IN (SELECT unnest(?::text[]::uuid[]))) IS TRUE", toArray(request.AuditIDs))
+func (c Company) selectChangedRows(layout tableLayout, since time.Time, filter auditFilter) *gorm.DB {
+	query := c.selectFrom(layout.name).Where("changed_at > ?", since).Order("changed_at")
+	if layout.auditColumn == "" {
+		return query
 	}
-	return query
+	return filter(query, layout.name+"."+layout.auditColumn)
 }

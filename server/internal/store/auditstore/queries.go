@@ -47,9 +47,9 @@ func (c Company) ReadAuditContent(auditID string) (api.Records, error) {
 func (c Company) FilterAuditsWithToDo(auditIDs []string) ([]string, error) {
 	var filtered []string
 	err := c.DB.Raw(`
-		SELECT audit.id FROM unnest(?::text[]::uuid[]) AS audit (id), LATERAL (
+		SELECT audit.id FROM unnest(?::uuid[]) AS audit (id), LATERAL (
 			SELECT FROM answers WHERE audit_id = audit.id AND company_id = ? AND result = 'none' LIMIT 1
-		) AS to_do`, toArray(auditIDs), c.ID).Find(&filtered).Error
+		) AS to_do`, toUUIDArray(auditIDs), c.ID).Find(&filtered).Error
 	return filtered, err
 }
 

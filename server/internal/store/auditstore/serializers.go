@@ -5,7 +5,6 @@ import (
 	"reflect"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm/schema"
 
 	"clausemark/server/api"
@@ -34,23 +33,4 @@ func (timeSerializer) Value(_ context.Context, _ *schema.Field, _ reflect.Value,
 		return nil, nil
 	}
 	return text.String(), nil
-}
-
-// toArray binds elements as one array parameter. GORM would expand a slice into
-// one parameter per element, which is slow and fails past 65,535.
-//
-// Bind strings as ?::text[] and cast from there. For any other element type pgx
-// first formats an error for the binary encoding, and then falls back to text.
-func toArray[Element any](elements []Element) pgtype.Array[Element] {
-	dimensions := []pgtype.ArrayDimension{{Length: int32(len(elements)), LowerBound: 1}}
-	return pgtype.Array[Element]{Elements: elements, Dims: dimensions, Valid: true}
-}
-
-// toColumnArray binds one field of each of rows as an array parameter.
-func toColumnArray[Row, Element any](rows []Row, getElement func(Row) Element) pgtype.Array[Element] {
-	elements := make([]Element, len(rows))
-	for index, row := range rows {
-		elements[index] = getElement(row)
-	}
-	return toArray(elements)
 }

@@ -54,6 +54,8 @@ var (
 	syncedTables = []syncedTable{
 		members, Systems, Templates, Audits, Answers, Findings, Actions, Evidences, Signatures, Snapshots, LateChanges,
 	}
+	// accessTables names the tables that decide who may read an audit.
+	accessTables = []string{members.name, Audits.name, Actions.name}
 )
 
 // tableLayout describes a table to the statements that span all synced tables.
@@ -86,9 +88,9 @@ func (t modelTable[Model]) Find(company Company, keys []string) ([]Model, error)
 	var models []Model
 	// The LIMIT forces one index lookup per key, whatever the statistics say.
 	err := company.DB.Raw(`
-		SELECT record.* FROM unnest(?::text[]::uuid[]) AS key (value), LATERAL (
+		SELECT record.* FROM unnest(?::uuid[]) AS key (value), LATERAL (
 			SELECT * FROM `+t.name+` WHERE company_id = ? AND `+t.keyColumn+` = key.value LIMIT 1
-		) AS record`, toArray(keys), company.ID).Find(&models).Error
+		) AS record`, toUUIDArray(keys), company.ID).Find(&models).Error
 	return models, t.wrapError("read", err)
 }
 

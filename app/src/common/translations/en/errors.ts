@@ -34,6 +34,7 @@ export const errors = {
   audit_closed: "The audit is closed.",
   audit_cancelled: "The audit was cancelled.",
   audit_started: "The audit has started, so its checklist cannot change.",
+  action_verified: "The action is verified. Reopen it to make changes.",
   audit_has_work: "The audit already holds work, so it cannot be cancelled.",
   in_use: "An audit uses this, so it cannot be deleted.",
   content_changed:

@@ -39,6 +39,7 @@ export const errors: Translation<typeof english> = {
   audit_closed: "La auditoría está cerrada.",
   audit_cancelled: "La auditoría se canceló.",
   audit_started: "La auditoría ya empezó y su lista no se puede cambiar.",
+  action_verified: "La acción ya está verificada. Reábrela para modificarla.",
   audit_has_work: "La auditoría ya contiene trabajo y no se puede cancelar.",
   in_use: "Una auditoría lo utiliza y no se puede eliminar.",
   content_changed:
