@@ -1,8 +1,8 @@
 import { setImmediate } from "node:timers/promises";
 
 import { type AxiosAdapter, getAdapter } from "axios";
+import pLimit from "p-limit";
 
-import { createSerialQueue } from "@/domain/serialQueue";
 import type { FileTransfer } from "@/platform/media/FileTransfer";
 import type { PushRequest, PushResponse } from "@/sync/SyncTransport";
 
@@ -29,7 +29,7 @@ export class FaultyNetwork {
   /** Runs after the server has answered and before the app has the response. */
   onResponseInFlight?: () => Promise<void>;
   private requestCount = 0;
-  private readonly enqueue = createSerialQueue();
+  private readonly enqueue = pLimit(1);
 
   constructor(
     private readonly simulation: Simulation,

@@ -1,8 +1,8 @@
 import { DrizzleQueryError, max } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import pLimit from "p-limit";
 
 import type { Role } from "@/domain/records";
-import { createSerialQueue } from "@/domain/serialQueue";
 import type { SqlConnection, SqlValue } from "@/platform/core/SqlConnection";
 
 import { migrate } from "./migrate";
@@ -111,7 +111,7 @@ export async function openLocalStore(
   const memory = await loadMemory(db);
   const listeners = new Set<(commit: Commit) => void>();
   let state = await loadSyncState(db, options);
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
 
   function serialize<Result>(task: () => Promise<Result>): Promise<Result> {
     return enqueue(task).catch(rethrowWithoutParameters);

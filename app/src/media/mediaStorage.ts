@@ -1,5 +1,6 @@
+import pLimit from "p-limit";
+
 import type { EvidenceFile, MediaType } from "@/domain/records";
-import { createSerialQueue } from "@/domain/serialQueue";
 import type { ImageFile, JpegOptions } from "@/platform/media/ImageProcessor";
 import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
@@ -40,7 +41,7 @@ export function createMediaStorage(
   { files, images }: Pick<MediaPlatform, "files" | "images">,
   encryptedFiles: EncryptedFiles,
 ): MediaStorage {
-  const enqueueDecoding = createSerialQueue();
+  const enqueueDecoding = pLimit(1);
   let copyCount = 0;
 
   async function assertFreeSpace(byteSize: number): Promise<void> {

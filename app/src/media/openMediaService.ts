@@ -1,7 +1,7 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import type { CompanyApi } from "@/api/companyApi";
-import { createSerialQueue } from "@/domain/serialQueue";
 
 import {
   discardPendingCaptures,
@@ -64,7 +64,7 @@ export async function openMediaService({
   const downloader = createDownloader(context);
   const photoReader = createPhotoReader(context);
   // Captures keep their order, and one is in progress at a time.
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const closing = new AbortController();
   const withClosing = (signal: AbortSignal): AbortSignal =>
     AbortSignal.any([signal, closing.signal]);

@@ -1,5 +1,6 @@
+import pLimit from "p-limit";
+
 import { getMediaFile } from "@/database/repositories/media";
-import { createSerialQueue } from "@/domain/serialQueue";
 
 import type { MediaContext } from "./MediaContext";
 import type { MediaReader } from "./MediaService";
@@ -12,8 +13,8 @@ export function createPhotoReader({
   storage,
 }: MediaContext): Pick<MediaReader, "getThumbnailUri" | "readPhotoBase64"> {
   const thumbnailUris = new Map<string, string>();
-  const enqueueThumbnail = createSerialQueue();
-  const enqueuePhoto = createSerialQueue();
+  const enqueueThumbnail = pLimit(1);
+  const enqueuePhoto = pLimit(1);
 
   return {
     getThumbnailUri: ({ id }) =>

@@ -1,9 +1,9 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import { ApiError } from "@/api/ApiError";
 import { createHttpClient } from "@/api/httpClient";
 import { createPublicApi } from "@/api/publicApi";
-import { createSerialQueue } from "@/domain/serialQueue";
 import type { CorePlatform } from "@/platform/core/CorePlatform";
 import type { MediaPlatform } from "@/platform/media/MediaPlatform";
 
@@ -56,7 +56,7 @@ export const createSessionManager = ({
   const context: SessionContext = { core, media, http, storage, preferences };
   const store = createStore<SessionState>(() => ({ status: "starting" }));
   const publishState = (state: SessionState) => store.setState(state, true);
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   let current: UserSession | null = null;
 
   const getSession = (): UserSession => {
