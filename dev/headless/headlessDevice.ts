@@ -44,6 +44,7 @@ export interface HeadlessDeviceOptions {
 export interface HeadlessDevice {
   store: LocalStore;
   api: CompanyApi;
+  user: HeadlessUser;
   media: MediaService;
   /** Online, with automatic sync off. */
   engine: SyncEngine;
@@ -127,6 +128,7 @@ export async function openHeadlessDevice({
   return {
     store,
     api,
+    user,
     media,
     engine,
     async sync() {

@@ -16,8 +16,6 @@ export interface CompanyApi {
   /** The API address, without a trailing slash. */
   baseUrl: string;
   companyId: string;
-  /** For the live socket, which sends the token in its first message. */
-  withSessionToken: Authorizer;
   /**
    * For file transfers, which bypass axios. `send` reports a refusal by
    * throwing the result of `createResponseError`.
@@ -88,7 +86,6 @@ export const createCompanyApi = ({
   return {
     baseUrl: http.baseUrl,
     companyId,
-    withSessionToken: authorize,
     withHeaders,
     pullRecords: (params, options) =>
       send({ method: "GET", url: "/sync", params, ...toSyncRequest(options) }),

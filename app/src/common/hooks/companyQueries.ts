@@ -11,7 +11,7 @@ import {
   listTemplates,
   type TemplateSummary,
 } from "@/database/repositories/templates";
-import type { Member } from "@/domain/records";
+import type { Audit, Member } from "@/domain/records";
 
 import { useStoreQuery } from "./useStoreQuery";
 
@@ -53,4 +53,20 @@ export function useTemplates(): UseQueryResult<TemplateSummary[]> {
     entities: ["templates", "audits"],
     read: listTemplates,
   });
+}
+
+/** Returns a function from an audit to its auditors' names, the lead marked. */
+export function useAuditorNames(): (
+  audit: Pick<Audit, "auditorIds" | "leadAuditorId">,
+) => string {
+  const { t } = useTranslation("audits");
+  const getMemberName = useMemberName();
+  return ({ auditorIds, leadAuditorId }) =>
+    auditorIds
+      .map((id) =>
+        id === leadAuditorId
+          ? t("detail.lead", { name: getMemberName(id) })
+          : getMemberName(id),
+      )
+      .join(", ");
 }

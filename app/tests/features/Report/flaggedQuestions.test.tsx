@@ -19,6 +19,7 @@ const context: TextContext = {
   formatter: createFormatter("en", i18next.t),
   companyName: "Sample Manufacturing",
   getMemberName: () => "Lead Auditor",
+  getAuditorNames: () => "Lead Auditor",
 };
 
 /** A negative answer, a manually flagged one and one that is neither. */

@@ -209,6 +209,18 @@ describe("closing the invitation dialog", () => {
     expect(await screen.findByLabelText("E-mail")).toHaveDisplayValue("");
   });
 
+  test("by a tap outside asks first", async () => {
+    await renderTeam();
+    await pressButton("Invite");
+    await fillField("E-mail", "safety@");
+
+    await fireEvent.press(
+      screen.getByLabelText("Dismiss", { includeHiddenElements: true }),
+    );
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
   test("asks nothing when nothing was typed", async () => {
     await closeDialogWith("");
 

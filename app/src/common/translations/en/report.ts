@@ -38,7 +38,6 @@ export const report = {
     checklist: "Checklist",
     version: "{{name}} · version {{version}}",
     auditors: "Auditors",
-    lead: "{{name}} (lead)",
   },
   fields: {
     conclusion: "Conclusion",

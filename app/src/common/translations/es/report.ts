@@ -42,7 +42,6 @@ export const report: Translation<typeof english> = {
     checklist: "Lista de verificación",
     version: "{{name}} · versión {{version}}",
     auditors: "Auditores",
-    lead: "{{name}} (líder)",
   },
   fields: {
     conclusion: "Conclusión",

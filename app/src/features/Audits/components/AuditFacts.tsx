@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/common/components/Card";
 import { DetailRow } from "@/common/components/DetailRow";
 import { useSignatures } from "@/common/hooks/auditQueries";
-import { useMemberName } from "@/common/hooks/companyQueries";
+import { useAuditorNames } from "@/common/hooks/companyQueries";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import type { AuditDetail } from "@/database/repositories/auditQueries";
 
@@ -13,14 +13,9 @@ import { PreviousAuditLink } from "./PreviousAuditLink";
 export function AuditFacts({ audit }: { audit: AuditDetail }): ReactNode {
   const { t } = useTranslation("audits");
   const { formatDateRange } = useFormatter();
-  const getMemberName = useMemberName();
+  const getAuditorNames = useAuditorNames();
   const signerNames =
     useSignatures(audit.id).data?.map(({ operatorName }) => operatorName) ?? [];
-  const auditorNames = audit.auditorIds.map((id) =>
-    id === audit.leadAuditorId
-      ? t("detail.lead", { name: getMemberName(id) })
-      : getMemberName(id),
-  );
   return (
     <Card gap={14}>
       <DetailRow
@@ -36,7 +31,7 @@ export function AuditFacts({ audit }: { audit: AuditDetail }): ReactNode {
       <DetailRow
         icon="account-multiple-outline"
         label={t("detail.auditors")}
-        value={auditorNames.join(", ")}
+        value={getAuditorNames(audit)}
       />
       {audit.template && (
         <DetailRow

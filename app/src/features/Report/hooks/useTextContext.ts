@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useMemberName } from "@/common/hooks/companyQueries";
+import { useAuditorNames, useMemberName } from "@/common/hooks/companyQueries";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 
@@ -12,5 +12,6 @@ export function useTextContext(): TextContext {
     formatter: useFormatter(),
     companyName: useWorkspace().company.name,
     getMemberName: useMemberName(),
+    getAuditorNames: useAuditorNames(),
   };
 }

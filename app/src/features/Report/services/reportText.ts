@@ -6,7 +6,7 @@ import { formatDuration } from "@/common/format/formatDuration";
 import { getActionOwnerName, RESPONSE_FIELDS } from "@/domain/actions";
 import { isFlagged } from "@/domain/answers";
 import type { Score } from "@/domain/progress";
-import type { CorrectiveAction } from "@/domain/records";
+import type { Audit, CorrectiveAction } from "@/domain/records";
 
 import type {
   Report,
@@ -33,6 +33,7 @@ export interface TextContext {
   formatter: Formatter;
   companyName: string;
   getMemberName: (userId: string | null) => string;
+  getAuditorNames: (audit: Audit) => string;
 }
 
 export interface LabeledText {
@@ -51,13 +52,8 @@ function hasValue({ value }: LabeledText): boolean {
 
 export function listFacts(
   { audit, systemName }: Report,
-  { t, formatter, companyName, getMemberName }: TextContext,
+  { t, formatter, companyName, getAuditorNames }: TextContext,
 ): (LabeledText & { icon: IconName })[] {
-  const auditorNames = audit.auditorIds.map((id) =>
-    id === audit.leadAuditorId
-      ? t("facts.lead", { name: getMemberName(id) })
-      : getMemberName(id),
-  );
   const facts: (LabeledText & { icon: IconName })[] = [
     { icon: "domain", label: t("facts.company"), value: companyName },
     { icon: "map-marker-outline", label: t("facts.site"), value: audit.site },
@@ -79,7 +75,7 @@ export function listFacts(
     {
       icon: "account-multiple-outline",
       label: t("facts.auditors"),
-      value: auditorNames.join(", "),
+      value: getAuditorNames(audit),
     },
   ];
   return facts.filter(hasValue);
