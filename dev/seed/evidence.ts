@@ -10,6 +10,9 @@ import { createUpsert } from "./createUpsert";
 import { getTimestamp } from "./dates";
 import { getQuestion } from "./templates";
 
+const PHOTO_PATH = path.join(__dirname, "images/gauge.jpg");
+const PHOTO_TYPE = "image/jpeg";
+
 type EvidencePayload = Schemas["EvidencePayload"];
 
 type EvidenceDraft = { questionNumber: number } & Partial<
@@ -55,30 +58,38 @@ export function createTextEvidence(
   });
 }
 
-/** Uploads a drawing of a pressure gauge and returns the evidence id. */
-export async function createPhotoEvidence(
+/** Pushes a photo's record without its file and returns the evidence id. */
+export async function createPhotoRecord(
   client: ApiClient,
   audit: SeededAudit,
   draft: EvidenceDraft,
 ): Promise<string> {
-  const mimeType = "image/jpeg";
-  const bytes = await readFile(path.join(__dirname, "images/gauge.jpg"));
-  const evidenceId = await createEvidence(client, audit, draft, {
+  const bytes = await readFile(PHOTO_PATH);
+  return createEvidence(client, audit, draft, {
     kind: "photo",
     text: null,
     file: {
-      mimeType,
+      mimeType: PHOTO_TYPE,
       byteSize: bytes.length,
       sha256: createHash("sha256").update(bytes).digest("hex"),
       width: 1024,
       height: 768,
     },
   });
+}
 
+/** Uploads a drawing of a pressure gauge and returns the evidence id. */
+export async function createPhotoEvidence(
+  client: ApiClient,
+  audit: SeededAudit,
+  draft: EvidenceDraft,
+): Promise<string> {
+  const evidenceId = await createPhotoRecord(client, audit, draft);
+  const bytes = await readFile(PHOTO_PATH);
   const form = new FormData();
   form.set("auditId", audit.id);
   form.set("evidenceId", evidenceId);
-  form.set("file", new File([bytes], "gauge.jpg", { type: mimeType }));
+  form.set("file", new File([bytes], "gauge.jpg", { type: PHOTO_TYPE }));
   await client.send("POST", "/media", form);
   return evidenceId;
 }

@@ -35,6 +35,13 @@ const walkThroughProgramme: Walkthrough = async ({
 
   await app.closeDialog();
   await app.goBack();
+  await app.chooseOption(`${actions.list.filters.toVerify} {{count}}`);
+  await app.pressRow("Send a monthly list");
+  await app.pressButton(actions.steps.verify);
+  await showScene("action-verify", actions.steps.verifyMessage);
+
+  await app.closeDialog();
+  await app.goBack();
   await app.chooseOption(`${actions.list.filters.finished} {{count}}`);
   await app.pressRow("Fit a new hinge");
   await showScene("action-verified", actions.detail.locked);

@@ -70,7 +70,12 @@ const walkThroughQuestions: Walkthrough = async ({
   await app.pressMenuItem(findings.delete);
   await showScene("finding-delete", findings.deleteMessage);
 
+  await app.pressButton(findings.delete);
+  await app.pressButton(findings.deleted_one);
+  await showScene("findings-deleted", findings.deletedHint);
+
   await app.closeDialog();
+  await app.chooseOption(common.result.positive);
   await app.pressButton(`${common.findings} {{count}}`);
   await app.pressButton(findings.addGeneral);
   await showScene("findings-general", findings.generalHint);

@@ -1,4 +1,6 @@
-import { signAudit } from "../support";
+import { createPhotoRecord } from "../../dev/seed/evidence";
+import { expect, signAudit } from "../support";
+import { holdImageEncoding } from "./holdImageEncoding";
 import { loadDemoAudit } from "./sceneData";
 import type { Walkthrough } from "./walkthrough";
 
@@ -11,6 +13,9 @@ const walkThroughReport: Walkthrough = async ({
   const { check, editor, signatures, signing, close, checklist } = text.report;
   const unfinishedAudit = await loadDemoAudit(company, "inProgress");
   const completedAudit = await loadDemoAudit(company, "completed");
+  await createPhotoRecord(company.auditor, unfinishedAudit, {
+    questionNumber: 1,
+  });
   await signAudit(company.planner, completedAudit);
   await app.signIn(company.planner);
   await app.pressRow(unfinishedAudit.title);
@@ -27,7 +32,22 @@ const walkThroughReport: Walkthrough = async ({
   await app.pressButton(text.common.save);
   await showScene("signature-invalid", signing.padEmpty);
 
+  await app.fillField(signing.name, "Line Supervisor");
   await app.goBack();
+  await showScene("signature-discard", signing.discardTitle);
+
+  await app.pressButton(signing.discard);
+  // The export pauses only at a photo that has been downloaded.
+  const photo = app.getControl("button", "{{kind}}, Gauge PG-204{{caption}}");
+  await expect(photo.locator("img")).toBeAttached();
+  const resumeEncoding = await holdImageEncoding(app.page);
+  await app.pressButton(text.report.export.share);
+  await showScene("report-export", text.report.export.photoProgress);
+
+  await resumeEncoding();
+  await showScene("report-missing-photos", text.report.export.missingTitle_one);
+
+  await app.closeDialog();
   await app.chooseOption(`${checklist} {{count}}`);
   await showScene("report-checklist", "Production planning");
 
