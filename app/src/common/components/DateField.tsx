@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ThemeProvider, useTheme as usePaperTheme } from "react-native-paper";
 import { Calendar } from "react-native-paper-dates";
 
 import { parseCalendarDate } from "@/common/format/calendarDate";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useServices } from "@/common/hooks/useServices";
+import { textVariants } from "@/common/theme/tokens";
 import { toCalendarDate } from "@/domain/time";
 
 import { Dialog } from "./Dialog";
@@ -21,6 +23,22 @@ interface DateFieldProps extends Pick<
   /** `YYYY-MM-DD`, or empty. */
   value: string;
   onChange: (value: string) => void;
+}
+
+/** `Calendar` takes its text styles from the theme, and fades the month's name. */
+function CalendarTheme({ children }: { children: ReactNode }): ReactNode {
+  const baseTheme = usePaperTheme();
+  const { colors, fonts } = baseTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...colors, onSurfaceVariant: colors.onSurface },
+    fonts: {
+      ...fonts,
+      bodySmall: { ...fonts.bodySmall, ...textVariants.bodyStrong },
+      titleSmall: { ...fonts.titleSmall, ...textVariants.heading },
+    },
+  };
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
 
 export function DateField({
@@ -62,14 +80,16 @@ export function DateField({
           onDismiss={() => setIsOpen(false)}
         >
           <View style={styles.calendar}>
-            <Calendar
-              mode="single"
-              locale={i18n.language}
-              // The only other start that `Calendar` offers is Sunday.
-              startWeekOnMonday={device.getFirstWeekday() === MONDAY}
-              date={value ? parseCalendarDate(value) : undefined}
-              onChange={selectDate}
-            />
+            <CalendarTheme>
+              <Calendar
+                mode="single"
+                locale={i18n.language}
+                // The only other start that `Calendar` offers is Sunday.
+                startWeekOnMonday={device.getFirstWeekday() === MONDAY}
+                date={value ? parseCalendarDate(value) : undefined}
+                onChange={selectDate}
+              />
+            </CalendarTheme>
           </View>
         </Dialog>
       )}
@@ -78,4 +98,6 @@ export function DateField({
 }
 
 // The calendar fills its parent. This height fits a month of six weeks.
-const styles = StyleSheet.create({ calendar: { height: 440 } });
+const styles = StyleSheet.create({
+  calendar: { height: 440 },
+});

@@ -9,6 +9,7 @@ export { EvidencePanel } from "./components/EvidencePanel";
 export { EvidenceThumbnail } from "./components/EvidenceThumbnail";
 export { useCaptureRecovery } from "./hooks/useCaptureRecovery";
 export { KIND_ICONS } from "./services/evidenceKinds";
+export { useEvidence } from "./hooks/useEvidence";
 
 export const evidenceScreens: StackScreens = {
   Camera: CameraScreen,

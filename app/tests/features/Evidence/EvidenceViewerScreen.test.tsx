@@ -1,9 +1,11 @@
 import {
   fireEvent,
+  renderHook,
   screen,
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
+import { useAudioPlayer } from "expo-audio";
 
 import { reviseEvidence } from "@/database/repositories/evidence";
 import { saveFinding } from "@/database/repositories/findings";
@@ -104,6 +106,21 @@ test("Next moves to the question's audio, ready to play", async () => {
 
   await screen.findByRole("button", { name: "Play" });
   expect(screen.getByText("1:05")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Forward 10 seconds", 10],
+  ["Back 10 seconds", 0],
+])("%s from the start of audio seeks to %i s", async (button, expectedSec) => {
+  const device = await createEvidenceDevice();
+  await device.openScreen("EvidenceViewer", await device.saveAudio());
+  await layOutStage("media-stage");
+  const { result } = await renderHook(() => useAudioPlayer());
+  const seekTo = jest.spyOn(result.current, "seekTo").mockResolvedValue();
+
+  await pressButton(button);
+
+  expect(seekTo).toHaveBeenLastCalledWith(expectedSec);
 });
 
 test("a transcript is stored only once it is confirmed", async () => {

@@ -82,6 +82,7 @@ export const auth = {
   },
   noCompany: {
     title: "Choose a company",
+    joinTitle: "Join a company",
     message:
       "{{email}} is not a member of any company. Ask a planner for an invitation.",
     removed: "You are no longer a member of {{company}}.",

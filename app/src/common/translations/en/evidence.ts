@@ -132,6 +132,8 @@ export const evidence = {
     zoom: "Zoom",
     play: "Play",
     pause: "Pause",
+    rewind: "Back 10 seconds",
+    forward: "Forward 10 seconds",
     position: "Playback position",
     downloading: "Downloading",
     caption: "Caption",

@@ -43,6 +43,7 @@ export const sync = {
     discardMessage:
       "It is removed from this device for good. Copy any text that you still need first.",
     uploading: "Sending the file",
+    editedAt: "Edited {{time}}",
     size: "{{megabytes, number}} MB",
   },
   refused: {

@@ -92,6 +92,7 @@ export const auth: Translation<typeof english> = {
   },
   noCompany: {
     title: "Elige una empresa",
+    joinTitle: "Únete a una empresa",
     message:
       "{{email}} no pertenece a ninguna empresa. Pide una invitación a un planificador.",
     removed: "Ya no eres miembro de {{company}}.",

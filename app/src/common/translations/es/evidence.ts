@@ -113,10 +113,10 @@ export const evidence: Translation<typeof english> = {
       label: "Etiqueta",
     },
     hint: {
-      pen: "Dibuja sobre la foto",
-      arrow: "Arrastra hacia el detalle",
-      rectangle: "Arrastra alrededor del detalle",
-      label: "Toca donde va la etiqueta",
+      pen: "Dibuja en la foto",
+      arrow: "Arrastra al detalle",
+      rectangle: "Rodea el detalle",
+      label: "Toca para colocarla",
     },
     colors: "Color",
     color: {
@@ -141,6 +141,8 @@ export const evidence: Translation<typeof english> = {
     zoom: "Zoom",
     play: "Reproducir",
     pause: "Pausar",
+    rewind: "Retroceder 10 segundos",
+    forward: "Avanzar 10 segundos",
     position: "Posición de reproducción",
     downloading: "Descargando",
     caption: "Descripción",

@@ -32,7 +32,7 @@ export const history: Translation<typeof english> = {
     banner: "{{name}} también respondió a esta pregunta.",
     ownBanner: "También respondiste a esta pregunta en otro dispositivo.",
     compare: "Comparar",
-    title: "Dos respuestas a la pregunta {{number}}",
+    title: "Dos respuestas a la pregunta\u00a0{{number}}",
     hint: "Conserva una. La otra queda en el historial.",
     current: "Respuesta actual",
     displaced: "Respuesta sustituida",

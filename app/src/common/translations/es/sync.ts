@@ -47,6 +47,7 @@ export const sync: Translation<typeof english> = {
     discardMessage:
       "Se elimina de este dispositivo de forma definitiva. Copia antes el texto que necesites.",
     uploading: "Enviando el archivo",
+    editedAt: "Editado {{time}}",
     size: "{{megabytes, number}} MB",
   },
   refused: {

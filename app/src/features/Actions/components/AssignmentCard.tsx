@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/common/components/Avatar";
 import { Card } from "@/common/components/Card";
-import { DetailRow } from "@/common/components/DetailRow";
 import { IconButton } from "@/common/components/IconButton";
+import { IconTile } from "@/common/components/IconTile";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useFormatter } from "@/common/hooks/useFormatter";
@@ -47,7 +47,7 @@ export function AssignmentCard({
       }
     >
       <Row gap={12}>
-        <Avatar name={ownerName} size={44} />
+        <Avatar name={ownerName} size={38} />
         <Column fill>
           <Text variant="bodyStrong">{ownerName}</Text>
           {action.ownerId === "" && (
@@ -57,13 +57,13 @@ export function AssignmentCard({
           )}
         </Column>
       </Row>
-      <Row wrap>
-        <Column style={styles.dueDate}>
-          <DetailRow
-            icon="calendar-blank-outline"
-            label={t("form.dueDate")}
-            value={formatDate(action.dueDate)}
-          />
+      <Row wrap gap={12}>
+        <IconTile icon="calendar-blank-outline" tone="neutral" size={38} />
+        <Column accessible style={styles.dueDate}>
+          <Text variant="caption" tone="muted">
+            {t("form.dueDate")}
+          </Text>
+          <Text variant="bodyStrong">{formatDate(action.dueDate)}</Text>
         </Column>
         {getActionState(action, today) === "overdue" && (
           <DueLabel action={action} />
@@ -73,4 +73,4 @@ export function AssignmentCard({
   );
 }
 
-const styles = StyleSheet.create({ dueDate: { flexBasis: 140, flexGrow: 1 } });
+const styles = StyleSheet.create({ dueDate: { flexBasis: 110, flexGrow: 1 } });

@@ -4,10 +4,12 @@ import { View } from "react-native";
 
 import { Byline } from "@/common/components/Byline";
 import { Card } from "@/common/components/Card";
+import { Icon } from "@/common/components/Icon";
 import { IconTile } from "@/common/components/IconTile";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { createStyleHook } from "@/common/theme/createStyleHook";
+import { useTheme } from "@/common/theme/theme";
 import type { ActionStatus, CorrectiveAction } from "@/domain/records";
 
 import { stateAppearances } from "../services/actionState";
@@ -29,13 +31,20 @@ function Step({
   pendingText,
 }: StepProps): ReactNode {
   const { t } = useTranslation("actions");
+  const { colors } = useTheme();
   const styles = useStyles();
   const isLast = status === "verified";
   return (
     <Row accessible gap={12} align="stretch">
       <Column align="center">
         {timestamp === null ? (
-          <View style={styles.pendingMarker} />
+          <View style={styles.pendingMarker}>
+            <Icon
+              name={stateAppearances[status].icon}
+              size={MARKER_SIZE / 2}
+              color={colors.tones.neutral.chart}
+            />
+          </View>
         ) : (
           <IconTile {...stateAppearances[status]} size={MARKER_SIZE} />
         )}
@@ -90,11 +99,13 @@ export function ProgressCard({
 
 const useStyles = createStyleHook(({ colors }) => ({
   pendingMarker: {
+    alignItems: "center",
     borderColor: colors.tones.neutral.chart,
     borderRadius: 11,
     borderStyle: "dashed",
     borderWidth: 1.5,
     height: MARKER_SIZE,
+    justifyContent: "center",
     width: MARKER_SIZE,
   },
   connector: {

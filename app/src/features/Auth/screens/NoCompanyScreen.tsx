@@ -17,9 +17,10 @@ export function NoCompanyScreen(): ReactNode {
   if (state.status !== "noCompany") return null;
 
   const { user, removedFrom } = state;
+  const hasCompanies = user.companies.length > 0;
   return (
     <AuthLayout
-      title={t("noCompany.title")}
+      title={t(hasCompanies ? "noCompany.title" : "noCompany.joinTitle")}
       message={
         removedFrom
           ? t("noCompany.removed", { company: removedFrom.companyName })
@@ -35,7 +36,7 @@ export function NoCompanyScreen(): ReactNode {
           })}
         />
       )}
-      {user.companies.length > 0 && (
+      {hasCompanies && (
         <CompanyList
           companies={user.companies}
           activeCompanyId={null}

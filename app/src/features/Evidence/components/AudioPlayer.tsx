@@ -8,6 +8,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/common/components/Icon";
+import { IconButton } from "@/common/components/IconButton";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { Touchable } from "@/common/components/Touchable";
@@ -16,6 +17,8 @@ import { formatDuration } from "@/common/format/formatDuration";
 import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
 import { radii, TOUCH_TARGET_SIZE } from "@/common/theme/tokens";
+
+const SKIP_DURATION_SEC = 10;
 
 interface AudioPlayerProps {
   uri: string;
@@ -45,19 +48,38 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
     await player.seekTo(time).finally(() => setDraggedTime(null));
   }
 
+  function seekBy(offsetSec: number): void {
+    const time = Math.min(Math.max(currentTime + offsetSec, 0), durationSec);
+    runTask(() => player.seekTo(time));
+  }
+
   return (
     <Column gap={16} style={styles.player}>
-      <Touchable
-        aria-label={t(playing ? "viewer.pause" : "viewer.play")}
-        onPress={() => runTask(togglePlayback)}
-        style={styles.playButton}
-      >
-        <Icon
-          name={playing ? "pause" : "play"}
-          size={44}
-          color={colors.onPrimary}
+      <Row gap={24} justify="center">
+        <IconButton
+          isOutlined
+          icon="rewind-10"
+          label={t("viewer.rewind")}
+          onPress={() => seekBy(-SKIP_DURATION_SEC)}
         />
-      </Touchable>
+        <Touchable
+          aria-label={t(playing ? "viewer.pause" : "viewer.play")}
+          onPress={() => runTask(togglePlayback)}
+          style={styles.playButton}
+        >
+          <Icon
+            name={playing ? "pause" : "play"}
+            size={44}
+            color={colors.onPrimary}
+          />
+        </Touchable>
+        <IconButton
+          isOutlined
+          icon="fast-forward-10"
+          label={t("viewer.forward")}
+          onPress={() => seekBy(SKIP_DURATION_SEC)}
+        />
+      </Row>
       <Row gap={12}>
         <Text variant="captionStrong" style={styles.time}>
           {formatDuration(Math.min(currentTime, durationSec))}
@@ -88,7 +110,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   player: { maxWidth: 520, paddingHorizontal: 24, width: "100%" },
   playButton: {
     alignItems: "center",
-    alignSelf: "center",
     backgroundColor: colors.primary,
     borderRadius: radii.full,
     height: 88,

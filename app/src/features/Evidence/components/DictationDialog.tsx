@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/common/components/Button";
-import { Card } from "@/common/components/Card";
 import { Dialog } from "@/common/components/Dialog";
 import { LiveRegion } from "@/common/components/LiveRegion";
 import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { useTheme } from "@/common/theme/theme";
+import { radii } from "@/common/theme/tokens";
 
 import type { DictationSession } from "../hooks/useDictation";
 import { LevelMeter } from "./LevelMeter";
@@ -25,6 +26,7 @@ export function DictationDialog({
 }: DictationDialogProps): ReactNode {
   const { t } = useTranslation("evidence");
   const { colors } = useTheme();
+  const styles = useStyles();
   const { recorder, step, stopListening, keepAudio, discardAudio } = session;
 
   const actions = (
@@ -78,13 +80,19 @@ export function DictationDialog({
       {step.name === "confirming" && (
         <>
           <Text tone="muted">{t("dictation.confirm")}</Text>
-          <Card>
-            <LiveRegion message={step.transcript}>
-              <Text selectable>{step.transcript}</Text>
-            </LiveRegion>
-          </Card>
+          <LiveRegion message={step.transcript} style={styles.transcript}>
+            <Text selectable>{step.transcript}</Text>
+          </LiveRegion>
         </>
       )}
     </Dialog>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  transcript: {
+    backgroundColor: colors.inset,
+    borderRadius: radii.field,
+    padding: 16,
+  },
+}));

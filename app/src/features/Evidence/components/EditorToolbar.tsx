@@ -35,10 +35,10 @@ export function EditorToolbar({
   onColorChange,
 }: EditorToolbarProps): ReactNode {
   const { t } = useTranslation("evidence");
-  const { colors } = useTheme();
+  const { colors, isPhone } = useTheme();
   const styles = useStyles();
   return (
-    <Row wrap justify="center" style={styles.toolbar}>
+    <Row wrap gap={isPhone ? 8 : 24} justify="center" style={styles.toolbar}>
       <Row
         role="radiogroup"
         aria-label={t("editor.tools")}
@@ -87,8 +87,8 @@ export function EditorToolbar({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  toolbar: { columnGap: 32, padding: 12 },
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  toolbar: { padding: 12 },
   group: {
     backgroundColor: colors.surface,
     borderRadius: radii.card + 2,
@@ -100,8 +100,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.button,
     justifyContent: "center",
     minHeight: 56,
-    minWidth: 64,
-    paddingHorizontal: 6,
+    minWidth: isPhone ? 64 : 88,
+    paddingHorizontal: isPhone ? 6 : 12,
   },
   selectedTool: { backgroundColor: colors.primary },
   color: {

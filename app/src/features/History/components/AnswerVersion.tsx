@@ -39,13 +39,13 @@ export function AnswerVersion({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
   version: {
     backgroundColor: colors.background,
     borderColor: colors.border,
     borderRadius: radii.button,
     borderWidth: 1,
-    flexBasis: 140,
+    flexBasis: isPhone ? "100%" : 140,
     flexGrow: 1,
     gap: 16,
     justifyContent: "space-between",

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/common/components/Badge";
 import { Card } from "@/common/components/Card";
-import { IconTile } from "@/common/components/IconTile";
 import { ListRow } from "@/common/components/ListRow";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
@@ -15,11 +14,14 @@ export function CompanyCard(): ReactNode {
   return (
     <Card isFlush>
       <ListRow
-        leading={<IconTile icon="domain" />}
+        icon="domain"
         title={company.name}
         description={t("company.code", { code: company.code })}
         trailing={
-          <Badge tone="primary" label={t(`common:role.${company.role}`)} />
+          <Badge
+            tone={company.role === "planner" ? "primary" : "neutral"}
+            label={t(`common:role.${company.role}`)}
+          />
         }
       />
       <ListRow

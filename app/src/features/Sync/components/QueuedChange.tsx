@@ -22,6 +22,7 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
   const { formatRecentTime } = useFormatter();
   const { store } = useWorkspace();
   const { state, reason } = item;
+  const time = formatRecentTime(item.queuedAt);
 
   function describeProblem(): string | undefined {
     if (state === "pending") return undefined;
@@ -39,9 +40,9 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
       change={item.change}
       caption={
         <Text variant="caption" tone="muted">
-          {[item.auditTitle, formatRecentTime(item.queuedAt)]
-            .filter(Boolean)
-            .join(" · ")}
+          {item.auditTitle
+            ? `${item.auditTitle} · ${time}`
+            : t("queue.editedAt", { time })}
         </Text>
       }
       problem={describeProblem()}

@@ -4,9 +4,11 @@ import { useStore } from "zustand";
 
 import { Button } from "@/common/components/Button";
 import { ProgressBar } from "@/common/components/ProgressBar";
+import { Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { MediaFile } from "@/database/repositories/media";
+import { EvidenceThumbnail, useEvidence } from "@/features/Evidence";
 
 import { QueueCard } from "./QueueCard";
 
@@ -28,6 +30,7 @@ export function QueuedFile({
   const fraction = useStore(media.progress, (progress) =>
     progress.get(mediaFile.evidenceId),
   );
+  const evidence = useEvidence(mediaFile.auditId, mediaFile.evidenceId).data;
   const { mimeType, byteSize } = mediaFile.file;
   const fileType = mimeType.split("/")[0] as "image" | "video" | "audio";
   return (
@@ -54,6 +57,11 @@ export function QueuedFile({
         )
       }
     >
+      {hasFailed && evidence && (
+        <Row>
+          <EvidenceThumbnail evidence={evidence} />
+        </Row>
+      )}
       {fraction !== undefined && (
         <ProgressBar
           label={t("queue.uploading")}

@@ -35,7 +35,7 @@ export function RefusedTextCard({
       location={null}
       caption={
         <Text variant="caption" tone="muted">
-          {formatRecentTime(refusedAt)}
+          {t("queue.editedAt", { time: formatRecentTime(refusedAt) })}
         </Text>
       }
       problem={t("refused.problem", {

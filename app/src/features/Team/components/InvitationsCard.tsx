@@ -62,7 +62,7 @@ export function InvitationsCard({
       ))}
       {invitations.length === 0 && (
         <ListRow
-          icon="email-outline"
+          leading={<IconTile icon="email-outline" tone="neutral" />}
           title={t("invitations.empty")}
           description={t("invitations.emptyHint")}
           hasDivider

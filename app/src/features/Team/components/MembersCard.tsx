@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/common/components/Avatar";
 import { Card } from "@/common/components/Card";
+import { IconTile } from "@/common/components/IconTile";
 import { ListRow } from "@/common/components/ListRow";
 import type { MenuItem } from "@/common/components/OverflowMenu";
 import { runTask } from "@/common/feedback/messages";
@@ -70,7 +71,7 @@ export function MembersCard({
       ))}
       {hasOnePlanner && (
         <ListRow
-          icon="shield-account-outline"
+          leading={<IconTile icon="shield-account-outline" tone="neutral" />}
           title={t("lastPlanner.title")}
           description={t("lastPlanner.message")}
           hasDivider

@@ -28,7 +28,7 @@ export function TeamRow({
   const { t } = useTranslation(["team", "common"]);
   const styles = useStyles();
   return (
-    <Row gap={12} style={styles.row}>
+    <Row gap={14} style={styles.row}>
       {leading}
       <View style={styles.details}>
         <Column style={styles.text}>
@@ -57,6 +57,7 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
   row: {
     borderTopColor: colors.border,
     borderTopWidth: 1,
+    minHeight: 73,
     paddingEnd: 8,
     paddingStart: isPhone ? 16 : 20,
     paddingVertical: 12,
@@ -69,5 +70,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     justifyContent: "space-between",
   },
   text: { flexShrink: 1, maxWidth: "100%" },
-  menu: { width: TOUCH_TARGET_SIZE },
+  // On a tablet the width keeps the badges aligned in a row without a menu.
+  menu: isPhone ? {} : { width: TOUCH_TARGET_SIZE },
 }));
