@@ -29,6 +29,9 @@ async function listSeriousViolations(
 }
 
 test.describe("axe finds no serious violation", () => {
+  // A walkthrough scans up to a dozen scenes, each twice.
+  test.slow();
+
   declareWalkthroughTests(walkthroughs, async (page, sceneName) => {
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
