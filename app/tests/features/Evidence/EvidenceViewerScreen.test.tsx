@@ -1,11 +1,10 @@
 import {
   fireEvent,
-  renderHook,
   screen,
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
-import { useAudioPlayer } from "expo-audio";
+import type { AudioPlayer } from "expo-audio";
 
 import { reviseEvidence } from "@/database/repositories/evidence";
 import { saveFinding } from "@/database/repositories/findings";
@@ -115,8 +114,10 @@ test.each([
   const device = await createEvidenceDevice();
   await device.openScreen("EvidenceViewer", await device.saveAudio());
   await layOutStage("media-stage");
-  const { result } = await renderHook(() => useAudioPlayer());
-  const seekTo = jest.spyOn(result.current, "seekTo").mockResolvedValue();
+  const { useAudioPlayer: getPlayer } = jest.requireMock<{
+    useAudioPlayer: () => AudioPlayer;
+  }>("expo-audio");
+  const seekTo = jest.spyOn(getPlayer(), "seekTo").mockResolvedValue();
 
   await pressButton(button);
 
