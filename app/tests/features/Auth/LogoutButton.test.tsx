@@ -3,11 +3,23 @@ import { act, screen } from "@testing-library/react-native";
 import { errorResponse } from "../../support/fakeHttpServer";
 import { pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
-import { acceptPushes, queueChange } from "../../support/sessionActions";
+import {
+  acceptPushes,
+  queueChange,
+  rejectPushes,
+} from "../../support/sessionActions";
 import { createTestSession } from "../../support/testSession";
 
-async function pressLogout(changeCount: number) {
+async function pressLogout(
+  changeCount: number,
+  { hasRejectedChange = false } = {},
+) {
   const device = await createTestSession();
+  if (hasRejectedChange) {
+    await queueChange(device.session, "Rejected");
+    rejectPushes(device.server, "forbidden");
+    await device.workspace.sync.sync();
+  }
   for (let index = 0; index < changeCount; index++) {
     await queueChange(device.session, `System ${index}`);
   }
@@ -49,6 +61,34 @@ test("a failed sync keeps the user signed in and says so", async () => {
   await pressButton("Sync and log out");
 
   await screen.findByText(/^Not everything could be synced/);
+  expect(session.store.getState().status).toBe("signedIn");
+});
+
+test("Sync and log out is not offered for rejected changes alone", async () => {
+  await pressLogout(0, { hasRejectedChange: true });
+
+  await screen.findByRole("button", { name: "Log out, keep on device" });
+
+  expect(screen.queryByRole("button", { name: "Sync and log out" })).toBeNull();
+});
+
+test("a rejected change that was listed does not block Sync and log out", async () => {
+  const { server } = await pressLogout(1, { hasRejectedChange: true });
+  acceptPushes(server);
+  await screen.findByText(/1 change was not accepted/);
+
+  await pressButton("Sync and log out");
+
+  expect(await findSignInHeading()).toBeOnTheScreen();
+});
+
+test("a change that the logout's sync gets rejected is shown first", async () => {
+  const { server, session } = await pressLogout(1);
+  rejectPushes(server, "forbidden");
+
+  await pressButton("Sync and log out");
+
+  await screen.findByText(/1 change was not accepted/);
   expect(session.store.getState().status).toBe("signedIn");
 });
 

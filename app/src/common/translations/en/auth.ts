@@ -98,6 +98,8 @@ export const auth = {
       "Changes that you keep on this device stay encrypted until you sign in here again. Colleagues cannot see them yet.",
     unsentCount_one: "{{count}} unsent change",
     unsentCount_other: "{{count}} unsent changes",
+    rejectedCount_one: "{{count}} change was not accepted and stays here",
+    rejectedCount_other: "{{count}} changes were not accepted and stay here",
     unsendableCount_one:
       "{{count}} change stays here: you are no longer a member",
     unsendableCount_other:

@@ -108,6 +108,8 @@ export const auth: Translation<typeof english> = {
       "Los cambios que dejes en este dispositivo quedan cifrados hasta que vuelvas a iniciar sesión aquí. Tus compañeros aún no pueden verlos.",
     unsentCount_one: "{{count}} cambio sin enviar",
     unsentCount_other: "{{count}} cambios sin enviar",
+    rejectedCount_one: "{{count}} cambio no se aceptó y se queda aquí",
+    rejectedCount_other: "{{count}} cambios no se aceptaron y se quedan aquí",
     unsendableCount_one: "{{count}} cambio se queda aquí: ya no eres miembro",
     unsendableCount_other:
       "{{count}} cambios se quedan aquí: ya no eres miembro",

@@ -17,6 +17,16 @@ interface LogoutDialogProps {
   onDismiss: () => void;
 }
 
+function hasSendableChanges(entries: UnsentChanges[]): boolean {
+  return entries.some(
+    ({ isMember, count, rejectedCount }) => isMember && count > rejectedCount,
+  );
+}
+
+function countRejectedChanges(entries: UnsentChanges[]): number {
+  return entries.reduce((sum, { rejectedCount }) => sum + rejectedCount, 0);
+}
+
 export function LogoutDialog({
   initialEntries,
   onDismiss,
@@ -29,7 +39,7 @@ export function LogoutDialog({
     "idle",
   );
   const syncController = useRef<AbortController>(null);
-  const canSync = isOnline && entries.some(({ isMember }) => isMember);
+  const canSync = isOnline && hasSendableChanges(entries);
 
   useEffect(() => () => syncController.current?.abort(), []);
 
@@ -41,8 +51,10 @@ export function LogoutDialog({
       const remainingEntries = await session.sendUnsentChanges(signal);
       if (signal.aborted) return;
       setEntries(remainingEntries);
-      // A former company's changes cannot be sent, as the list said.
-      if (!remainingEntries.some(({ isMember }) => isMember)) {
+      // What the list already named as staying does not block the logout.
+      const hasNewRejections =
+        countRejectedChanges(remainingEntries) > countRejectedChanges(entries);
+      if (!hasSendableChanges(remainingEntries) && !hasNewRejections) {
         await session.signOut();
       }
     } finally {
@@ -56,19 +68,35 @@ export function LogoutDialog({
     return session.signOut();
   }
 
+  function describeEntry({
+    count,
+    rejectedCount,
+    isMember,
+  }: UnsentChanges): string {
+    if (!isMember) return t("logout.unsendableCount", { count });
+    const sendableCount = count - rejectedCount;
+    return [
+      sendableCount > 0 && t("logout.unsentCount", { count: sendableCount }),
+      rejectedCount > 0 && t("logout.rejectedCount", { count: rejectedCount }),
+    ]
+      .filter(Boolean)
+      .join("\n");
+  }
+
   return (
     <Dialog title={t("logout.title")} maxWidth={460} onDismiss={onDismiss}>
       <Text tone="muted">{t("logout.message")}</Text>
       <Card isFlush>
-        {entries.map(({ company, count, isMember }, index) => (
+        {entries.map((entry, index) => (
           <ListRow
-            key={company.id}
-            icon={isMember ? "cloud-upload-outline" : "cloud-cancel-outline"}
-            title={company.name}
-            description={t(
-              isMember ? "logout.unsentCount" : "logout.unsendableCount",
-              { count },
-            )}
+            key={entry.company.id}
+            icon={
+              hasSendableChanges([entry])
+                ? "cloud-upload-outline"
+                : "cloud-cancel-outline"
+            }
+            title={entry.company.name}
+            description={describeEntry(entry)}
             hasDivider={index > 0}
           />
         ))}
