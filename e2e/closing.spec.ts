@@ -1,4 +1,5 @@
 import {
+  closeAudit,
   completeAudit,
   createFinding,
   expect,
@@ -6,6 +7,8 @@ import {
   signAudit,
   test,
 } from "./support";
+import { openAudit } from "./support/auditSteps";
+import { getButton } from "./support/controls";
 import { closeFromReport, openReportOffline } from "./support/reportSteps";
 
 test("a Close that the server rejects is explained, and can be repeated", async ({
@@ -35,4 +38,40 @@ test("a Close that the server rejects is explained, and can be repeated", async 
   await expect
     .poll(() => company.planner.pull())
     .toMatchObject({ audits: [{ status: "closed" }] });
+});
+
+test("a planner sees a photo that was taken after Close", async ({
+  company,
+  openDevice,
+}) => {
+  const audit = await planAudit(company);
+  await completeAudit(company, audit);
+  await signAudit(company.planner, audit);
+  const { page: auditorPage } = await openDevice(company.auditor);
+  await openAudit(auditorPage, audit.title);
+  await getButton(auditorPage, "Continue").click();
+  await getButton(auditorPage, "Add photo").click();
+  const closePulled = auditorPage.waitForResponse(
+    async (response) =>
+      response.url().includes("/sync?") &&
+      (await response.text()).includes('"status":"closed"'),
+  );
+  await closeAudit(company.planner, audit);
+  await closePulled;
+  const uploaded = auditorPage.waitForResponse(
+    (response) =>
+      response.url().endsWith("/media") &&
+      response.request().method() === "POST",
+  );
+  await getButton(auditorPage, "Take photo").click();
+  await uploaded;
+
+  const { page } = await openDevice(company.planner);
+  await openAudit(page, audit.title);
+  await getButton(page, "Review").click();
+  await getButton(page, "Photo").click();
+
+  await expect(
+    page.getByRole("dialog").getByRole("img", { name: "Photo" }),
+  ).toBeVisible();
 });

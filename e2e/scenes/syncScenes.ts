@@ -1,5 +1,17 @@
+import { v7 as createId } from "uuid";
+
 import { createUpsert } from "../../dev/seed/createUpsert";
-import { createFinding, expect, planAudit, startAudit } from "../support";
+import {
+  closeAudit,
+  completeAudit,
+  createFinding,
+  createTemplate,
+  expect,
+  planAudit,
+  signAudit,
+  startAudit,
+  threeQuestionTemplate,
+} from "../support";
 import { CALIBRATION_QUESTION, loadDemoAudit } from "./sceneData";
 import type { Walkthrough } from "./walkthrough";
 
@@ -95,7 +107,81 @@ const walkThroughClosedAudit: Walkthrough = async ({
   await showScene("audit-reopen", reopen.message);
 };
 
+const walkThroughLateMedia: Walkthrough = async ({
+  app,
+  company,
+  text,
+  showScene,
+}) => {
+  const { late, change } = text.sync;
+  const { camera, add } = text.evidence;
+  const audit = await planAudit(company);
+  await completeAudit(company, audit);
+  await signAudit(company.planner, audit);
+  await app.signIn(company.auditor);
+  await app.pressRow(audit.title);
+  await app.pressButton(text.audits.detail.resume);
+  await app.pressButton(add.photo);
+  await closeAudit(company.planner, audit);
+  await expect(signAudit(company.secondAuditor, audit)).rejects.toThrow(
+    "audit_closed",
+  );
+  await app.pressButton(camera.takePhoto);
+  await expect(app.getText(camera.savedCount_one)).toBeVisible();
+  await app.pressButton(text.common.done);
+  await app.pressButton(late.review);
+  await showScene("late-media", change.viewHint);
+
+  await app.pressButton(text.evidence.kind.photo);
+  await showScene(
+    "late-photo",
+    app.getControl("button", text.evidence.viewer.zoom),
+  );
+};
+
+const walkThroughRejectedChecklist: Walkthrough = async ({
+  app,
+  device,
+  company,
+  text,
+  showScene,
+}) => {
+  const { checklist, button } = text.sync;
+  const { planner } = company;
+  const template = await createTemplate(planner, threeQuestionTemplate);
+  await app.signIn(planner);
+  await device.goOffline();
+  await app.openTab("Templates");
+  await app.pressRow(template.name);
+  await app.fillField(text.templates.editor.name, "Workshop, revised");
+  await app.pressButton(text.templates.editor.publish);
+  await planner.push([
+    {
+      id: createId(),
+      entity: "template",
+      entityId: template.id,
+      op: "delete",
+      payload: { auditId: null },
+    },
+  ]);
+  await device.goOnline();
+  await app.openTab("AuditPlan");
+  await app.pressButton(button.problems_one);
+  await showScene("sync-rejected-checklist", checklist.read_other);
+
+  await app.pressButton(checklist.read_other);
+  await showScene("sync-checklist-questions", checklist.saveAsDraft);
+
+  await app.closeDialog();
+  await app.goBack();
+  await app.openTab("Settings");
+  await app.pressButton(text.auth.logout.button);
+  await showScene("logout-rejected", text.auth.logout.rejectedCount_one);
+};
+
 export const syncWalkthroughs = {
   sync: walkThroughSync,
   "closed audit": walkThroughClosedAudit,
+  "late media": walkThroughLateMedia,
+  "rejected checklist": walkThroughRejectedChecklist,
 };

@@ -1,4 +1,5 @@
 import { ApiError, hasErrorCode } from "@/api/ApiError";
+import { hasLateChange } from "@/database/repositories/lateChanges";
 import {
   getMediaFile,
   listDownloadablePhotos,
@@ -17,6 +18,10 @@ export interface Downloader {
   downloadPhotos(signal: AbortSignal): Promise<void>;
 }
 
+function createNotUploadedError(id: string): MediaError {
+  return new MediaError("file_not_uploaded", `Evidence ${id} has no file yet`);
+}
+
 async function downloadMissingFile(
   { platform: { files }, store, storage, mediaApi, progress }: MediaContext,
   { id, auditId, questionId, file, remoteKey }: Evidence,
@@ -24,20 +29,24 @@ async function downloadMissingFile(
 ): Promise<EvidenceFile> {
   const storedFile = await getMediaFile(store, id);
   if (storedFile) return storedFile.file;
-  if (!file || remoteKey === null) {
-    throw new MediaError("file_not_uploaded", `Evidence ${id} has no file yet`);
-  }
+  // A late change has no `remoteKey`. The server holds its file under its id.
+  const key = remoteKey ?? ((await hasLateChange(store, id)) ? id : null);
+  if (!file || key === null) throw createNotUploadedError(id);
   // The download and its encrypted copy exist together for a moment.
   await storage.assertFreeSpace(2 * file.byteSize);
   const uri = await trackProgress(
     progress,
     { id, byteSize: file.byteSize },
     (onProgress) =>
-      mediaApi.downloadFile(remoteKey, `${id}.download`, {
+      mediaApi.downloadFile(key, `${id}.download`, {
         signal,
         onProgress,
       }),
-  );
+  ).catch((error: unknown) => {
+    const isLateFileMissing =
+      remoteKey === null && hasErrorCode(error, "not_found");
+    throw isLateFileMissing ? createNotUploadedError(id) : error;
+  });
   try {
     if ((await files.hashCacheFile(uri)) !== file.sha256) {
       throw new ApiError("hash_mismatch");

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { assertPlanner } from "@/domain/access";
 import type { Change, LateChange } from "@/domain/records";
@@ -28,6 +28,19 @@ export async function listLateChanges(
     ...row,
     change: JSON.parse(row.changeJson) as Change,
   }));
+}
+
+export async function hasLateChange(
+  store: LocalStore,
+  entityId: string,
+): Promise<boolean> {
+  const rowCount = await store.read(({ db }) =>
+    db.$count(
+      lateChanges,
+      sql`${lateChanges.changeJson} ->> 'entityId' = ${entityId}`,
+    ),
+  );
+  return rowCount > 0;
 }
 
 /**

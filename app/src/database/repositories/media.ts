@@ -5,7 +5,7 @@ import type { Evidence } from "@/domain/records";
 import type { LocalStore } from "../LocalStore";
 import { definePreparedQuery } from "../preparedQuery";
 import { baseRecords, changes, mediaFiles } from "../schema/local";
-import { evidence } from "../schema/records";
+import { evidence, lateChanges } from "../schema/records";
 import { markChanged, type Transaction } from "../Transaction";
 
 /** After this many failures a change or an upload shows as an error. */
@@ -48,6 +48,12 @@ const evidenceChanges = sql`select 1 from ${changes} where ${isChangeOfEvidence}
 const isLateEvidence = sql`exists (${evidenceChanges}
   and ${changes.reason} = 'audit_closed')`;
 
+const hasUnappliedLateChange = sql`exists (select 1 from ${lateChanges}
+  where ${lateChanges.auditId} = ${mediaFiles.auditId}
+    and ${lateChanges.appliedAt} is null
+    and ${lateChanges.changeJson} ->> 'entityId' = ${mediaFiles.evidenceId}
+    and ${isEvidenceDeleted} is null)`;
+
 /** Matches the `mediaFiles` rows that count as pending. */
 export const isPendingMedia = sql`(${isUnsent}
   and (${isEvidenceDeleted} = 0 or ${isLateEvidence}))`;
@@ -82,7 +88,8 @@ const getUploadableMediaQuery = defineMediaQuery(
 );
 const getOrphanedMediaQuery = defineMediaQuery(
   sql`coalesce(${isEvidenceDeleted}, not ${isUnsent})
-    and not exists (${evidenceChanges})`,
+    and not exists (${evidenceChanges})
+    and not ${hasUnappliedLateChange}`,
 );
 const getDownloadablePhotosQuery = definePreparedQuery((db) =>
   db
@@ -119,7 +126,8 @@ export function listUploadableMedia(store: LocalStore): Promise<MediaFile[]> {
 
 /**
  * Files that no screen and no recovery needs: those of deleted evidence, and
- * uploaded files of an audit that the user may no longer read.
+ * uploaded files of an audit that the user may no longer read. A file that only
+ * a late change names is still needed.
  */
 export function listOrphanedMedia(store: LocalStore): Promise<MediaFile[]> {
   return store.read((tx) => getOrphanedMediaQuery(tx).all());

@@ -6,6 +6,7 @@ import { TemplateImportScreen } from "./screens/TemplateImportScreen";
 import { TemplatesScreen } from "./screens/TemplatesScreen";
 import { TemplateVersionsScreen } from "./screens/TemplateVersionsScreen";
 
+export { ChecklistPreview } from "./components/ChecklistPreview";
 export { SystemDialog } from "./components/SystemDialog";
 
 export const templatesScreens: StackScreens = {

@@ -6,6 +6,7 @@ import type { PushRequest } from "@/sync/SyncTransport";
 import { errorResponse, okResponse } from "../../support/fakeHttpServer";
 import { pressButton } from "../../support/interactions";
 import { renderApp } from "../../support/renderApp";
+import { rejectPushes } from "../../support/sessionActions";
 import { createPushResponse } from "../../support/syncResponses";
 import { createTestSession } from "../../support/testSession";
 import { seedAudit } from "../../support/testStore";
@@ -28,15 +29,7 @@ async function queueFinding() {
 type Device = Awaited<ReturnType<typeof queueFinding>>;
 
 async function rejectQueue({ server, workspace }: Device) {
-  server.setRoute(PUSH_ROUTE, ({ body }) => {
-    const response = createPushResponse(body as PushRequest);
-    const results = response.results.map(({ id }) => ({
-      id,
-      status: "rejected",
-      reason: "not_assigned",
-    }));
-    return okResponse({ ...response, results });
-  });
+  rejectPushes(server, "not_assigned");
   await workspace.sync.sync();
 }
 

@@ -81,6 +81,8 @@ export const evidence = {
     transcribing: "Turning speech into text…",
     confirm: "Check the text. You can edit it after inserting it.",
     insert: "Insert text",
+    generalHint:
+      "This audio is general evidence, so the report lists it and signatures cover it. Open it to listen, transcribe or remove it.",
     keepAudio: "Keep as audio",
     discard: "Discard",
     noSpeech: "No speech was recognised.",

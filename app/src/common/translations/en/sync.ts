@@ -65,6 +65,8 @@ export const sync = {
     snapshotReview: "Conflict reviewed",
     action: "Corrective action",
     lateChangeApply: "Late change applied",
+    viewHint: "Tap the photo to view it.",
+    playHint: "Tap the recording to play it.",
     evidence: {
       text: "Text evidence",
       photo: "Photo",
@@ -85,6 +87,11 @@ export const sync = {
       signature: "Signature removed",
       action: "Corrective action deleted",
     },
+  },
+  checklist: {
+    read_one: "Read {{count, number}} question",
+    read_other: "Read {{count, number}} questions",
+    saveAsDraft: "Save as draft",
   },
   field: {
     title: "Title",

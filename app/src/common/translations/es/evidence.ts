@@ -90,6 +90,8 @@ export const evidence: Translation<typeof english> = {
     transcribing: "Convirtiendo la voz en texto…",
     confirm: "Revisa el texto. Podrás editarlo después de insertarlo.",
     insert: "Insertar texto",
+    generalHint:
+      "Este audio es evidencia general: figura en el informe y las firmas lo abarcan. Ábrelo para escucharlo, transcribirlo o eliminarlo.",
     keepAudio: "Guardar como audio",
     discard: "Descartar",
     noSpeech: "No se reconoció ninguna voz.",

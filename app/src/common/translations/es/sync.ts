@@ -71,6 +71,8 @@ export const sync: Translation<typeof english> = {
     snapshotReview: "Conflicto revisado",
     action: "Acción correctiva",
     lateChangeApply: "Cambio tardío aplicado",
+    viewHint: "Toca la foto para verla.",
+    playHint: "Toca la grabación para reproducirla.",
     evidence: {
       text: "Evidencia de texto",
       photo: "Foto",
@@ -91,6 +93,11 @@ export const sync: Translation<typeof english> = {
       signature: "Firma eliminada",
       action: "Acción correctiva eliminada",
     },
+  },
+  checklist: {
+    read_one: "Leer {{count, number}} pregunta",
+    read_other: "Leer {{count, number}} preguntas",
+    saveAsDraft: "Guardar como borrador",
   },
   field: {
     title: "Título",

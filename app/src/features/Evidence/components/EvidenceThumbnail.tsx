@@ -73,19 +73,22 @@ function UploadBadge({ evidence }: EvidenceProps): ReactNode {
 interface EvidenceThumbnailProps extends EvidenceProps {
   /** The height in points. The tile is about a third wider. */
   size?: number;
+  showsUploadStatus?: boolean;
   onPress?: () => void;
 }
 
 export function EvidenceThumbnail({
   evidence,
   size = 68,
+  showsUploadStatus = true,
   onPress,
 }: EvidenceThumbnailProps): ReactNode {
   const { t } = useTranslation("evidence");
   const { colors, isDark } = useTheme();
   const { kind, caption, durationSec, media } = evidence;
   const status = getUploadStatus(evidence);
-  const isUnsent = kind !== "text" && status !== "uploaded";
+  const hasUploadBadge =
+    showsUploadStatus && kind !== "text" && status !== "uploaded";
   const duration = durationSec === null ? null : formatDuration(durationSec);
   const { text: color, container: backgroundColor } = {
     photo: colors.tones.neutral,
@@ -100,7 +103,7 @@ export function EvidenceThumbnail({
     t(getKindKey(evidence)),
     caption,
     duration,
-    isUnsent && t(`upload.${status}`),
+    hasUploadBadge && t(`upload.${status}`),
   ]
     .filter(Boolean)
     .join(", ");
@@ -122,7 +125,7 @@ export function EvidenceThumbnail({
           {duration}
         </Text>
       )}
-      {isUnsent && <UploadBadge evidence={evidence} />}
+      {hasUploadBadge && <UploadBadge evidence={evidence} />}
     </>
   );
   return onPress ? (

@@ -1,11 +1,12 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/common/components/Badge";
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
 import { IconButton } from "@/common/components/IconButton";
+import { SignatureImage } from "@/common/components/SignatureImage";
 import { Column, Row } from "@/common/components/Stack";
 import { Text } from "@/common/components/Text";
 import { runTask } from "@/common/feedback/messages";
@@ -13,9 +14,6 @@ import { askConfirmation } from "@/common/feedback/prompts";
 import { useFormatter } from "@/common/hooks/useFormatter";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
-import { createStyleHook } from "@/common/theme/createStyleHook";
-import { lightPalette } from "@/common/theme/palettes";
-import { radii } from "@/common/theme/tokens";
 import { deleteSignature } from "@/database/repositories/signatures";
 
 import type { Report, ReportSignature } from "../services/reportModel";
@@ -33,7 +31,6 @@ function SignatureEntry({
   const { t } = useTranslation("report");
   const { formatDateTime } = useFormatter();
   const { store } = useWorkspace();
-  const styles = useStyles();
   const name = signature.operatorName;
 
   async function confirmRemoval(): Promise<void> {
@@ -48,15 +45,7 @@ function SignatureEntry({
 
   return (
     <Column gap={8} align="flex-start">
-      <Image
-        accessible
-        accessibilityLabel={t("signatures.image", { name })}
-        source={{ uri: `data:image/png;base64,${signature.imagePngBase64}` }}
-        // A disk cache would hold an unencrypted copy.
-        cachePolicy="memory"
-        contentFit="contain"
-        style={styles.image}
-      />
+      <SignatureImage signature={signature} />
       <Row style={styles.signer}>
         <Column fill>
           <Text variant="bodyStrong">{name}</Text>
@@ -112,14 +101,4 @@ export function SignaturesCard({ report }: { report: Report }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  image: {
-    backgroundColor: lightPalette.surface,
-    borderColor: colors.border,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    height: 104,
-    width: "100%",
-  },
-  signer: { alignSelf: "stretch" },
-}));
+const styles = StyleSheet.create({ signer: { alignSelf: "stretch" } });

@@ -17,7 +17,7 @@ import type { ScreenProps } from "@/common/navigation/routes";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
 import { updateAudit } from "@/database/repositories/audits";
 import { TEXT_LIMITS } from "@/domain/text";
-import { DictateButton } from "@/features/Evidence";
+import { DictateButton, GeneralRecordings } from "@/features/Evidence";
 
 import { BACKGROUND_FIELDS, type ReportField } from "../services/reportText";
 
@@ -82,6 +82,7 @@ export function ReportDetailsScreen({
             )
           }
         />
+        <GeneralRecordings auditId={auditId} />
         <AutosaveTextField
           {...getFieldProps("disagreements")}
           placeholder={t("editor.disagreementsPlaceholder")}

@@ -38,6 +38,7 @@ export function QueuedChange({ item, onRetry }: QueuedChangeProps): ReactNode {
   return (
     <ChangeCard
       change={item.change}
+      isRejected={state === "rejected"}
       caption={
         <Text variant="caption" tone="muted">
           {item.auditTitle
