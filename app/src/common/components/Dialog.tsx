@@ -1,6 +1,13 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Keyboard, useWindowDimensions, View } from "react-native";
+import {
+  Animated,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
@@ -96,9 +103,17 @@ export function Dialog({
           // The modal itself applies the top and bottom insets.
           style={{ marginLeft: insets.left, marginRight: insets.right }}
         >
+          {/* Paper's surface fills the window and so covers its own backdrop. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
           <KeyboardAvoidingView
             automaticOffset
             behavior="padding"
+            pointerEvents="box-none"
             style={styles.frame}
           >
             <Animated.View
@@ -130,13 +145,12 @@ export function Dialog({
 }
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
-  modal: { flex: 1, pointerEvents: "box-none", shadowOpacity: 0 },
+  modal: { flex: 1, shadowOpacity: 0 },
   frame: {
     alignItems: "center",
     flex: 1,
     justifyContent: isPhone ? "flex-end" : "center",
     margin: isPhone ? 8 : 24,
-    pointerEvents: "box-none",
   },
   dialog: {
     backgroundColor: colors.surface,
