@@ -5,6 +5,14 @@ import { assertCalendarDate } from "./time";
 
 const MAX_AUDITOR_COUNT = 50;
 
+/** The texts that describe an audit before it starts. */
+export const BACKGROUND_FIELDS = [
+  "objectives",
+  "scope",
+  "criteria",
+  "participants",
+] as const;
+
 /** The fields that assigned auditors may edit. The rest are for planners. */
 const EMPTY_REPORT_FIELDS = {
   objectives: "",

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/common/theme/theme";
 
@@ -15,8 +16,10 @@ interface DetailRowProps {
 export function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row accessible gap={12}>
-      <Icon name={icon} color={colors.mutedText} />
+    <Row accessible gap={12} align="flex-start">
+      <View style={styles.icon}>
+        <Icon name={icon} color={colors.mutedText} />
+      </View>
       <Column fill>
         <Text variant="caption" tone="muted">
           {label}
@@ -26,3 +29,5 @@ export function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ icon: { paddingTop: 8 } });

@@ -6,22 +6,16 @@ import { Card } from "@/common/components/Card";
 import { FormTextField } from "@/common/components/FormTextField";
 import { Icon } from "@/common/components/Icon";
 import { ListRow } from "@/common/components/ListRow";
+import { BACKGROUND_FIELDS } from "@/domain/auditFields";
 import { TEXT_LIMITS } from "@/domain/text";
 
 import type { AuditFormValues } from "../services/auditForm";
-
-const FIELD_NAMES = [
-  "objectives",
-  "scope",
-  "criteria",
-  "participants",
-] as const;
 
 export function OptionalFields(): ReactNode {
   const { t } = useTranslation("audits");
   const { control, getValues } = useFormContext<AuditFormValues>();
   const [isExpanded, setIsExpanded] = useState(() =>
-    FIELD_NAMES.some((name) => getValues(name) !== ""),
+    BACKGROUND_FIELDS.some((name) => getValues(name) !== ""),
   );
   if (!isExpanded) {
     return (
@@ -37,7 +31,7 @@ export function OptionalFields(): ReactNode {
   }
   return (
     <Card title={t("form.moreDetails")} gap={16}>
-      {FIELD_NAMES.map((name) => (
+      {BACKGROUND_FIELDS.map((name) => (
         <FormTextField
           key={name}
           control={control}

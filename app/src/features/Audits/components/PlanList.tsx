@@ -144,5 +144,5 @@ export function PlanList({ audits }: { audits: AuditSummary[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  systemHeader: { minHeight: 52, paddingTop: 4 },
+  systemHeader: { minHeight: 52, paddingVertical: 4 },
 });

@@ -112,11 +112,10 @@ const JumpListContent = memo(function JumpListContent({
   return (
     <Column fill>
       <Column gap={4} style={styles.controls}>
-        <Row gap={0}>
+        <Row gap={0} align="flex-start">
           <Column fill>
             <ChipGroup
               label={t("jumpList.filter")}
-              isScrollable
               value={filter}
               onChange={(value) => {
                 setFilter(value);

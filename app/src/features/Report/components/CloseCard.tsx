@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/common/components/Button";
 import { Card } from "@/common/components/Card";
@@ -12,6 +11,7 @@ import { askConfirmation } from "@/common/feedback/prompts";
 import { useServices } from "@/common/hooks/useServices";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { closeAudit } from "@/database/repositories/auditClosing";
 
 import {
@@ -27,6 +27,7 @@ export function CloseCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation(["report", "common"]);
   const { store } = useWorkspace();
   const { haptics } = useServices().core;
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { audit, closeCheck, contentHash } = report;
   const auditId = audit.id;
@@ -94,4 +95,6 @@ export function CloseCard({ report }: { report: Report }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { margin: 16, marginTop: 8 } });
+const useStyles = createStyleHook(({ isPhone }) => ({
+  button: { margin: isPhone ? 16 : 20, marginTop: 8 },
+}));

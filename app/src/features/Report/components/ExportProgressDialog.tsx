@@ -27,7 +27,9 @@ export function ExportProgressDialog({
       title={t("export.preparing")}
       maxWidth={420}
       onDismiss={onCancel}
-      actions={<Button label={t("common:cancel")} onPress={onCancel} />}
+      actions={
+        <Button variant="text" label={t("common:cancel")} onPress={onCancel} />
+      }
     >
       <Text tone="muted">{label}</Text>
       <ProgressBar

@@ -16,10 +16,11 @@ import { useWorkspace } from "@/common/hooks/useWorkspace";
 import type { ScreenProps } from "@/common/navigation/routes";
 import { FORM_MAX_WIDTH } from "@/common/theme/tokens";
 import { updateAudit } from "@/database/repositories/audits";
+import { BACKGROUND_FIELDS } from "@/domain/auditFields";
 import { TEXT_LIMITS } from "@/domain/text";
 import { DictateButton, GeneralRecordings } from "@/features/Evidence";
 
-import { BACKGROUND_FIELDS, type ReportField } from "../services/reportText";
+import type { ReportField } from "../services/reportText";
 
 export function ReportDetailsScreen({
   route,

@@ -5,6 +5,7 @@ import type { Formatter } from "@/common/format/createFormatter";
 import { formatDuration } from "@/common/format/formatDuration";
 import { getActionOwnerName, RESPONSE_FIELDS } from "@/domain/actions";
 import { isFlagged } from "@/domain/answers";
+import { BACKGROUND_FIELDS } from "@/domain/auditFields";
 import type { Score } from "@/domain/progress";
 import type { Audit, CorrectiveAction } from "@/domain/records";
 
@@ -14,13 +15,6 @@ import type {
   ReportFinding,
   ReportQuestion,
 } from "./reportModel";
-
-export const BACKGROUND_FIELDS = [
-  "objectives",
-  "scope",
-  "criteria",
-  "participants",
-] as const;
 
 const CONCLUSION_FIELDS = ["conclusion", "disagreements"] as const;
 

@@ -9,14 +9,14 @@ import { QueryView } from "@/common/components/QueryView";
 import { Column } from "@/common/components/Stack";
 import { useSystems } from "@/common/hooks/companyQueries";
 import { categoryIcons } from "@/common/theme/appearances";
+import { createStyleHook } from "@/common/theme/createStyleHook";
 import { type SystemSummary } from "@/database/repositories/systems";
 
-import { usePaneStyles } from "../styles/usePaneStyles";
 import { SystemDialog } from "./SystemDialog";
 
 export function SystemList({ title }: { title?: string }): ReactNode {
   const { t } = useTranslation("templates");
-  const styles = usePaneStyles();
+  const styles = useStyles();
   const [editedSystem, setEditedSystem] = useState<
     SystemSummary | "new" | null
   >(null);
@@ -25,7 +25,11 @@ export function SystemList({ title }: { title?: string }): ReactNode {
   return (
     <QueryView query={query}>
       {(systems) => (
-        <Card isFlush title={title}>
+        <Card
+          isFlush
+          title={title}
+          style={title === undefined && styles.untitled}
+        >
           {systems.length === 0 && (
             <ListRow
               leading={
@@ -47,7 +51,7 @@ export function SystemList({ title }: { title?: string }): ReactNode {
               onPress={() => setEditedSystem(system)}
             />
           ))}
-          <Column style={styles.paneContent}>
+          <Column style={styles.footer}>
             <Button
               variant="tonal"
               icon="plus"
@@ -67,3 +71,8 @@ export function SystemList({ title }: { title?: string }): ReactNode {
     </QueryView>
   );
 }
+
+const useStyles = createStyleHook(({ isPhone }) => ({
+  untitled: { paddingTop: 8 },
+  footer: { padding: isPhone ? 16 : 20, paddingTop: 12 },
+}));
