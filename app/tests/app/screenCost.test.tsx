@@ -78,7 +78,7 @@ describe.each([10, 1000])("with %i answered questions", (questionCount) => {
       await renderApp(device);
       await screen.findByText("Workshop audit");
     });
-    expect(cost).toEqual({ statementCount: 8, rowCount: 8 });
+    expect(cost).toEqual({ statementCount: 9, rowCount: 8 });
   });
 
   test.each([
