@@ -5,7 +5,6 @@ import {
   retryUpload,
 } from "@/database/repositories/media";
 import { countQueue } from "@/database/repositories/queue";
-import { listRefusedTexts } from "@/database/repositories/refusedTexts";
 import type { Company } from "@/domain/records";
 
 import type { SessionContext } from "./SessionContext";
@@ -43,10 +42,8 @@ const NO_COUNTS: UnsentCounts = { count: 0, rejectedCount: 0 };
 
 /** Rejected changes count: colleagues cannot see them either. */
 export const countUnsent = async (store: LocalStore): Promise<UnsentCounts> => {
-  const queue = await countQueue(store);
-  const refusedTexts = await listRefusedTexts(store);
-  const rejectedCount = queue.rejectedCount + refusedTexts.length;
-  return { count: queue.pendingCount + rejectedCount, rejectedCount };
+  const { pendingCount, rejectedCount } = await countQueue(store);
+  return { count: pendingCount + rejectedCount, rejectedCount };
 };
 
 /** Makes the next sync send the files that have no attempts left. */

@@ -1,13 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { getErrorMessage } from "@/common/feedback/getErrorMessage";
-import { showMessage } from "@/common/feedback/messages";
-import { useAppNavigation } from "@/common/navigation/useAppNavigation";
-import { saveRefusedText } from "@/database/repositories/refusedTexts";
 import { RuleError } from "@/domain/RuleError";
 
 import { useAutosaver } from "./useAutosaver";
+import { useKeepRefusedText } from "./useKeepRefusedText";
 import { useWorkspace } from "./useWorkspace";
 
 interface AutosavedTextOptions {
@@ -34,9 +30,8 @@ export function useAutosavedText({
   storedText,
   saveText,
 }: AutosavedTextOptions): AutosavedText {
-  const { t } = useTranslation("sync");
   const { store } = useWorkspace();
-  const navigation = useAppNavigation();
+  const keepRefusedText = useKeepRefusedText();
   const autosaver = useAutosaver();
   const [refusedTextId] = useState(() => store.createId());
   const [text, setText] = useState(storedText);
@@ -54,14 +49,10 @@ export function useAutosavedText({
       if (!(error instanceof RuleError) || changedText.trim() === "") {
         throw error;
       }
-      await saveRefusedText(store, refusedTextId, {
+      await keepRefusedText(refusedTextId, {
         label,
         text: changedText,
         reason: error.code,
-      });
-      showMessage(t("refused.message", { reason: getErrorMessage(error) }), {
-        label: t("refused.view"),
-        onPress: () => navigation.navigate("Sync"),
       });
     }
   }

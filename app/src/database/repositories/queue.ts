@@ -11,12 +11,14 @@ import { changes, mediaFiles } from "../schema/local";
 import { audits } from "../schema/records";
 import { isIn, markChanged, type Transaction } from "../Transaction";
 import { isPendingMedia, MAX_ATTEMPTS, removeMediaRow } from "./media";
+import { listRefusedTexts } from "./refusedTexts";
 
 export interface QueueCounts {
   /** Pending changes plus unsent files: the number on the sync button. */
   pendingCount: number;
   /** The part of `pendingCount` that has failed `MAX_ATTEMPTS` times. */
   failedCount: number;
+  /** Rejected changes plus the texts that this device's rules refused. */
   rejectedCount: number;
 }
 
@@ -45,7 +47,8 @@ function countWhere(condition: SQL): SQL<number> {
   return sql`count(*) filter (where ${condition})`;
 }
 
-export function countQueue(store: LocalStore): Promise<QueueCounts> {
+export async function countQueue(store: LocalStore): Promise<QueueCounts> {
+  const refusedTexts = await listRefusedTexts(store);
   return store.read(async ({ db }) => {
     const [queue = { pending: 0, failed: 0, rejected: 0 }] = await db
       .select({
@@ -67,7 +70,7 @@ export function countQueue(store: LocalStore): Promise<QueueCounts> {
     return {
       pendingCount: queue.pending + media.pending,
       failedCount: queue.failed + media.failed,
-      rejectedCount: queue.rejected,
+      rejectedCount: queue.rejected + refusedTexts.length,
     };
   });
 }

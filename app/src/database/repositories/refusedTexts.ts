@@ -13,7 +13,7 @@ const contentSchema = z.object({
   reason: z.string(),
 });
 
-type RefusedTextContent = z.infer<typeof contentSchema>;
+export type RefusedTextContent = z.infer<typeof contentSchema>;
 
 /** Typed text that no record could take. It stays on this device. */
 export interface RefusedText extends RefusedTextContent {

@@ -1,15 +1,12 @@
 import { type ComponentProps, type ReactNode, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import useLatestCallback from "use-latest-callback";
 
 import { AutosaveTextField } from "@/common/components/AutosaveTextField";
 import { flushAutosaves } from "@/common/feedback/autosave";
-import { getErrorMessage } from "@/common/feedback/getErrorMessage";
-import { runTask, showMessage } from "@/common/feedback/messages";
+import { runTask } from "@/common/feedback/messages";
+import { useKeepRefusedText } from "@/common/hooks/useKeepRefusedText";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
-import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { getEvidence } from "@/database/repositories/evidence";
-import { saveRefusedText } from "@/database/repositories/refusedTexts";
 import type { Commit } from "@/database/Transaction";
 
 const REMOVAL_CODE = "evidence_removed";
@@ -27,9 +24,8 @@ export function EvidenceAutosaveField({
   onSave,
   ...fieldProps
 }: EvidenceAutosaveFieldProps): ReactNode {
-  const { t } = useTranslation("sync");
   const { store } = useWorkspace();
-  const navigation = useAppNavigation();
+  const keepRefusedText = useKeepRefusedText();
   const savedTextRef = useRef("");
 
   async function saveText(text: string): Promise<void> {
@@ -46,15 +42,10 @@ export function EvidenceAutosaveField({
     savedTextRef.current = "";
     if (text === "" || isLocalEdit) return;
 
-    await saveRefusedText(store, store.createId(), {
+    await keepRefusedText(store.createId(), {
       label: fieldProps.label,
       text,
       reason: REMOVAL_CODE,
-    });
-    const reason = getErrorMessage({ code: REMOVAL_CODE });
-    showMessage(t("refused.message", { reason }), {
-      label: t("refused.view"),
-      onPress: () => navigation.navigate("Sync"),
     });
   }
 

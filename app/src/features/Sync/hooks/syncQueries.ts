@@ -7,7 +7,6 @@ import {
   type LateChangeItem,
 } from "@/database/repositories/lateChanges";
 import { countQueue, type QueueCounts } from "@/database/repositories/queue";
-import { listRefusedTexts } from "@/database/repositories/refusedTexts";
 import { selectChecklist } from "@/database/repositories/templates";
 import type { NumberedQuestion } from "@/domain/checklist";
 
@@ -17,22 +16,13 @@ const NO_COUNTS: QueueCounts = {
   rejectedCount: 0,
 };
 
-/** `rejectedCount` includes the texts that this device's rules refused. */
 export function useQueueCounts(): QueueCounts {
   const { data: counts = NO_COUNTS } = useStoreQuery({
     key: ["queueCounts"],
-    entities: ["queue", "media"],
+    entities: ["queue", "media", "drafts"],
     read: countQueue,
   });
-  const { data: refusedTexts = [] } = useStoreQuery({
-    key: ["refusedTexts"],
-    entities: ["drafts"],
-    read: listRefusedTexts,
-  });
-  return {
-    ...counts,
-    rejectedCount: counts.rejectedCount + refusedTexts.length,
-  };
+  return counts;
 }
 
 export function useLateChanges(
