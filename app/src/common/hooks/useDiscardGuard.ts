@@ -4,9 +4,11 @@ import { useEffect } from "react";
 import { askConfirmation } from "@/common/feedback/prompts";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 
+import type { SubmissionPhase } from "./useSingleSubmission";
+
 interface DiscardGuardOptions {
   hasEdits: boolean;
-  phase: "editing" | "saving" | "saved";
+  phase: SubmissionPhase;
   prompt: Parameters<typeof askConfirmation>[0];
 }
 

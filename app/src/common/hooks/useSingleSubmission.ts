@@ -2,12 +2,15 @@ import { useRef, useState } from "react";
 
 import { showError } from "@/common/feedback/messages";
 
+export type SubmissionPhase = "editing" | "saving" | "saved";
+
 interface SingleSubmissionOptions {
   /** Accepts another call after a task succeeds, for a screen that stays. */
   isRepeatable?: boolean;
 }
 
 interface SingleSubmission {
+  phase: SubmissionPhase;
   /** True while calls of `submit` are ignored. */
   isSubmitted: boolean;
   submit: (task: () => Promise<void>) => void;
@@ -20,24 +23,25 @@ interface SingleSubmission {
 export function useSingleSubmission({
   isRepeatable = false,
 }: SingleSubmissionOptions = {}): SingleSubmission {
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [phase, setPhase] = useState<SubmissionPhase>("editing");
   // The second tap can arrive before the button renders as disabled.
   const isSubmittedRef = useRef(false);
 
-  function markSubmitted(value: boolean): void {
-    isSubmittedRef.current = value;
-    setIsSubmitted(value);
+  function changePhase(nextPhase: SubmissionPhase): void {
+    isSubmittedRef.current = nextPhase !== "editing";
+    setPhase(nextPhase);
   }
 
   return {
-    isSubmitted,
+    phase,
+    isSubmitted: phase !== "editing",
     submit(task) {
       if (isSubmittedRef.current) return;
-      markSubmitted(true);
+      changePhase("saving");
       task().then(
-        () => markSubmitted(!isRepeatable),
+        () => changePhase(isRepeatable ? "editing" : "saved"),
         (error: unknown) => {
-          markSubmitted(false);
+          changePhase("editing");
           showError(error);
         },
       );

@@ -45,14 +45,12 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
   const [colorName, setColorName] = useState<MarkColorName>("red");
   const [labelPosition, setLabelPosition] = useState<Point | null>(null);
   const [isExportReady, setIsExportReady] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
-  const { isSubmitted, submit } = useSingleSubmission();
-  const unsavedPhase = isSubmitted ? "saving" : "editing";
+  const { phase, isSubmitted, submit } = useSingleSubmission();
   const color = markColors[colorName];
 
   useDiscardGuard({
     hasEdits: marks.length > 0,
-    phase: isSaved ? "saved" : unsavedPhase,
+    phase,
     prompt: {
       title: t("editor.discardTitle"),
       message: t("editor.discardMessage"),
@@ -82,7 +80,6 @@ export function PhotoEditor({ original }: { original: Evidence }): ReactNode {
     });
     selectInViewer(await media.saveAnnotatedPhoto(original, image));
     showMessage(t("editor.saved"));
-    setIsSaved(true);
   }
 
   function submitCopy(): void {

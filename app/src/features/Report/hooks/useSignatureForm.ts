@@ -1,7 +1,6 @@
-import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
-import { type RefObject, useEffect, useState } from "react";
+import { type RefObject, useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ViewInstance } from "react-native";
@@ -10,6 +9,7 @@ import { z } from "zod";
 import { showMessage } from "@/common/feedback/messages";
 import { useDiscardGuard } from "@/common/hooks/useDiscardGuard";
 import { useServices } from "@/common/hooks/useServices";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { addSignature } from "@/database/repositories/signatures";
@@ -42,18 +42,16 @@ export function useSignatureForm(
   const { store, media } = useWorkspace();
   const { haptics } = useServices().core;
   const navigation = useAppNavigation();
-  const { isSubmitted, submit } = useSingleSubmission();
-  const [isSaved, setIsSaved] = useState(false);
+  const { phase, isSubmitted, submit } = useSingleSubmission();
   const form = useForm<SignatureValues>({
     defaultValues: { operatorName: "", operatorRole: "", strokes: [] },
     resolver: zodResolver(createSignatureSchema(t)),
   });
   const { isDirty } = form.formState;
 
-  const unsavedPhase = isSubmitted ? "saving" : "editing";
   useDiscardGuard({
     hasEdits: isDirty,
-    phase: isSaved ? "saved" : unsavedPhase,
+    phase,
     prompt: {
       title: t("signing.discardTitle"),
       message: t("signing.discardMessage"),
@@ -79,7 +77,6 @@ export function useSignatureForm(
     });
     haptics.play("success");
     showMessage(t("signing.saved"));
-    setIsSaved(true);
   }
 
   function submitValues(values: SignatureValues): void {
