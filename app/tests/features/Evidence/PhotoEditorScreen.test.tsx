@@ -10,6 +10,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 
 import { doubleTapButton } from "../../support/doubleTap";
+import { fillField } from "../../support/interactions";
 import {
   createEvidenceDevice,
   layOutStage,
@@ -42,6 +43,12 @@ async function dragOnPhoto() {
     ]);
     await Promise.resolve();
   });
+}
+
+async function typeLabel(text: string) {
+  await userEvent.press(screen.getByRole("radio", { name: "Label" }));
+  await dragOnPhoto();
+  await fillField("Label text", text);
 }
 
 test("saving stores a copy at the photo's resolution", async () => {
@@ -82,13 +89,7 @@ test("Undo removes the mark, which leaves nothing to save", async () => {
 
 test("the label tool asks for its text and adds a mark", async () => {
   await openEditor();
-  await userEvent.press(screen.getByRole("radio", { name: "Label" }));
-  await dragOnPhoto();
-
-  await fireEvent.changeText(
-    await screen.findByLabelText("Label text"),
-    "Leak",
-  );
+  await typeLabel("Leak");
   await pressButton("Add label");
 
   expect(await screen.findByRole("button", { name: "Save" })).toBeEnabled();
@@ -127,12 +128,7 @@ test("a double tap saves one copy", async () => {
 
 test("closing the label dialog with typed text asks first", async () => {
   await openEditor();
-  await userEvent.press(screen.getByRole("radio", { name: "Label" }));
-  await dragOnPhoto();
-  await fireEvent.changeText(
-    await screen.findByLabelText("Label text"),
-    "Leak",
-  );
+  await typeLabel("Leak");
 
   await pressButton("Close");
 

@@ -1,4 +1,3 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
+import { FormDialog } from "@/common/forms/FormDialog";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useAutosaver } from "@/common/hooks/useAutosaver";
 import { useWorkspace } from "@/common/hooks/useWorkspace";

@@ -1,9 +1,9 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormDialog } from "@/common/forms/FormDialog";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { updateAction } from "@/database/repositories/actions";

@@ -1,4 +1,3 @@
-import { getActionOwnerName } from "@/domain/actions";
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useMemberName } from "@/common/hooks/companyQueries";
@@ -10,6 +9,7 @@ import {
   type ActionItem,
 } from "@/database/repositories/actions";
 import type { Entity } from "@/database/Transaction";
+import { getActionOwnerName } from "@/domain/actions";
 import type { CorrectiveAction } from "@/domain/records";
 
 const ACTION_ENTITIES: Entity[] = ["actions", "audits", "findings", "role"];

@@ -1,10 +1,10 @@
-import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useAutosaver } from "@/common/hooks/useAutosaver";
+import { useSingleSubmission } from "@/common/hooks/useSingleSubmission";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { useAppNavigation } from "@/common/navigation/useAppNavigation";
 import { createAudit, updateAudit } from "@/database/repositories/audits";

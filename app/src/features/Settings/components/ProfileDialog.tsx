@@ -1,4 +1,3 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import i18next from "i18next";
 import type { ReactNode } from "react";
@@ -7,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { FormTextField } from "@/common/components/FormTextField";
+import { FormDialog } from "@/common/forms/FormDialog";
 import { MailLanguageField } from "@/common/forms/MailLanguageField";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useServices } from "@/common/hooks/useServices";

@@ -1,4 +1,3 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -7,6 +6,7 @@ import { z } from "zod";
 
 import { FormTextField } from "@/common/components/FormTextField";
 import { Text } from "@/common/components/Text";
+import { FormDialog } from "@/common/forms/FormDialog";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { reopenAudit } from "@/database/repositories/auditClosing";

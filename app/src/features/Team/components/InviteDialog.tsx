@@ -1,4 +1,3 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -9,6 +8,7 @@ import { ChipGroup } from "@/common/components/ChipGroup";
 import { Field } from "@/common/components/Field";
 import { FormTextField } from "@/common/components/FormTextField";
 import { emailInputProps, emailSchema } from "@/common/forms/emailField";
+import { FormDialog } from "@/common/forms/FormDialog";
 import { MailLanguageField } from "@/common/forms/MailLanguageField";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useLanguage } from "@/common/hooks/useLanguage";

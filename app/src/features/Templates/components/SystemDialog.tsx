@@ -1,4 +1,3 @@
-import { FormDialog } from "@/common/forms/FormDialog";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
@@ -11,6 +10,7 @@ import { Field } from "@/common/components/Field";
 import { FormTextField } from "@/common/components/FormTextField";
 import { runTask } from "@/common/feedback/messages";
 import { askConfirmation } from "@/common/feedback/prompts";
+import { FormDialog } from "@/common/forms/FormDialog";
 import { useFormSubmit } from "@/common/forms/useFormSubmit";
 import { useWorkspace } from "@/common/hooks/useWorkspace";
 import { categoryIcons } from "@/common/theme/appearances";
